@@ -1,0 +1,87 @@
+import type { Endpoint, ReplyOf } from "@staydesk/domain/common/endpoint";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import type { ApiError } from "@/api/errors";
+import { asReply } from "@/api/wire";
+import { isInForeground } from "@/services/foreground";
+import { loadIntoCache, useCacheStore } from "@/stores/cache";
+import { noteShownData } from "@/stores/shownData";
+import { useOnline } from "./useOnline";
+import { useOnScreen } from "./useOnScreen";
+
+export interface QueryOptions {
+  /** While false, nothing is loaded. */
+  enabled?: boolean;
+  /** Keeps showing the last input's data while the new input's loads, as a search box needs. */
+  keepPrevious?: boolean;
+  /** Loads again at this interval while on screen, without keeping the sign-in alive. */
+  pollEvery?: number;
+}
+
+export interface Query<Data> {
+  data: Data | undefined;
+  /** `ready` whenever there is data, even if the last refresh failed and left an `error`. */
+  status: "loading" | "ready" | "error" | "offline";
+  error: ApiError | undefined;
+  /** `data` belongs to the previous input. */
+  isPrevious: boolean;
+  /** For Retry and pull to refresh. It never rejects. */
+  refresh: () => Promise<void>;
+  /** True during `refresh`, and not during the loads that the app starts by itself. */
+  refreshing: boolean;
+}
+
+function useLastDefined<Value>(value: Value | undefined) {
+  const [last, setLast] = useState(value);
+  if (value !== undefined && value !== last) setLast(value);
+  return value ?? last;
+}
+
+/** The cached reply for a URL, loaded again on focus, on reconnect and after any save. */
+export function useCached<E extends Endpoint>(
+  endpoint: E,
+  url: string,
+  fetch: (cached: ReplyOf<E> | undefined) => Promise<unknown>,
+  { enabled = true, keepPrevious = false, pollEvery }: QueryOptions
+): Query<ReplyOf<E>> {
+  const entry = useCacheStore((cache) => (enabled ? cache.entries[url] : undefined));
+  const error = useCacheStore((cache) => (enabled ? cache.errors[url] : undefined));
+  const shown = useOnScreen() && enabled;
+  const revision = useCacheStore((cache) => (shown ? cache.revision : undefined));
+  const online = useOnline();
+  const [refreshing, setRefreshing] = useState(false);
+
+  // The offline copy may come from an older version of the app.
+  const current = useMemo(() => entry && asReply(endpoint, entry.data), [endpoint, entry]);
+  const latest = useLastDefined(current);
+  const data = keepPrevious && enabled && online && !error ? latest : current;
+
+  const load = () => loadIntoCache(url, () => fetch(current));
+  const loadByItself = useEffectEvent(load);
+
+  useEffect(() => {
+    if (!shown || !online) return;
+    void loadByItself();
+    if (!pollEvery) return;
+    const timer = setInterval(() => isInForeground() && loadByItself(), pollEvery);
+    return () => clearInterval(timer);
+  }, [url, revision, shown, online, pollEvery]);
+
+  const loadedAt = entry?.loadedAt;
+  useEffect(() => (shown && loadedAt ? noteShownData(loadedAt) : undefined), [shown, loadedAt]);
+
+  async function refresh() {
+    setRefreshing(true);
+    await load();
+    setRefreshing(false);
+  }
+
+  const missing = !online ? "offline" : error && error.code !== "unreachable" ? "error" : "loading";
+  return {
+    data,
+    status: data === undefined ? missing : "ready",
+    error,
+    isPrevious: data !== current,
+    refresh,
+    refreshing,
+  };
+}

@@ -1,0 +1,19 @@
+import type { Endpoint, InputOf, ReplyOf } from "@staydesk/domain/common/endpoint";
+import { urlOf } from "@/api/wire";
+import { callServer } from "@/stores/server";
+import { useCached, type Query, type QueryOptions } from "./useCached";
+
+export type { Query };
+
+export function useQuery<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  options: QueryOptions = {}
+): Query<ReplyOf<E>> {
+  return useCached(
+    endpoint,
+    urlOf(endpoint, input),
+    (cached) => callServer(endpoint, input, { background: cached !== undefined }),
+    options
+  );
+}

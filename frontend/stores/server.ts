@@ -1,0 +1,73 @@
+import { refreshTokens } from "@staydesk/domain/accounts/signInEndpoints";
+import type { Endpoint, InputOf } from "@staydesk/domain/common/endpoint";
+import { Refusal } from "@staydesk/domain/refusal";
+import type { ApiClient, CallOptions } from "@/api/apiClient";
+import { CallFailure, hasCode } from "@/api/errors";
+import { inTurn } from "@/services/inTurn";
+import { clientKind, isBrowser } from "@/services/platform";
+import { reach } from "./connection";
+import { endSession, setTokens, signedInUserId, storedPresence, useSessionStore } from "./session";
+
+type Send<Reply> = (client: ApiClient, options: CallOptions) => Promise<Reply>;
+
+const session = useSessionStore.getState;
+
+/** One try. Whatever comes back after a sign-out, or to the next user, is dropped. */
+async function attempt<Reply>(epoch: number, send: Send<Reply>) {
+  const stopIfLate = () => {
+    if (session().epoch !== epoch) throw new CallFailure("signed_out");
+  };
+  stopIfLate();
+  const accessToken = session().tokens?.accessToken;
+  return reach((client, signal) => send(client, { accessToken, signal })).finally(stopIfLate);
+}
+
+let renewal: { epoch: number; done: Promise<void> } | undefined;
+
+/** One refresh serves every call that waits for it. Tabs take turns, as they share the cookie. */
+export function renewTokens(epoch = session().epoch): Promise<void> {
+  if (renewal?.epoch === epoch) return renewal.done;
+  const done = inTurn("refresh", async () => {
+    const userId = signedInUserId();
+    // Another tab may have put another user's cookie in place of ours.
+    if (isBrowser && userId && (await storedPresence.read())?.userId !== userId) {
+      throw new CallFailure("signed_out");
+    }
+    const body = { refreshToken: session().tokens?.refreshToken, client: clientKind } as const;
+    await setTokens(
+      await attempt(epoch, (client, { signal }) => client.call(refreshTokens, { body }, { signal }))
+    );
+  }).finally(() => {
+    if (renewal?.done === done) renewal = undefined;
+  });
+  renewal = { epoch, done };
+  return done;
+}
+
+async function authorized<Reply>(send: Send<Reply>): Promise<Reply> {
+  const { epoch, tokens } = session();
+  if (!tokens) return attempt(epoch, send);
+  try {
+    return await attempt(epoch, send).catch(async (error: unknown) => {
+      if (!hasCode(error, "token_expired")) throw error;
+      if (session().tokens === tokens) await renewTokens(epoch);
+      return attempt(epoch, send);
+    });
+  } catch (error) {
+    if (error instanceof Refusal && session().epoch === epoch) {
+      if (error.code === "token_expired") void endSession("expired");
+      if (error.status === 403) void endSession("restricted");
+    }
+    throw error;
+  }
+}
+
+/** Calls the server as whoever is signed in: a 401 gets one refresh and one retry, a 403 signs out. */
+export const callServer = <E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  extras: Pick<CallOptions, "background" | "idempotencyKey"> = {}
+) => authorized((client, options) => client.call(endpoint, input, { ...options, ...extras }));
+
+export const downloadFromServer = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
+  authorized((client, options) => client.download(endpoint, input, options));

@@ -1,0 +1,101 @@
+import { meSchema, type Me } from "@staydesk/domain/accounts/schemas";
+import {
+  getMe,
+  refreshTokens,
+  signOut,
+  tokensSchema,
+  type SignedIn,
+  type Tokens,
+} from "@staydesk/domain/accounts/signInEndpoints";
+import { IDLE_LIMIT } from "@staydesk/domain/accounts/signInLimits";
+import { hasCode } from "@/api/errors";
+import { clientKind, isBrowser } from "@/services/platform";
+import { startCountingIdleTime } from "./activity";
+import { openOfflineCopy, wipeCache } from "./cache";
+import { reach } from "./connection";
+import { callServer, renewTokens } from "./server";
+import {
+  endSession,
+  setMe,
+  setTokens,
+  storedMe,
+  storedPresence,
+  storedTokens,
+  useSessionStore,
+} from "./session";
+
+async function enter(me: Me, activeAt: number) {
+  await openOfflineCopy(me.user.id);
+  startCountingIdleTime(activeAt);
+  setMe(me);
+  useSessionStore.setState(({ epoch }) => ({
+    status: "signedIn",
+    endReason: undefined,
+    epoch: epoch + 1,
+  }));
+}
+
+/** Starts a sign-in from the reply of any call that issues tokens. */
+export async function beginSession(reply: SignedIn) {
+  if (useSessionStore.getState().status === "signedIn") await endSession("by_hand");
+  const activeAt = Date.now();
+  await Promise.allSettled([
+    wipeCache(),
+    setTokens(tokensSchema.parse(reply)),
+    storedPresence.write({ userId: reply.user.id, activeAt }),
+  ]);
+  await enter(meSchema.parse(reply), activeAt);
+}
+
+/** Picks up the last sign-in at launch. It rejects only in a browser that cannot reach the server. */
+export async function resumeSession() {
+  const presence = await storedPresence.read();
+  // iOS keeps the secure store across a reinstall, so tokens alone prove nothing.
+  if (!presence) return endSession();
+  if (Date.now() - presence.activeAt >= IDLE_LIMIT) return endSession("idle");
+  return isBrowser ? resumeFromCookie(presence.activeAt) : resumeFromDevice(presence.activeAt);
+}
+
+async function resumeFromDevice(activeAt: number) {
+  const [tokens, me] = await Promise.all([storedTokens.read(), storedMe.read()]);
+  if (!tokens || !me) return endSession();
+  useSessionStore.setState({ tokens });
+  await enter(me, activeAt);
+  void refreshMe();
+}
+
+async function resumeFromCookie(activeAt: number) {
+  try {
+    await renewTokens();
+    await enter(await callServer(getMe, {}, { background: true }), activeAt);
+  } catch (error) {
+    if (hasCode(error, "token_expired")) return endSession("expired");
+    if (hasCode(error, "access_restricted")) return endSession("restricted");
+    throw error;
+  }
+}
+
+/** Learns of a changed role or company name. If it fails, the last known ones stay. */
+export async function refreshMe() {
+  if (useSessionStore.getState().status !== "signedIn") return;
+  await callServer(getMe, {}, { background: true }).then(setMe, () => {});
+}
+
+async function endOnServer({ accessToken, refreshToken }: Tokens) {
+  const end = (token: string) =>
+    reach((client, signal) => client.call(signOut, {}, { accessToken: token, signal }));
+  try {
+    await end(accessToken);
+  } catch (error) {
+    if (!hasCode(error, "token_expired")) throw error;
+    const body = { refreshToken, client: clientKind } as const;
+    const fresh = await reach((client, signal) => client.call(refreshTokens, { body }, { signal }));
+    await end(fresh.accessToken);
+  }
+}
+
+/** Signs out at once, even offline: the server then ends the sign-in when it goes idle. */
+export async function signOutByHand() {
+  const { tokens } = useSessionStore.getState();
+  await Promise.allSettled([endSession("by_hand"), tokens && endOnServer(tokens)]);
+}
