@@ -64,7 +64,8 @@ export function usePagedQuery<E extends PagedEndpoint>(
     await pendingLoad(url);
     const list = cachedList();
     const cursor = list?.nextCursor;
-    if (cursor) await loadIntoCache(url, async () => append(list, await fetchPage({ cursor }, false)));
+    if (cursor)
+      await loadIntoCache(url, async () => append(list, await fetchPage({ cursor }, false)));
     setLoadingMore(false);
   }
 

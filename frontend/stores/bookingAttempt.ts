@@ -62,7 +62,10 @@ async function bookOnce(input: InputOf<typeof createReservation>): Promise<Booke
   await stored.write(idempotencyKey);
   useBookingAttemptStore.setState({ lastInput: asked });
   try {
-    return { reservation: await save(createReservation, input, { idempotencyKey }), earlier: false };
+    return {
+      reservation: await save(createReservation, input, { idempotencyKey }),
+      earlier: false,
+    };
   } catch (error) {
     const winner = hasCode(error, "idempotency_mismatch") && (await lookUp(idempotencyKey));
     if (winner) return { reservation: winner, earlier: true };

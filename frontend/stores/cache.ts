@@ -43,7 +43,10 @@ function newestFirst(entries: Cache["entries"]) {
 
 export function putInCache(url: string, data: unknown) {
   useCacheStore.setState(({ entries, errors: { [url]: _, ...errors } }) => {
-    const { records, searches } = newestFirst({ ...entries, [url]: { data, loadedAt: Date.now() } });
+    const { records, searches } = newestFirst({
+      ...entries,
+      [url]: { data, loadedAt: Date.now() },
+    });
     return { entries: Object.fromEntries([...records, ...searches]), errors };
   });
 }
