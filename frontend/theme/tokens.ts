@@ -10,14 +10,20 @@ export const TOUCH_TARGET = 44;
 
 export const iconSize = { xs: 12, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
+export const size = { marker: 28, bar: 12 } as const;
+
 export const width = {
   /** From here on, tabs become a sidebar, cards become tables and sheets become popovers. */
   wide: 768,
+  /** From here on, there is room beside the sidebar for two panes or a full table. */
+  desk: 1100,
   sidebar: 230,
   content: 1200,
   form: 880,
   dialog: 440,
-  popover: 320,
+  roomyDialog: 620,
+  menu: 260,
+  calendar: 332,
 } as const;
 
 export const duration = { quick: 140, calm: 180 } as const;

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "./EmptyState";
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry?: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title ?? t("common.failed")}
+      message={message}
+      action={onRetry && { label: t("common.retry"), icon: "refresh", onPress: onRetry }}
+    />
+  );
+}

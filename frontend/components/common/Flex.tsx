@@ -1,0 +1,22 @@
+import { View, type ViewProps, type ViewStyle } from "react-native";
+import { space, type Space } from "@/theme/tokens";
+import { styles } from "./Flex.styles";
+
+interface FlexProps extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle["alignItems"];
+  justify?: ViewStyle["justifyContent"];
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+}
+
+export function Column({ gap, align, justify, fill, style, ...rest }: FlexProps) {
+  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
+  return <View style={[layout, fill && styles.fill, style]} {...rest} />;
+}
+
+export function Row({ wrap, style, ...rest }: FlexProps & { wrap?: boolean }) {
+  return (
+    <Column gap="sm" align="center" style={[styles.row, wrap && styles.wrap, style]} {...rest} />
+  );
+}

@@ -1,0 +1,46 @@
+import { Platform } from "react-native";
+
+export interface Shortcut {
+  /** One key, or two in a row, named as in `KeyboardEvent.key`. */
+  keys: [string] | [string, string];
+  label: string;
+  run: () => void;
+}
+
+type Source = () => Shortcut[];
+
+const SEQUENCE_PAUSE = 1500;
+const sources = { screen: new Set<Source>(), app: new Set<Source>() };
+let previous = { key: "", at: 0 };
+
+/** A screen's shortcut hides the app's on the same keys. */
+export function activeShortcuts(): Shortcut[] {
+  const all = [...sources.screen, ...sources.app].flatMap((source) => source());
+  return all.filter(
+    ({ keys }, index) => all.findIndex((other) => other.keys.join() === keys.join()) === index
+  );
+}
+
+const isTypingOrInDialog = ({ target }: KeyboardEvent) =>
+  (target instanceof Element && target.matches("input, textarea")) ||
+  document.querySelector("[aria-modal]") !== null;
+
+function onKeyDown(event: KeyboardEvent) {
+  if (event.ctrlKey || event.metaKey || event.altKey || isTypingOrInDialog(event)) return;
+  const lead = event.timeStamp - previous.at < SEQUENCE_PAUSE ? previous.key : "";
+  const shortcuts = activeShortcuts();
+  const match =
+    shortcuts.find(({ keys }) => keys[0] === lead && keys[1] === event.key) ??
+    shortcuts.find(({ keys }) => keys.length === 1 && keys[0] === event.key);
+  previous = { key: match ? "" : event.key, at: event.timeStamp };
+  if (!match) return;
+  event.preventDefault();
+  match.run();
+}
+
+if (Platform.OS === "web") document.addEventListener("keydown", onKeyDown);
+
+export function registerShortcuts(scope: keyof typeof sources, source: Source) {
+  sources[scope].add(source);
+  return () => void sources[scope].delete(source);
+}
