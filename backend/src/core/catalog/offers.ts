@@ -1,0 +1,41 @@
+import type { Offer } from "@staydesk/domain/catalog/schemas";
+import type { Stay } from "@staydesk/domain/catalog/stay";
+import { plusDays, type CalendarDate } from "@staydesk/domain/common/dates";
+import { scale, toAmount, type MinorUnits } from "@staydesk/domain/common/money";
+import type { Context } from "../context";
+import { findHotel, requireCheckInAhead } from "./hotels";
+import { priceOffers, type PricedOffer } from "./priceOffers";
+import type { TakenRooms } from "./stock";
+
+export const nightsView = (checkIn: CalendarDate, rates: MinorUnits[], currency: string) =>
+  rates.map((rate, night) => ({ date: plusDays(checkIn, night), rate: toAmount(rate, currency) }));
+
+export function offerView({ hotelId, rates, total, ...offer }: PricedOffer, stay: Stay): Offer {
+  return {
+    ...offer,
+    refundable: offer.freeCancelUntil !== null,
+    nights: nightsView(stay.checkIn, rates, offer.currency),
+    nightlyRate: toAmount(scale(total, 1, rates.length * stay.rooms), offer.currency),
+    total: toAmount(total, offer.currency),
+  };
+}
+
+/** The company's own currency first, then by code. */
+export const byCurrency = (preferred: string) => (a: string, b: string) =>
+  Number(b === preferred) - Number(a === preferred) || a.localeCompare(b);
+
+export async function hotelOffers(
+  { db, company, now }: Context,
+  hotelId: string,
+  stay: Stay,
+  own?: TakenRooms
+) {
+  const hotel = await findHotel(db, hotelId);
+  requireCheckInAhead(hotel.timezone, stay.checkIn, now);
+  const compareCurrencies = byCurrency(company.defaultCurrency);
+  const offers = (await priceOffers(db, { hotelId }, stay, own)).sort(
+    (a, b) =>
+      compareCurrencies(a.currency, b.currency) || a.total - b.total || a.id.localeCompare(b.id)
+  );
+  return { hotel, offers: offers.map((offer) => offerView(offer, stay)) };
+}

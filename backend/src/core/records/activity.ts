@@ -1,0 +1,28 @@
+import type { ActivityAction } from "@staydesk/domain/activity";
+import { newId } from "#infrastructure/ids";
+import type { CompanyContext } from "../context";
+
+export interface ActivityEntry {
+  action: ActivityAction;
+  subjectId?: string;
+  /** A number, role or status. Never a secret, and never a guest's or client's data. */
+  detail?: string;
+  /** The network address that the call came from. */
+  address?: string;
+  /** Default: the context's user. */
+  actorId?: string;
+}
+
+/** The trail's only writer. Nothing updates or deletes its rows. */
+export const recordActivity = ({ scope, user, now }: CompanyContext, entry: ActivityEntry) =>
+  scope
+    .insert("activity", {
+      id: newId(),
+      actorId: entry.actorId ?? user?.id ?? null,
+      action: entry.action,
+      subjectId: entry.subjectId ?? null,
+      detail: entry.detail ?? null,
+      address: entry.address ?? null,
+      at: now,
+    })
+    .execute();

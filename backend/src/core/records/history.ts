@@ -1,0 +1,43 @@
+import type { StatusEvent } from "@staydesk/domain/common/history";
+import type { CompanyScope } from "#infrastructure/database/scope";
+import type { RecordKind } from "#infrastructure/database/tables/records";
+import { newId } from "#infrastructure/ids";
+import type { CompanyContext } from "../context";
+
+interface NewStatusEvent {
+  entityType: RecordKind;
+  entityId: string;
+  fromStatus: string | null;
+  toStatus: string;
+  changes?: string[];
+}
+
+export const recordStatusEvent = (
+  { scope, user, now }: CompanyContext,
+  { changes = [], ...event }: NewStatusEvent
+) =>
+  scope
+    .insert("statusEvents", {
+      ...event,
+      id: newId(),
+      byUser: user?.id ?? null,
+      at: now,
+      changes: JSON.stringify(changes),
+    })
+    .execute();
+
+/** Oldest first. */
+export async function historyOf(scope: CompanyScope, entityId: string): Promise<StatusEvent[]> {
+  const events = await scope
+    .select("statusEvents")
+    .leftJoin("users", (join) =>
+      join
+        .onRef("users.companyId", "=", "statusEvents.companyId")
+        .onRef("users.id", "=", "statusEvents.byUser")
+    )
+    .select(["fromStatus", "toStatus", "byUser", "users.fullName as byName", "at", "changes"])
+    .where("entityId", "=", entityId)
+    .orderBy("statusEvents.id")
+    .execute();
+  return events.map((event) => ({ ...event, changes: JSON.parse(event.changes) }));
+}

@@ -1,0 +1,70 @@
+import { foldedWords } from "@staydesk/domain/common/text";
+import { sql, type Expression, type SqlBool } from "kysely";
+import type { CompanyScope } from "#infrastructure/database/scope";
+
+/** Longer words are indexed by their start, and told apart by the record's own text. */
+const INDEXED_LENGTH = 24;
+
+/** Past this many matches, walking the list in order fills a page sooner than fetching them all. */
+const FEW_MATCHES = 2000;
+
+const LAST_CHARACTER = "\u{10ffff}";
+
+const indexed = (word: string) => [...word].slice(0, INDEXED_LENGTH).join("");
+const indexedWords = (searchText: string) => new Set(searchText.match(/\S+/g)?.map(indexed));
+
+/** What a record keeps in its `searchText` column. */
+export const searchTextOf = (...texts: string[]): string =>
+  [...new Set(foldedWords(texts.join(" ")))].join(" ");
+
+/** Brings the word index in line with a record's `searchText`. */
+export async function indexWords(
+  scope: CompanyScope,
+  { kind, recordId }: { kind: string; recordId: string },
+  searchText: string,
+  previousText = ""
+) {
+  const [words, previous] = [indexedWords(searchText), indexedWords(previousText)];
+  const gone = [...previous].filter((word) => !words.has(word));
+  const added = [...words].filter((word) => !previous.has(word));
+  if (gone.length > 0) {
+    await scope
+      .delete("searchWords")
+      .where((row) => row.and({ kind, recordId }))
+      .where("word", "in", gone)
+      .execute();
+  }
+  if (added.length > 0) {
+    await scope.insert("searchWords", ...added.map((word) => ({ kind, word, recordId }))).execute();
+  }
+}
+
+const recordsWithPrefix = (scope: CompanyScope, kind: string, word: string) =>
+  scope
+    .select("searchWords")
+    .select("recordId")
+    .where("kind", "=", kind)
+    .where("word", ">=", indexed(word))
+    .where("word", "<", indexed(word) + LAST_CHARACTER);
+
+/** A condition on `table`, which has `id` and `searchText`: each typed word begins a word of it. */
+export async function matchingWords(
+  scope: CompanyScope,
+  { kind, table }: { kind: string; table: string },
+  typed: string
+): Promise<Expression<SqlBool>> {
+  const words = [...new Set(foldedWords(typed))].sort((a, b) => b.length - a.length);
+  // Folded words hold only letters and digits, so none can act as a LIKE wildcard.
+  const conditions = words.map(
+    (word) => sql`(' ' || ${sql.ref(`${table}.searchText`)}) like ${`% ${word}%`}`
+  );
+
+  for (const word of words) {
+    const matches = recordsWithPrefix(scope, kind, word);
+    const isCommon = await matches.limit(1).offset(FEW_MATCHES).executeTakeFirst();
+    if (isCommon) continue;
+    conditions.unshift(sql`${sql.ref(`${table}.id`)} in ${matches}`);
+    break;
+  }
+  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;
+}

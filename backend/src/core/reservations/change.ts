@@ -1,0 +1,43 @@
+import { Refusal } from "@staydesk/domain/refusal";
+import { canBecome } from "@staydesk/domain/reservations/rules";
+import type { ReservationChange } from "@staydesk/domain/reservations/schemas";
+import type { ReservationRow } from "#infrastructure/database/tables/reservations";
+import type { CompanyContext, Context } from "../context";
+import { recordStatusEvent } from "../records/history";
+import { findReservationRow } from "./visibility";
+
+/** The reservation that the user means to change, provided that they saw its latest version. */
+export async function findForChange(context: Context, id: string, version: number) {
+  const row = await findReservationRow(context, id);
+  if (row.version !== version) throw new Refusal("version_conflict");
+  return row;
+}
+
+/** A hold past its time, or a stay past its check-out, has ended even before the job says so. */
+export function requireLive({ dueAt }: ReservationRow, { now }: CompanyContext) {
+  if (dueAt === null || dueAt <= now) throw new Refusal("invalid_state");
+}
+
+/** The one way a reservation changes: by its state rules, from the version read, with an event. */
+export async function changeReservation(
+  context: CompanyContext,
+  row: ReservationRow,
+  columns: Partial<ReservationRow>,
+  changes: ReservationChange[] = []
+) {
+  if (columns.status && !canBecome(row.status, columns.status)) throw new Refusal("invalid_state");
+  await context.scope
+    .update("reservations")
+    .set({ ...columns, version: row.version + 1, updatedAt: context.now })
+    .where("id", "=", row.id)
+    .where("version", "=", row.version)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => new Refusal("version_conflict"));
+  await recordStatusEvent(context, {
+    entityType: "reservation",
+    entityId: row.id,
+    fromStatus: row.status,
+    toStatus: columns.status ?? row.status,
+    changes,
+  });
+}

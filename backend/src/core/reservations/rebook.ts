@@ -1,0 +1,53 @@
+import type { StayDates } from "@staydesk/domain/catalog/stay";
+import { dayIn } from "@staydesk/domain/common/dates";
+import { toAmount } from "@staydesk/domain/common/money";
+import type { Rebooking } from "@staydesk/domain/reservations/inputs";
+import { hasEnded } from "@staydesk/domain/reservations/rules";
+import type { ReservationRow } from "#infrastructure/database/tables/reservations";
+import { lockCompany } from "../accounts/lockCompany";
+import { findHotel, lockHotel } from "../catalog/hotels";
+import { hotelOffers } from "../catalog/offers";
+import type { Context } from "../context";
+import { book, findOffer } from "./book";
+import { agreedCharge, endAsCancelled } from "./cancel";
+import { findForChange } from "./change";
+import { guestsOf } from "./guests";
+import { findReservationRow } from "./visibility";
+
+export async function rebookOffers(context: Context, id: string, dates: StayDates) {
+  const row = await findReservationRow(context, id);
+  const own = hasEnded(row.status) ? undefined : row;
+  return hotelOffers(context, row.hotelId, { ...row, ...dates }, own);
+}
+
+/** A price quoted to the client stands for as long as it is a price for the same stay. */
+function standingQuote(
+  old: ReservationRow,
+  next: StayDates & { hotelId: string; currency: string }
+) {
+  const isSameStay = (["hotelId", "currency", "checkIn", "checkOut"] as const).every(
+    (field) => old[field] === next[field]
+  );
+  return old.markup === null && isSameStay ? toAmount(old.sellingPrice, old.currency) : undefined;
+}
+
+/** Books the replacement and cancels the old stay in the caller's transaction. A hold stays a hold. */
+export async function rebook(context: Context, id: string, input: Rebooking) {
+  const { db, scope, now } = context;
+  const old = await findForChange(context, id, input.version);
+  const offer = await findOffer(db, input.offerId);
+  const hold = old.status === "pending";
+
+  if (hold) await lockCompany(context);
+  for (const hotelId of [old.hotelId, offer.hotelId].sort()) await lockHotel(db, hotelId);
+  const { timezone } = await findHotel(db, old.hotelId);
+  const charge = agreedCharge(old, dayIn(timezone, now), input);
+
+  const { rooms, adults, visibility, clientReference, notes } = old;
+  const carried = { rooms, adults, visibility, clientReference, notes, hold };
+  const sellingPrice = input.sellingPrice ?? standingQuote(old, { ...offer, ...input });
+  const guests = await guestsOf(scope, id);
+  const newId = await book(context, { ...input, ...carried, guests, sellingPrice }, old);
+  await endAsCancelled(context, old, charge, newId);
+  return newId;
+}

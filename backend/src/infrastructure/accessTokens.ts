@@ -1,0 +1,40 @@
+import { subtle } from "node:crypto";
+import { MINUTE, plusTime, type Instant } from "@staydesk/domain/common/dates";
+import { Refusal } from "@staydesk/domain/refusal";
+import { errors, jwtVerify, SignJWT } from "jose";
+import type { Database } from "./database/database";
+import { loadSecret } from "./secrets";
+
+const LIFETIME = 10 * MINUTE;
+
+/** An access token names a sign-in and nothing else: role and status are read on every call. */
+export async function loadAccessTokens(db: Database) {
+  const key = await subtle.importKey(
+    "raw",
+    await loadSecret(db, "access-tokens"),
+    { name: "HMAC", hash: "SHA-256" },
+    false,
+    ["sign", "verify"]
+  );
+
+  return {
+    issue: (signInId: string, now: Instant): Promise<string> =>
+      new SignJWT({ sid: signInId })
+        .setProtectedHeader({ alg: "HS256" })
+        .setExpirationTime(new Date(plusTime(now, LIFETIME)))
+        .sign(key),
+
+    async signInIdOf(token: string, now: Instant): Promise<string> {
+      try {
+        const options = { algorithms: ["HS256"], currentDate: new Date(now) };
+        return (await jwtVerify<{ sid: string }>(token, key, options)).payload.sid;
+      } catch (error) {
+        throw new Refusal(
+          error instanceof errors.JWTExpired ? "token_expired" : "access_restricted"
+        );
+      }
+    },
+  };
+}
+
+export type AccessTokens = Awaited<ReturnType<typeof loadAccessTokens>>;

@@ -1,0 +1,179 @@
+import { DAY } from "@staydesk/domain/common/dates";
+import { describe, expect, test } from "vitest";
+import { bookingOf, leadGuests, reserve, roomsLeft, startAgency } from "../support/bookings";
+import { addHotel, addOffer, setRates } from "../support/catalog";
+import { addCompany } from "../support/people";
+
+const THREE_NIGHTS = { checkOut: "2027-03-13" };
+
+describe("confirming", () => {
+  test("takes the rooms, freezes the terms and starts the history", async () => {
+    const { server, agent, offer } = await startAgency({ offer: { freeCancelDays: 2 } });
+    const { id, number } = await reserve(agent, offer, { clientReference: " PO-7 " });
+    await setRates(server, offer, { rates: ["150", "150"], freeCancelDays: 9 });
+
+    expect(number).toMatch(/^[2-9A-HJ-NP-Z]{8}$/);
+    expect(await roomsLeft(agent, offer)).toBe(4);
+    expect((await agent.get(`/reservations/${id}`)).body).toMatchObject({
+      status: "confirmed",
+      totalPrice: "200.00",
+      freeCancelUntil: "2027-03-08",
+      clientReference: "PO-7",
+      nights: [
+        { date: "2027-03-10", rate: "100.00" },
+        { date: "2027-03-11", rate: "100.00" },
+      ],
+      history: [{ fromStatus: null, toStatus: "confirmed", byUser: agent.id }],
+    });
+  });
+
+  test.each([
+    ["EUR", ["100.10", "100.20", "100.30"], 3, "901.80"],
+    ["KWD", ["42.755", "42.755", "42.755"], 2, "256.530"],
+    ["JPY", ["10000", "10000", "10000"], 1, "30000"],
+  ])("totals %s exactly", async (currency, rates, rooms, expectedTotal) => {
+    const { agent, offer } = await startAgency({ offer: { currency, rates } });
+    const booked = await reserve(agent, offer, { ...THREE_NIGHTS, rooms, expectedTotal });
+    expect(booked.totalPrice).toBe(expectedTotal);
+  });
+
+  test("adds the default markup, rounded half up once", async () => {
+    const options = { company: { defaultMarkup: 1250 }, offer: { rates: ["100.02", "100.02"] } };
+    const { agent, offer } = await startAgency(options);
+    expect((await reserve(agent, offer, { expectedTotal: "200.04" })).sellingPrice).toBe("225.05");
+  });
+
+  test.each([
+    ["higher", { rates: ["110", "100"] }, "210.00", "2027-03-10"],
+    ["lower", { rates: ["90", "100"] }, "190.00", "2027-03-10"],
+    ["stricter", { freeCancelDays: 3 }, "200.00", "2027-03-07"],
+  ])("books nothing when the terms became %s", async (_, change, total, freeCancelUntil) => {
+    const { server, agent, offer } = await startAgency();
+    await setRates(server, offer, change);
+    const shown = bookingOf(offer, { expectedFreeCancelUntil: "2027-03-10" });
+
+    expect(await agent.post("/reservations", shown)).toMatchObject({
+      status: 409,
+      body: { code: "price_changed", total, freeCancelUntil },
+    });
+    expect((await agent.get("/reservations")).body.items).toEqual([]);
+    expect(await roomsLeft(agent, offer)).toBe(5);
+  });
+
+  test("does not need the check-out night", async () => {
+    const { server, agent, offer } = await startAgency();
+    await setRates(server, offer, { from: "2027-03-12", rates: ["100"], allotment: 0 });
+    await reserve(agent, offer);
+    const longer = bookingOf(offer, { ...THREE_NIGHTS, expectedTotal: "300.00" });
+    expect((await agent.post("/reservations", longer)).body.code).toBe("unavailable");
+  });
+
+  test.each([
+    ["an unpriced night", { rates: ["100", null, "100"] }],
+    ["a room too small", { maxAdults: 1 }],
+  ])("is unavailable with %s", async (_, options) => {
+    const { agent, offer } = await startAgency({ offer: options });
+    expect((await agent.post("/reservations", bookingOf(offer))).body.code).toBe("unavailable");
+  });
+
+  test("goes by the hotel's day", async () => {
+    const { server, agent, offer } = await startAgency({ now: "2027-03-11T03:00:00.000Z" });
+    const losAngeles = await addHotel(server, { timezone: "America/Los_Angeles" });
+    await reserve(agent, await addOffer(server, losAngeles));
+    expect(await agent.post("/reservations", bookingOf(offer))).toMatchObject({
+      status: 400,
+      body: { fields: { checkIn: "Check-in must be today or later" } },
+    });
+  });
+
+  test("counts one night across a clock change", async () => {
+    const { server, agent } = await startAgency();
+    const berlin = await addHotel(server, { timezone: "Europe/Berlin" });
+    const offer = await addOffer(server, berlin, { from: "2027-10-30" });
+    const stay = { checkIn: "2027-10-31", checkOut: "2027-11-01", expectedTotal: "100" };
+    expect((await reserve(agent, offer, stay)).nights).toEqual([
+      { date: "2027-10-31", rate: "100.00" },
+    ]);
+  });
+
+  test("sells the last five rooms once among 100 confirms from two companies", async () => {
+    const { server, agent, offer } = await startAgency();
+    const rival = (await addCompany(server)).agent;
+    const replies = await Promise.all(
+      Array.from({ length: 100 }, (_, n) =>
+        (n % 2 ? agent : rival).post("/reservations", bookingOf(offer))
+      )
+    );
+    expect(replies.filter(({ status }) => status === 201)).toHaveLength(5);
+    expect(replies.filter(({ body }) => body.code === "unavailable")).toHaveLength(95);
+  });
+
+  test.each([
+    ["checkOut", { checkOut: "2027-03-10" }],
+    ["checkOut", { checkOut: "2027-04-10" }],
+    ["checkIn", { checkIn: "2027-02-30" }],
+    ["rooms", { rooms: 10, guests: leadGuests(9) }],
+    ["adults", { adults: 0 }],
+    ["expectedTotal", { expectedTotal: 200 }],
+    ["guests", { rooms: 2, guests: leadGuests(1) }],
+    ["guests", { guests: [...leadGuests(1), ...leadGuests(1)] }],
+    ["guests.0.fullName", { guests: leadGuests(1, "  ") }],
+    ["notes", { notes: "a\u0000b" }],
+    ["sellingPrice", { sellingPrice: "250.001" }],
+  ])("names a bad %s and changes nothing", async (field, fault) => {
+    const { agent, offer } = await startAgency();
+    const { status, body } = await agent.post("/reservations", bookingOf(offer, fault));
+    expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
+    expect(await roomsLeft(agent, offer)).toBe(5);
+  });
+});
+
+describe("an idempotency key", () => {
+  const key = { "idempotency-key": "tap-1" };
+
+  test("books once however often, and however soon, the call is repeated", async () => {
+    const { agent, offer } = await startAgency();
+    const confirm = () => agent.post("/reservations", bookingOf(offer), key);
+    const replies = await Promise.all([confirm(), confirm(), confirm()]);
+    for (const reply of replies)
+      expect(reply).toMatchObject({ status: 201, body: replies[0].body });
+    expect(await roomsLeft(agent, offer)).toBe(4);
+  });
+
+  test("is refused with another body, and belongs to one user", async () => {
+    const { agent, colleague, offer } = await startAgency();
+    await agent.post("/reservations", bookingOf(offer), key);
+    const other = bookingOf(offer, { notes: "Late arrival" });
+    expect((await agent.post("/reservations", other, key)).body.code).toBe("idempotency_mismatch");
+    expect((await colleague.get("/reservations/attempts/tap-1")).status).toBe(404);
+    expect((await colleague.post("/reservations", other, key)).status).toBe(201);
+  });
+
+  test("is not used up by a refusal", async () => {
+    const { agent, offer } = await startAgency();
+    await agent.post("/reservations", bookingOf(offer, { expectedTotal: "1" }), key);
+    expect((await agent.get("/reservations/attempts/tap-1")).status).toBe(404);
+    expect((await agent.post("/reservations", bookingOf(offer), key)).status).toBe(201);
+  });
+
+  test("of a booking outlives pruning, while an amendment's does not", async () => {
+    const { server, agent, offer } = await startAgency();
+    const { body: booked } = await agent.post("/reservations", bookingOf(offer), key);
+    const amend = () =>
+      agent.patch(
+        `/reservations/${booked.id}`,
+        { version: 1, notes: "x" },
+        { "idempotency-key": "a" }
+      );
+    await amend();
+
+    server.advance(7 * DAY);
+    await server.runJobs();
+    expect((await amend()).status).toBe(200);
+
+    server.advance(1);
+    await server.runJobs();
+    expect((await amend()).body.code).toBe("version_conflict");
+    expect((await agent.get("/reservations/attempts/tap-1")).body.id).toBe(booked.id);
+  });
+});
