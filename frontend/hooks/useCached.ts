@@ -1,5 +1,5 @@
 import type { Endpoint, ReplyOf } from "@staydesk/domain/common/endpoint";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import type { ApiError } from "@/api/errors";
 import { asReply } from "@/api/wire";
 import { isInForeground } from "@/services/foreground";
@@ -56,13 +56,17 @@ export function useCached<E extends Endpoint>(
   const data = keepPrevious && enabled && online && !error ? latest : current;
 
   const load = () => loadIntoCache(url, () => fetch(current));
-  const loadByItself = useEffectEvent(load);
+  // Not `useEffectEvent`, which React 19.2 never updates inside a memoised component.
+  const latestLoad = useRef(load);
+  useEffect(() => {
+    latestLoad.current = load;
+  });
 
   useEffect(() => {
     if (!shown || !online) return;
-    void loadByItself();
+    void latestLoad.current();
     if (!pollEvery) return;
-    const timer = setInterval(() => isInForeground() && loadByItself(), pollEvery);
+    const timer = setInterval(() => isInForeground() && latestLoad.current(), pollEvery);
     return () => clearInterval(timer);
   }, [url, revision, shown, online, pollEvery]);
 

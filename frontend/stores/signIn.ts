@@ -12,6 +12,7 @@ import { hasCode } from "@/api/errors";
 import { clientKind, isBrowser } from "@/services/platform";
 import { startCountingIdleTime } from "./activity";
 import { openOfflineCopy, wipeCache } from "./cache";
+import { dropQueue } from "./commentQueue";
 import { reach } from "./connection";
 import { callServer, renewTokens } from "./server";
 import {
@@ -96,6 +97,7 @@ async function endOnServer({ accessToken, refreshToken }: Tokens) {
 
 /** Signs out at once, even offline: the server then ends the sign-in when it goes idle. */
 export async function signOutByHand() {
-  const { tokens } = useSessionStore.getState();
-  await Promise.allSettled([endSession("by_hand"), tokens && endOnServer(tokens)]);
+  const { me, tokens } = useSessionStore.getState();
+  if (!me || !tokens) return;
+  await Promise.allSettled([endSession("by_hand"), dropQueue(me.user.id), endOnServer(tokens)]);
 }

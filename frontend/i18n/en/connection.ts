@@ -1,1 +1,35 @@
-export const connection = {} as const;
+export const connection = {
+  offline: "Offline",
+  loadedAt: "Showing what was loaded at {{time}}",
+  reconnects: "Staydesk reconnects by itself",
+  needsConnection: "This needs a connection",
+  notLoaded: "Not available offline",
+  notLoadedHelp: "This will load as soon as you are back online.",
+  notFound: "Not found",
+  notRefreshed: "This may be out of date",
+  recovered: {
+    title: "Your reservation went through",
+    message: "{{hotel}}, booking number {{number}}",
+    view: "View",
+  },
+  idle: {
+    title: "Still there?",
+    message_one: "For your security, you will be signed out in {{count}} second.",
+    message_other: "For your security, you will be signed out in {{count}} seconds.",
+    announcement: "You will be signed out in a minute unless you continue working.",
+    stay: "Stay signed in",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out and discard?",
+    unsent_one: "{{count}} comment has not been sent. Signing out discards it.",
+    unsent_other: "{{count}} comments have not been sent. Signing out discards them.",
+    confirm: "Discard and sign out",
+    cancel: "Stay signed in",
+  },
+  crash: {
+    title: "Something went wrong",
+    message: "Your saved work is safe. Restart Staydesk to carry on.",
+    restart: "Restart",
+  },
+} as const;
