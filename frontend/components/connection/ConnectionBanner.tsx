@@ -1,14 +1,14 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { useOnline } from "@/hooks/useOnline";
 import { useShownDataStore } from "@/stores/shownData";
+import { formatDateTime } from "@/utils/dates";
 
 function OfflineBanner() {
   const { t } = useTranslation();
   const oldest = useShownDataStore(({ loads }) => Math.min(...loads.map(({ at }) => at)));
   const message = Number.isFinite(oldest)
-    ? t("connection.loadedAt", { time: lightFormat(oldest, "HH:mm") })
+    ? t("connection.loadedAt", { time: formatDateTime(new Date(oldest).toISOString()) })
     : t("connection.reconnects");
   return (
     <Notice

@@ -20,7 +20,7 @@ export function SignOutButton(props: Partial<ButtonProps>) {
       />
       <ConfirmDialog
         danger
-        visible={warning && unsent > 0}
+        open={warning && unsent > 0}
         title={t("connection.signOut.title")}
         message={t("connection.signOut.unsent", { count: unsent })}
         confirmLabel={t("connection.signOut.confirm")}

@@ -1,6 +1,6 @@
 export const connection = {
   offline: "Offline",
-  loadedAt: "Showing what was loaded at {{time}}",
+  loadedAt: "Last loaded {{time}}",
   reconnects: "Staydesk reconnects by itself",
   needsConnection: "This needs a connection",
   notLoaded: "Not available offline",

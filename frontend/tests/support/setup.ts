@@ -6,7 +6,10 @@ import "@/i18n/i18n";
 import { device } from "./device";
 import { listen } from "./nativeModules";
 
-jest.mock("@react-native-async-storage/async-storage", () => require("./nativeModules").asyncStorage);
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./nativeModules").asyncStorage
+);
 jest.mock("expo-secure-store", () => require("./nativeModules").secureStore);
 jest.mock("expo-network", () => require("./nativeModules").network);
 jest.mock("expo-crypto", () => require("./nativeModules").crypto);

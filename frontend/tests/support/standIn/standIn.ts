@@ -82,14 +82,16 @@ export function createStandIn() {
     callsTo: (endpoint) => calls.filter((call) => call.endpoint === endpoint),
 
     /** Calls as somebody on another device, whom forced replies do not affect. */
-    as: (person) => async (endpoint, input = {}) =>
-      readReply(
-        endpoint,
-        await handlers.get(endpoint)({
-          ...parseInput(endpoint, input),
-          user: world.users.find(({ id }) => id === person.id),
-          world,
-        })
-      ),
+    as:
+      (person) =>
+      async (endpoint, input = {}) =>
+        readReply(
+          endpoint,
+          await handlers.get(endpoint)({
+            ...parseInput(endpoint, input),
+            user: world.users.find(({ id }) => id === person.id),
+            world,
+          })
+        ),
   };
 }
