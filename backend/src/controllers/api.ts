@@ -1,9 +1,8 @@
 import rateLimit from "@fastify/rate-limit";
-import { endpoint } from "@staydesk/domain/common/endpoint";
 import { MINUTE, SECOND } from "@staydesk/domain/common/dates";
+import { getHealth } from "@staydesk/domain/common/health";
 import { Refusal } from "@staydesk/domain/refusal";
 import type { FastifyInstance } from "fastify";
-import { z } from "zod";
 import type { Platform } from "#core/platform";
 import { accountRoutes } from "./accounts";
 import { hotelRoutes } from "./hotels";
@@ -11,13 +10,6 @@ import { Routes } from "./http/routes";
 import { requestRoutes } from "./requests";
 import { reservationRoutes } from "./reservations";
 import { workflowRoutes } from "./workflow";
-
-const getHealth = endpoint({
-  method: "GET",
-  path: "/health",
-  summary: "Answers 200 while the server can reach its database",
-  reply: z.object({ status: z.literal("ok") }),
-});
 
 /** Everything under `/api`. */
 export async function api(app: FastifyInstance, { platform }: { platform: Platform }) {

@@ -1,0 +1,79 @@
+import { describe, expect, test } from "vitest";
+import { reserve, roomsLeft, startAgency } from "../support/bookings";
+import { addOffer } from "../support/catalog";
+
+const DAY_LATER = { checkIn: "2027-03-11", checkOut: "2027-03-13" };
+
+const rebook = (user, { id, version, offerId }, body = {}) =>
+  user.post(`/reservations/${id}/rebook`, {
+    version,
+    offerId,
+    ...DAY_LATER,
+    expectedTotal: "200.00",
+    ...body,
+  });
+
+describe("rebooking", () => {
+  test("over its own last room carries everything across, and the two point at each other", async () => {
+    const { agent, colleague, offer } = await startAgency({ offer: { allotment: 1 } });
+    const old = await reserve(agent, offer, { clientReference: "PO-7", notes: "Cot" });
+    const preview = await colleague.get(`/reservations/${old.id}/offers`, DAY_LATER);
+    expect(preview.body.offers).toMatchObject([{ id: offer.id, total: "200.00" }]);
+
+    const { status, body: next } = await rebook(colleague, old);
+    expect(status).toBe(201);
+    expect(next).toMatchObject({
+      ...DAY_LATER,
+      status: "confirmed",
+      ownerId: agent.id,
+      guests: old.guests,
+      clientReference: "PO-7",
+      notes: "Cot",
+      rebookedFrom: { id: old.id },
+    });
+    expect((await agent.get(`/reservations/${old.id}`)).body).toMatchObject({
+      status: "cancelled",
+      rebookedTo: { id: next.id, number: next.number },
+    });
+    expect(await roomsLeft(agent, offer, { checkOut: "2027-03-11" })).toBe(1);
+    expect(await roomsLeft(agent, offer, DAY_LATER)).toBe(0);
+  });
+
+  test.each([
+    ["price_changed", { expectedTotal: "190.00" }],
+    ["unavailable", { checkOut: "2027-03-25" }],
+    ["version_conflict", { version: 2 }],
+  ])("refused as %s leaves the old stay untouched", async (code, fault) => {
+    const { agent, offer } = await startAgency();
+    const old = await reserve(agent, offer);
+    expect((await rebook(agent, old, fault)).body.code).toBe(code);
+    expect((await agent.get("/reservations")).body.items).toMatchObject([
+      { id: old.id, version: 1 },
+    ]);
+    expect(await roomsLeft(agent, offer)).toBe(4);
+  });
+
+  test("works only where Cancel would", async () => {
+    const { server, agent, offer } = await startAgency({ offer: { refundable: false } });
+    const [first, second] = [await reserve(agent, offer), await reserve(agent, offer)];
+    expect((await rebook(agent, first)).body.code).toBe("charge_not_accepted");
+    expect((await rebook(agent, first, { acceptCharge: true })).status).toBe(201);
+    expect((await agent.get(`/reservations/${first.id}`)).body.cancellationCharge).toBe("200.00");
+
+    server.setTime("2027-03-11T10:00:00.000Z");
+    expect((await rebook(agent, second, { acceptCharge: true })).body.code).toBe("too_late");
+  });
+
+  test("keeps a quoted price for the same stay, and not for other dates", async () => {
+    const { server, agent, hotel, offer } = await startAgency();
+    const cheaper = await addOffer(server, hotel, { supplier: "Beta", rates: ["90", "90", "90"] });
+    const old = await reserve(agent, offer, { sellingPrice: "250" });
+    const sameStay = { checkIn: old.checkIn, checkOut: old.checkOut, offerId: cheaper.id };
+
+    const { body: next } = await rebook(agent, old, { ...sameStay, expectedTotal: "180.00" });
+    expect(next).toMatchObject({ totalPrice: "180.00", sellingPrice: "250.00" });
+    expect((await rebook(agent, next, { expectedTotal: "180.00" })).body.sellingPrice).toBe(
+      "180.00"
+    );
+  });
+});
