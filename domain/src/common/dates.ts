@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz/date";
 import { tzOffset } from "@date-fns/tz/tzOffset";
 
 /** `YYYY-MM-DD`. It belongs to no zone, and sorts and compares as text. */
@@ -27,20 +26,24 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
 export const plusTime = (instant: Instant, milliseconds: number): Instant =>
   new Date(Date.parse(instant) + milliseconds).toISOString();
 
+const offsetAt = (timezone: string, instant: Instant) =>
+  tzOffset(timezone, new Date(instant)) * MINUTE;
+
 /** The date that a wall calendar in `timezone` shows at `instant`. */
 export const dayIn = (timezone: string, instant: Instant): CalendarDate =>
-  plusTime(instant, tzOffset(timezone, new Date(instant)) * MINUTE).slice(0, 10);
+  plusTime(instant, offsetAt(timezone, instant)).slice(0, 10);
 
-/** The first instant at which `date` is over in `timezone`. */
+/**
+ * The first instant at which `date` is over in `timezone`. Clocks may change that night, so it
+ * tries the offset from before and from after. `TZDate` would let the process's own zone interfere.
+ */
 export function endOfDayIn(timezone: string, date: CalendarDate): Instant {
-  const day = new Date(date);
-  const midnight = new TZDate(
-    day.getUTCFullYear(),
-    day.getUTCMonth(),
-    day.getUTCDate() + 1,
-    timezone
-  );
-  return new Date(midnight.getTime()).toISOString();
+  const utcMidnight = plusTime(date, DAY);
+  const midnightAtOffsetOf = (shift: number) =>
+    plusTime(utcMidnight, -offsetAt(timezone, plusTime(utcMidnight, shift)));
+  const [before, after] = [midnightAtOffsetOf(-DAY), midnightAtOffsetOf(DAY)];
+  const [earlier, later] = before < after ? [before, after] : [after, before];
+  return dayIn(timezone, earlier) > date ? earlier : later;
 }
 
 /** The earliest date that is still today somewhere: twelve hours behind UTC. */
