@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { isBrowser } from "./platform";
 
 export interface Shortcut {
   /** One key, or two in a row, named as in `KeyboardEvent.key`. */
@@ -6,6 +6,8 @@ export interface Shortcut {
   label: string;
   run: () => void;
 }
+
+export type ShortcutScope = "screen" | "app";
 
 type Source = () => Shortcut[];
 
@@ -38,9 +40,9 @@ function onKeyDown(event: KeyboardEvent) {
   match.run();
 }
 
-if (Platform.OS === "web") document.addEventListener("keydown", onKeyDown);
+if (isBrowser) document.addEventListener("keydown", onKeyDown);
 
-export function registerShortcuts(scope: keyof typeof sources, source: Source) {
+export function registerShortcuts(scope: ShortcutScope, source: Source) {
   sources[scope].add(source);
   return () => void sources[scope].delete(source);
 }

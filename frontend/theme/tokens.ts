@@ -1,4 +1,4 @@
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export type Space = keyof typeof space;
@@ -30,13 +30,16 @@ export const duration = { quick: 140, calm: 180 } as const;
 
 export const opacity = { pressed: 0.7, faded: 0.5 } as const;
 
+// A browser draws before the fonts arrive, and would use a serif meanwhile.
+const family = (name: string) => (Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name);
+
 /** Each weight is its own family, because Android does not pick a loaded font by `fontWeight`. */
 export const font = {
-  regular: "Inter-Regular",
-  semibold: "Inter-SemiBold",
-  bold: "Inter-Bold",
-  heavy: "Inter-ExtraBold",
-} as const;
+  regular: family("Inter_400Regular"),
+  semibold: family("Inter_600SemiBold"),
+  bold: family("Inter_700Bold"),
+  heavy: family("Inter_800ExtraBold"),
+};
 
 export const typography = {
   title: { fontFamily: font.heavy, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },

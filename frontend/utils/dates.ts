@@ -20,6 +20,8 @@ export const formatShortDate = formatted("d MMM");
 export const formatDay = formatted("EEE d MMM");
 /** `Wed 10 Mar 2027` */
 export const formatFullDate = formatted("EEE d MMM yyyy");
+/** `Wed` */
+export const formatWeekday = formatted("EEE");
 /** `March 2027`, also from `2027-03`. */
 export const formatMonth = formatted("MMMM yyyy");
 /** `14:05`, in the device's zone. */

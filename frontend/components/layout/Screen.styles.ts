@@ -1,0 +1,31 @@
+import { makeStyles } from "@/theme/makeStyles";
+import { space, TOUCH_TARGET, typography } from "@/theme/tokens";
+
+/** Centres a control on the title's first line. */
+const OVERHANG = (typography.title.lineHeight - TOUCH_TARGET) / 2;
+
+export const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1 },
+  column: { width: "100%", alignSelf: "center", gap: space.lg, padding: space.lg },
+  wideColumn: { padding: space.xxl },
+  openBottom: { paddingBottom: 0, gap: space.md },
+  centred: { flexGrow: 1, justifyContent: "center" },
+  title: { lineHeight: typography.title.lineHeight },
+  back: { marginVertical: OVERHANG, marginLeft: -space.md },
+  actions: { minHeight: TOUCH_TARGET, marginVertical: OVERHANG },
+  inlineFooter: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.md,
+  },
+  stackedFooter: { gap: space.sm },
+  pinned: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));
