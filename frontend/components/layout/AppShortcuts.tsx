@@ -33,7 +33,7 @@ export function AppShortcuts() {
       ...destinations.map<Shortcut>(({ key, screen }) => ({
         keys: ["g", key],
         label: t("common.shortcuts.goTo", { tab: t(`common.tabs.${screen}Tab`) }),
-        run: () => openScreen(screen),
+        run: () => openScreen(screen, {}),
       })),
       { keys: ["?"], label: t("common.shortcuts.help"), run: list },
     ],
