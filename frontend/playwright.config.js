@@ -1,0 +1,33 @@
+const { existsSync } = require("node:fs");
+const { delimiter, join } = require("node:path");
+const { defineConfig } = require("@playwright/test");
+
+const chromiumOnPath = (process.env.PATH ?? "")
+  .split(delimiter)
+  .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)))
+  .find(existsSync);
+
+module.exports = defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    // Axe would otherwise measure the contrast of a dialog that is still fading in.
+    contextOptions: { reducedMotion: "reduce" },
+    launchOptions: {
+      // With neither, Playwright uses the browser that it installed itself.
+      executablePath: process.env.CHROMIUM_PATH || chromiumOnPath,
+      args: ["--disable-gpu", "--disable-quic"],
+    },
+  },
+  projects: [
+    { name: "phone", use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
+    { name: "desk", use: { viewport: { width: 1280, height: 800 } } },
+  ],
+});
