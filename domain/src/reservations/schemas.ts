@@ -4,6 +4,15 @@ import { visibility } from "../common/fields";
 import { statusEventSchema } from "../common/history";
 import { reservationStatuses } from "./rules";
 
+/** The same stay for less, with free cancellation at least as long. Rebook takes it. */
+const priceDropSchema = z.object({
+  offerId: z.string(),
+  supplier: z.string(),
+  total: z.string(),
+  saving: z.string(),
+  freeCancelUntil: z.string(),
+});
+
 /** A row of the list. */
 export const reservationSummarySchema = offerTermsSchema.omit({ nights: true }).extend({
   id: z.string(),
@@ -27,6 +36,7 @@ export const reservationSummarySchema = offerTermsSchema.omit({ nights: true }).
   holdExpiresAt: z.string().nullable(),
   cancellationCharge: z.string().nullable(),
   noShow: z.boolean(),
+  priceDrop: priceDropSchema.nullish(),
   version: z.number(),
   createdAt: z.string(),
   updatedAt: z.string(),
@@ -60,5 +70,6 @@ export type ReservationChange =
   | "owner"
   | "rebooked";
 
+export type PriceDrop = z.output<typeof priceDropSchema>;
 export type ReservationSummary = z.output<typeof reservationSummarySchema>;
 export type Reservation = z.output<typeof reservationSchema>;

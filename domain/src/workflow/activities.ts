@@ -1,1 +1,5 @@
-export const workflowActivities = {} as const;
+export const workflowActivities = {
+  "request.shortlisted": "Added an offer to a shortlist",
+  "request.unshortlisted": "Took an offer off a shortlist",
+  "request.repriced": "Changed a shortlist's prices",
+} as const;
