@@ -1,4 +1,5 @@
 import { isIPv6 } from "node:net";
+import { resolve } from "node:path";
 import envPaths from "env-paths";
 import { z } from "zod";
 
@@ -24,6 +25,7 @@ const environmentSchema = z.object({
   ADVISORY_SOURCE: z.string().optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
   TRUST_PROXY: z.string().optional(),
+  WEB_APP_DIR: z.string().optional(),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info")
     .default("warn"),
@@ -52,6 +54,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
     /** Addresses or ranges of the proxies whose X-Forwarded-For is believed. */
     trustProxy: env.TRUST_PROXY,
+    webAppDir: env.WEB_APP_DIR && resolve(env.WEB_APP_DIR),
     logLevel: env.LOG_LEVEL,
     /** Only `staydesk demo` sets this. */
     sampleData: false,

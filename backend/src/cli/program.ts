@@ -1,0 +1,32 @@
+import { Command, CommanderError } from "commander";
+import manifest from "../../package.json" with { type: "json" };
+import { describeFailure } from "./failures";
+import { addServeCommand } from "./serveCommand";
+import { warn, type Shell } from "./shell";
+
+function createProgram(shell: Shell) {
+  const program = new Command("staydesk")
+    .description("Hotel search, price comparison and reservations for travel agencies")
+    .version(manifest.version)
+    .showHelpAfterError("Add --help to see how it is used.")
+    .configureOutput({
+      writeOut: (text) => shell.stdout.write(text),
+      writeErr: (text) => shell.stderr.write(text),
+    })
+    .exitOverride();
+
+  addServeCommand(program, shell);
+  return program;
+}
+
+/** Runs one command line, and gives its exit code. */
+export async function runCommand(args: string[], shell: Shell): Promise<number> {
+  try {
+    await createProgram(shell).parseAsync(args, { from: "user" });
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    warn(shell, describeFailure(error));
+    return 1;
+  }
+}

@@ -1,0 +1,78 @@
+import type { Advisory } from "@staydesk/domain/catalog/schemas";
+import { DAY, MINUTE, plusTime, type Instant } from "@staydesk/domain/common/dates";
+import type { Logger } from "pino";
+import type { Clock } from "#infrastructure/clock";
+import type { Database } from "#infrastructure/database/database";
+import { fetchAdvisories } from "./advisorySource";
+
+const MAX_AGE = DAY;
+const RETRY_AFTER = 5 * MINUTE;
+
+type Stored = Advisory & { fetchedAt: Instant };
+
+interface Needs {
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  source: string | undefined;
+}
+
+/** Country advisories: stored for every server, and held in memory so that no search waits. */
+export class Advisories {
+  private byCountry = new Map<string, Stored>();
+  private nextFetchAt: Instant = "";
+  private running: Promise<void> | undefined;
+
+  constructor(private readonly needs: Needs) {}
+
+  /** Undefined for a country that the source leaves out, and once the data is a day old. */
+  of(countryCode: string): Advisory | undefined {
+    const stored = this.byCountry.get(countryCode);
+    if (!stored || !this.isFresh(stored)) return undefined;
+    return { score: stored.score, message: stored.message };
+  }
+
+  /** Refetches what is due. Callers that overlap share one fetch. */
+  refresh(): Promise<void> {
+    return (this.running ??= this.catchUp().finally(() => (this.running = undefined)));
+  }
+
+  private isFresh = ({ fetchedAt }: Stored) => this.needs.clock() < plusTime(fetchedAt, MAX_AGE);
+
+  private async catchUp() {
+    const { clock, log, source } = this.needs;
+    if (!source) return;
+    await this.load();
+    if ([...this.byCountry.values()].some(this.isFresh) || clock() < this.nextFetchAt) return;
+
+    this.nextFetchAt = plusTime(clock(), RETRY_AFTER);
+    const fetched = await fetchAdvisories(source).catch((error: Error) =>
+      log.warn({ reason: error.message }, "ADVISORY_SOURCE failed, so advisories are hidden")
+    );
+    if (!fetched) return;
+    await this.store(fetched);
+    await this.load();
+  }
+
+  private async load() {
+    const rows = await this.needs.db.selectFrom("advisories").selectAll().execute();
+    this.byCountry = new Map(
+      rows.map((row) => [row.countryCode, { ...row, score: Number(row.score) }])
+    );
+  }
+
+  private store(advisories: (Advisory & { countryCode: string })[]) {
+    const fetchedAt = this.needs.clock();
+    const rows = advisories.map((it) => ({ ...it, score: String(it.score), fetchedAt }));
+    return this.needs.db.transaction().execute(async (db) => {
+      await db.deleteFrom("advisories").execute();
+      if (rows.length === 0) return;
+      // Another server may be storing the same list.
+      await db
+        .insertInto("advisories")
+        .values(rows)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    });
+  }
+}
