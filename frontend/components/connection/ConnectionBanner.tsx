@@ -3,6 +3,7 @@ import { Notice } from "@/components/common/Notice";
 import { useOnline } from "@/hooks/useOnline";
 import { useShownDataStore } from "@/stores/shownData";
 import { formatDateTime } from "@/utils/dates";
+import { RecoveredBooking } from "./RecoveredBooking";
 
 function OfflineBanner() {
   const { t } = useTranslation();
@@ -23,5 +24,5 @@ function OfflineBanner() {
 
 /** Runs across the top of every screen when there is something to say about the connection. */
 export function ConnectionBanner() {
-  return useOnline() ? null : <OfflineBanner />;
+  return useOnline() ? <RecoveredBooking /> : <OfflineBanner />;
 }

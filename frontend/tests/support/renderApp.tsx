@@ -1,18 +1,18 @@
-import { act, render } from "@testing-library/react-native";
+import { render } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { App } from "@/App";
+import { forgetPlace } from "@/navigation/arrival";
 import { storedMe, storedPresence, storedTokens } from "@/stores/session";
-import { device } from "./device";
+import { settle } from "./settle";
 import { signedIn } from "./standIn/accounts";
 import { createStandIn } from "./standIn/standIn";
 import { people } from "./standIn/world";
 
-/** Lets every answered call and stored value reach the screen. */
-export const settle = () =>
-  act(() => new Promise((resolve) => jest.requireActual("node:timers").setImmediate(resolve)));
+export { setOnline, settle } from "./settle";
 
 /** Starts the app on whatever the device holds, as after a restart. `url` is a deep link's path. */
 export async function launchApp(server, url) {
+  forgetPlace();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url ? `staydesk:/${url}` : null);
   const view = render(<App client={server} />);
   await settle();
@@ -30,7 +30,3 @@ export async function renderApp({ server = createStandIn(), user = people.agent,
   return launchApp(server, url);
 }
 
-export async function setOnline(isConnected) {
-  await act(async () => device.setConnected(isConnected));
-  await settle();
-}
