@@ -28,7 +28,7 @@ function show(userId: string, comments: QueuedComment[]) {
 
 export async function loadQueue() {
   const userId = signedInUserId();
-  if (!userId) return useCommentQueueStore.setState({ comments: [] });
+  if (!userId) return;
   const stored = await storedQueue(userId).read();
   if (stored) show(userId, stored);
 }

@@ -6,16 +6,23 @@ import { watchPageInput } from "@/services/pageInput";
 import { checkIdleTime, noteActivity } from "./activity";
 import { recoverBooking, useBookingAttemptStore } from "./bookingAttempt";
 import { closeCache, markCacheStale } from "./cache";
+import { sendQueuedComments, sendWaitingComments } from "./commentDelivery";
+import { useCommentQueueStore } from "./commentQueue";
 import { connectTo, isOnline, watchReconnect } from "./connection";
 import { signedInUserId, useSessionStore } from "./session";
 import { refreshMe } from "./signIn";
 
+/** Longer than a call may take, so that tries do not pile up behind a slow server. */
+const RESEND_INTERVAL = 20 * SECOND;
+
 function finishUnansweredWork() {
-  if (signedInUserId() && isOnline()) void Promise.allSettled([recoverBooking()]);
+  if (signedInUserId())
+    void Promise.allSettled([sendQueuedComments(), isOnline() && recoverBooking()]);
 }
 
 function onUserChange() {
   useBookingAttemptStore.setState({ recovered: undefined, lastInput: undefined });
+  useCommentQueueStore.setState({ comments: [] });
   finishUnansweredWork();
 }
 
@@ -32,9 +39,11 @@ async function onResume() {
 
 /** Ties the stores to the server, the device and the clock, until the returned function is called. */
 export function startApp(client: ApiClient) {
-  const idleCheck = setInterval(checkIdleTime, SECOND);
+  const timers = [
+    setInterval(checkIdleTime, SECOND),
+    setInterval(sendWaitingComments, RESEND_INTERVAL),
+  ];
   const watchers = [
-    connectTo(client),
     watchReconnect(onReconnect),
     watchResume(onResume),
     watchPageInput(noteActivity),
@@ -42,9 +51,10 @@ export function startApp(client: ApiClient) {
     useSessionStore.subscribe((now, before) => {
       if (signedInUserId(now) !== signedInUserId(before)) onUserChange();
     }),
+    connectTo(client),
   ];
   return () => {
-    clearInterval(idleCheck);
+    timers.forEach(clearInterval);
     watchers.forEach((stop) => stop());
     closeCache();
     useSessionStore.setState(({ epoch }) => ({ status: "starting", epoch: epoch + 1 }), true);

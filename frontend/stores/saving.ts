@@ -1,4 +1,5 @@
 import type { Endpoint, InputOf } from "@staydesk/domain/common/endpoint";
+import { getRequest } from "@staydesk/domain/requests/endpoints";
 import { getReservation } from "@staydesk/domain/reservations/endpoints";
 import { z } from "zod";
 import { isDefinite } from "@/api/errors";
@@ -7,7 +8,7 @@ import { markCacheStale, putInCache } from "./cache";
 import { callServer } from "./server";
 
 /** A change that answers with one of these records fills its detail screen at once. */
-const DETAILS: Endpoint[] = [getReservation];
+const DETAILS: Endpoint[] = [getReservation, getRequest];
 
 const withId = z.object({ id: z.string() });
 

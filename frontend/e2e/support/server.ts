@@ -26,6 +26,7 @@ export async function startServer(port) {
     PATH: process.env.PATH,
     PORT: String(port ?? (await freePort())),
     DATA_DIR: folder,
+    WEB_APP_DIR: join(__dirname, "../../dist"),
     ADVISORY_SOURCE: advisories,
     // Lets each test come from an address of its own, so that none is throttled for another.
     TRUST_PROXY: "127.0.0.1",

@@ -73,7 +73,8 @@ describe("a query", () => {
   });
 
   test("keeps the previous rows while a new search loads", async () => {
-    const useSearch = (q) => usePagedQuery(listReservations, { query: { q } }, { keepPrevious: true });
+    const useSearch = (q) =>
+      usePagedQuery(listReservations, { query: { q } }, { keepPrevious: true });
     const { result, rerender } = await show(useSearch, "greta");
     rerender("nobody");
     expect(result.current).toMatchObject({ items: [params], isPrevious: true });

@@ -29,4 +29,3 @@ export async function renderApp({ server = createStandIn(), user = people.agent,
   }
   return launchApp(server, url);
 }
-

@@ -16,6 +16,11 @@ jest.mock("expo-crypto", () => require("./nativeModules").crypto);
 jest.mock("expo-clipboard", () => require("./nativeModules").clipboard);
 jest.mock("expo-sharing", () => require("./nativeModules").sharing);
 jest.mock("expo-file-system", () => require("./nativeModules").fileSystem);
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: require("@/app.config").default, executionEnvironment: "bare" },
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock(
   "react-native-safe-area-context",
