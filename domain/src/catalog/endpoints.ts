@@ -14,6 +14,7 @@ import { board, hotelResultSchema, hotelSchema, hotelSummarySchema, offerSchema 
 import { checkStayLength, stayQuery, stayQueryFields } from "./stay";
 
 export const resultSorts = ["price", "stars", "name"] as const;
+export type ResultSort = (typeof resultSorts)[number];
 
 const searchFields = {
   destination: requiredLine(200, "Enter a city or a hotel name"),
@@ -45,6 +46,8 @@ export const searchHotels = endpoint({
     .superRefine(checkStayLength),
   reply: pageOf(hotelResultSchema).extend({ total: z.number() }),
 });
+
+export type ResultsQuery = z.output<typeof searchHotels.query>;
 
 export const suggestDestinations = endpoint({
   method: "GET",

@@ -57,5 +57,6 @@ export const offerSchema = offerTermsSchema.extend({
 
 export type Advisory = z.output<typeof advisorySchema>;
 export type Hotel = z.output<typeof hotelSchema>;
+export type HotelSummary = z.output<typeof hotelSummarySchema>;
 export type HotelResult = z.output<typeof hotelResultSchema>;
 export type Offer = z.output<typeof offerSchema>;

@@ -3,6 +3,7 @@ import { CHECK_IN_PASSED } from "@staydesk/domain/catalog/stay";
 import { dayIn, type CalendarDate, type Instant } from "@staydesk/domain/common/dates";
 import { invalidField, notFound } from "@staydesk/domain/refusal";
 import type { Database } from "#infrastructure/database/database";
+import { changeStamps, engineOf } from "#infrastructure/database/dialects";
 
 export async function findHotel(db: Database, id: string): Promise<Hotel> {
   const row = await db
@@ -14,13 +15,13 @@ export async function findHotel(db: Database, id: string): Promise<Hotel> {
 }
 
 /**
- * Comes before any change to a hotel, its offers or its stock, in the same transaction. It
- * serialises those changes, and tells every server's search that the hotel has changed.
+ * Comes before any change to a hotel, its offers or its stock, and after adding a hotel, in the
+ * same transaction. It serialises those changes, and tells every server's search about them.
  */
 export const lockHotel = (db: Database, id: string) =>
   db
     .updateTable("hotels")
-    .set((hotel) => ({ version: hotel("version", "+", 1) }))
+    .set({ version: changeStamps[engineOf(db)].next })
     .where("id", "=", id)
     .returning(["id", "timezone"])
     .executeTakeFirstOrThrow();

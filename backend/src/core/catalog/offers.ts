@@ -1,3 +1,4 @@
+import { byPrice } from "@staydesk/domain/catalog/ordering";
 import type { Offer } from "@staydesk/domain/catalog/schemas";
 import type { Stay } from "@staydesk/domain/catalog/stay";
 import { plusDays, type CalendarDate } from "@staydesk/domain/common/dates";
@@ -20,10 +21,6 @@ export function offerView({ hotelId, rates, total, ...offer }: PricedOffer, stay
   };
 }
 
-/** The company's own currency first, then by code. */
-export const byCurrency = (preferred: string) => (a: string, b: string) =>
-  Number(b === preferred) - Number(a === preferred) || a.localeCompare(b);
-
 export async function hotelOffers(
   { db, company, now }: Context,
   hotelId: string,
@@ -32,10 +29,9 @@ export async function hotelOffers(
 ) {
   const hotel = await findHotel(db, hotelId);
   requireCheckInAhead(hotel.timezone, stay.checkIn, now);
-  const compareCurrencies = byCurrency(company.defaultCurrency);
+  const comparePrices = byPrice(company.defaultCurrency);
   const offers = (await priceOffers(db, { hotelId }, stay, own)).sort(
-    (a, b) =>
-      compareCurrencies(a.currency, b.currency) || a.total - b.total || a.id.localeCompare(b.id)
+    (a, b) => comparePrices(a, b) || a.id.localeCompare(b.id)
   );
   return { hotel, offers: offers.map((offer) => offerView(offer, stay)) };
 }

@@ -11,6 +11,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Kysely,
+  type SqlBool,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 import pg from "pg";
@@ -41,6 +42,31 @@ export const ddl = {
     serialTable: sql``,
   },
 };
+
+/**
+ * Stamps by which a reader finds the hotels that changed. SQLite has one writer at a time, so a
+ * counter does. PostgreSQL commits out of order, so there the stamp is the transaction's id, and
+ * a reader goes on looking back as far as the oldest transaction that is still open.
+ */
+export const changeStamps = {
+  sqlite: {
+    next: sql<number>`(select max(version) + 1 from hotels)`,
+    oldestOpen: sql.lit(Number.MAX_SAFE_INTEGER),
+    limit: sql.lit(Number.MAX_SAFE_INTEGER),
+  },
+  postgres: {
+    next: sql<number>`pg_current_xact_id()::text::bigint`,
+    oldestOpen: sql<number>`pg_snapshot_xmin(pg_current_snapshot())::text::bigint`,
+    // Stamps beyond this came in a dump from another cluster, and are no news.
+    limit: sql<number>`pg_snapshot_xmax(pg_current_snapshot())::text::bigint`,
+  },
+};
+
+/** `column in (…)` with the list as one parameter, so that any length shares one statement. */
+export const isAnyOf = <Tables>(db: Kysely<Tables>, column: string, values: (string | number)[]) =>
+  engineOf(db) === "sqlite"
+    ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 
 const LOCK_WAIT_MS = 3000;
 

@@ -12,9 +12,10 @@ export async function createCatalog(schema: Schema) {
       address: "text",
       amenities: "text",
       timezone: "text",
-      version: "integer",
+      version: "bigint",
     },
     unique: [["code"]],
+    indexes: [["version"]],
   });
 
   await schema.platformTable("offers", {

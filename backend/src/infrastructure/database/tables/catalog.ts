@@ -17,7 +17,7 @@ export interface CatalogPlatformTables {
     /** A JSON array. */
     amenities: string;
     timezone: string;
-    /** Rises with every change to the hotel, its offers or its stock. */
+    /** Stamps the last change to the hotel, its offers or its stock. Only `lockHotel` sets it. */
     version: number;
   };
   offers: {
@@ -53,18 +53,20 @@ export interface CatalogPlatformTables {
   };
 }
 
+export interface SearchQueryRow extends CompanyRow {
+  id: string;
+  userId: string;
+  destination: string;
+  countryCode: string | null;
+  hotelId: string | null;
+  checkIn: CalendarDate;
+  checkOut: CalendarDate;
+  rooms: number;
+  adults: number;
+  stars: number | null;
+  createdAt: Instant;
+}
+
 export interface CatalogCompanyTables {
-  searchQueries: CompanyRow & {
-    id: string;
-    userId: string;
-    destination: string;
-    countryCode: string | null;
-    hotelId: string | null;
-    checkIn: CalendarDate;
-    checkOut: CalendarDate;
-    rooms: number;
-    adults: number;
-    stars: number | null;
-    createdAt: Instant;
-  };
+  searchQueries: SearchQueryRow;
 }
