@@ -1,4 +1,4 @@
-import { subtle } from "node:crypto";
+import { createHmac, subtle } from "node:crypto";
 import { MINUTE, plusTime, type Instant } from "@staydesk/domain/common/dates";
 import { Refusal } from "@staydesk/domain/refusal";
 import { errors, jwtVerify, SignJWT } from "jose";
@@ -17,7 +17,13 @@ export async function loadAccessTokens(db: Database) {
     ["sign", "verify"]
   );
 
+  const refreshKey = await loadSecret(db, "refresh-tokens");
+
   return {
+    /** Derived, not drawn, so that repeating a refresh whose reply was lost gives the same token. */
+    successorOf: (refreshToken: string): string =>
+      createHmac("sha256", refreshKey).update(refreshToken).digest("base64url"),
+
     issue: (signInId: string, now: Instant): Promise<string> =>
       new SignJWT({ sid: signInId })
         .setProtectedHeader({ alg: "HS256" })

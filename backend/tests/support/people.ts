@@ -12,10 +12,7 @@ export async function addUser(server, companyId, { fullName, role = "agent", ...
 
   async function signIn(now) {
     const row = { id: newId(), companyId, userId: id, startedAt: now, lastActiveAt: now };
-    await db
-      .insertInto("signIns")
-      .values({ ...row, refreshHash: row.id })
-      .execute();
+    await db.insertInto("signIns").values(row).execute();
     return accessTokens.issue(row.id, now);
   }
   const tokens = new Map();

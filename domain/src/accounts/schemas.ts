@@ -38,6 +38,10 @@ export const meSchema = z.object({
   user: userSchema,
   company: companySchema,
   sampleData: z.boolean().describe("True on a demo server, whose records are invented"),
+  twoStepDue: z
+    .boolean()
+    .optional()
+    .describe("True while the user can do nothing but set up two-step sign-in"),
 });
 
 export type User = z.output<typeof userSchema>;

@@ -1,14 +1,7 @@
 import { z } from "zod";
 import { endpoint } from "../common/endpoint";
-import { requiredLine } from "../common/fields";
+import { client, currentPassword, email, twoStepCode } from "./fields";
 import { meSchema } from "./schemas";
-
-export const email = requiredLine(254, "Enter your company e-mail")
-  .toLowerCase()
-  .pipe(z.email("Enter an e-mail address such as name@agency.com"));
-
-/** Browsers get the refresh token as an HttpOnly cookie instead of in the reply. */
-const client = z.enum(["web", "phone"]).optional();
 
 export const tokensSchema = z.object({
   accessToken: z.string(),
@@ -24,7 +17,12 @@ export const signIn = endpoint({
   method: "POST",
   path: "/auth/login",
   summary: "Sign in with e-mail and password",
-  body: z.object({ email, password: z.string().min(1, "Enter your password").max(1000), client }),
+  body: z.object({
+    email,
+    password: currentPassword,
+    code: twoStepCode.optional().describe("After a 401 code_required: the two-step code"),
+    client,
+  }),
   reply: signedInSchema,
 });
 

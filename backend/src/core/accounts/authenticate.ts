@@ -1,16 +1,32 @@
-import { IDLE_LIMIT, SIGN_IN_LIMIT } from "@staydesk/domain/accounts/signInLimits";
-import { plusTime, SECOND } from "@staydesk/domain/common/dates";
+import { plusTime, SECOND, type Instant } from "@staydesk/domain/common/dates";
 import { Refusal } from "@staydesk/domain/refusal";
-import { acrossCompanies } from "#infrastructure/database/scope";
-import type { Caller } from "../context";
+import type { Database } from "#infrastructure/database/database";
 import type { Platform } from "../platform";
-import { companyView } from "./views";
+import { admit, memberships, type Member } from "./members";
+import { isLive } from "./signIns";
 
 /** Activity is written at most this often, so that a read rarely costs a commit. */
 const ACTIVITY_STEP = 15 * SECOND;
 
-export interface SignedInCaller extends Caller {
+export interface SignedInCaller extends Member {
   signInId: string;
+}
+
+/** A user who may no longer enter is told so (403), even if the sign-in has also ended (401). */
+export async function liveSignIn(db: Database, signInId: string, now: Instant) {
+  const row = await memberships(db)
+    .innerJoin("signIns", (join) =>
+      join
+        .onRef("signIns.companyId", "=", "users.companyId")
+        .onRef("signIns.userId", "=", "users.id")
+    )
+    .select(["startedAt", "lastActiveAt", "endedAt"])
+    .where("signIns.id", "=", signInId)
+    .executeTakeFirstOrThrow(() => new Refusal("token_expired"));
+  const { startedAt, lastActiveAt, endedAt, ...membership } = row;
+  const member = admit(membership);
+  if (!isLive(row, now)) throw new Refusal("token_expired");
+  return { member, lastActiveAt };
 }
 
 /** The access check of every signed-in call. */
@@ -21,67 +37,9 @@ export async function authenticate(
 ): Promise<SignedInCaller> {
   const now = clock();
   const signInId = await accessTokens.signInIdOf(accessToken, now);
-  const row = await acrossCompanies(db)
-    .selectFrom("signIns")
-    .innerJoin("companies", "companies.id", "signIns.companyId")
-    .innerJoin("users", (join) =>
-      join.onRef("users.companyId", "=", "signIns.companyId").onRef("users.id", "=", "userId")
-    )
-    .selectAll("companies")
-    .select([
-      "startedAt",
-      "lastActiveAt",
-      "endedAt",
-      "userId",
-      "email",
-      "fullName",
-      "phone",
-      "role",
-    ])
-    .select(["users.status as userStatus", "users.version as userVersion"])
-    .select("users.createdAt as userCreatedAt")
-    .where("signIns.id", "=", signInId)
-    .executeTakeFirst();
-  if (!row) throw new Refusal("token_expired");
-
-  const { startedAt, lastActiveAt, endedAt, ...member } = row;
-  const {
-    userId,
-    email,
-    fullName,
-    phone,
-    role,
-    userStatus,
-    userVersion,
-    userCreatedAt,
-    ...company
-  } = member;
-  if (userStatus !== "active" || company.status !== "active")
-    throw new Refusal("access_restricted");
-  if (
-    endedAt ||
-    now >= plusTime(lastActiveAt, IDLE_LIMIT) ||
-    now >= plusTime(startedAt, SIGN_IN_LIMIT)
-  ) {
-    throw new Refusal("token_expired");
-  }
+  const { member, lastActiveAt } = await liveSignIn(db, signInId, now);
   if (isActivity && now >= plusTime(lastActiveAt, ACTIVITY_STEP)) {
     await db.updateTable("signIns").set({ lastActiveAt: now }).where("id", "=", signInId).execute();
   }
-
-  return {
-    signInId,
-    company: companyView(company),
-    user: {
-      id: userId,
-      companyId: company.id,
-      email,
-      fullName,
-      phone,
-      role,
-      status: userStatus,
-      version: userVersion,
-      createdAt: userCreatedAt,
-    },
-  };
+  return { ...member, signInId };
 }

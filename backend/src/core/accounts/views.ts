@@ -1,8 +1,10 @@
-import type { Company } from "@staydesk/domain/accounts/schemas";
+import type { Company, User } from "@staydesk/domain/accounts/schemas";
 import { toPercent } from "@staydesk/domain/common/markup";
-import type { Tables } from "#infrastructure/database/database";
+import type { CompanyRecord, UserRow } from "#infrastructure/database/tables/accounts";
 
-export const companyView = (row: Tables["companies"]): Company => ({
+export const companyView = ({ twoStepRequiredAt, ...row }: CompanyRecord): Company => ({
   ...row,
   defaultMarkup: toPercent(row.defaultMarkup),
 });
+
+export const userView = ({ identitySubject, inviteExpiresAt, ...user }: UserRow): User => user;

@@ -1,0 +1,55 @@
+import * as links from "@staydesk/domain/accounts/linkEndpoints";
+import * as endpoints from "@staydesk/domain/accounts/signInEndpoints";
+import { invalidField, Refusal } from "@staydesk/domain/refusal";
+import { meOf } from "#core/accounts/members";
+import { joinWithInvite, openInvite } from "#core/accounts/signIn/join";
+import { signInWithPassword } from "#core/accounts/signIn/password";
+import { rotateTokens } from "#core/accounts/signIn/refresh";
+import { endSignIn } from "#core/accounts/signIns";
+import type { Platform } from "#core/platform";
+import type { Routes } from "../http/routes";
+import { cookieOptions, handOut, REFRESH_COOKIE, visitorOf } from "./visitors";
+
+export function signInRoutes(routes: Routes, platform: Platform) {
+  const { settings } = platform;
+
+  routes.open(endpoints.signIn, async ({ body }, http) => {
+    const signedIn = await signInWithPassword(platform, body, visitorOf(http.request));
+    return handOut(settings, http, body.client, signedIn);
+  });
+
+  routes.open(endpoints.refreshTokens, async ({ body }, http) => {
+    const { cookies, ip } = http.request;
+    const isBrowser = body.client === "web";
+    const token = isBrowser ? cookies[REFRESH_COOKIE] : body.refreshToken;
+    // A browser drops the cookie when it closes, which ends the sign-in and is nobody's fault.
+    if (!token && isBrowser) throw new Refusal("token_expired");
+    if (!token) throw invalidField("refreshToken", "Give the refresh token");
+    return handOut(settings, http, body.client, await rotateTokens(platform, token, ip));
+  });
+
+  routes.change(
+    endpoints.signOut,
+    {
+      policy: "signedIn",
+      activity: "access.signed_out",
+      prepare: async (_context, _input, { reply }) =>
+        void reply.clearCookie(REFRESH_COOKIE, cookieOptions(settings)),
+    },
+    (context) => endSignIn(context, context.signInId)
+  );
+
+  // The access check has already counted the call as activity.
+  routes.mark(endpoints.sendHeartbeat, () => {});
+
+  routes.read(endpoints.getMe, "signedIn", (context) => meOf(platform, context));
+
+  routes.open(links.previewInvite, ({ body }, { request }) =>
+    openInvite(platform, body.token, request.ip)
+  );
+
+  routes.open(links.acceptInvite, async ({ body }, http) => {
+    const signedIn = await joinWithInvite(platform, body, visitorOf(http.request));
+    return handOut(settings, http, body.client, signedIn);
+  });
+}

@@ -1,0 +1,50 @@
+import { INVITE_LIFETIME } from "@staydesk/domain/accounts/signInLimits";
+import type { Invitation } from "@staydesk/domain/accounts/userEndpoints";
+import { plusTime } from "@staydesk/domain/common/dates";
+import { Refusal } from "@staydesk/domain/refusal";
+import { newId } from "#infrastructure/ids";
+import type { CompanyContext } from "../../context";
+import { deliverLink, type Delivery } from "../links";
+import { lockCompany } from "../lockCompany";
+import { findUserRow } from "../members";
+import { endSignIns } from "../signIns";
+import { updateUser } from "./users";
+
+/** Looks at no other company, so it cannot reveal that the address is in use there. */
+export async function invite(context: CompanyContext, delivery: Delivery, invitation: Invitation) {
+  const { scope, now } = context;
+  const { email, role } = invitation;
+  const expiresAt = plusTime(now, INVITE_LIFETIME);
+  const invited = { role, status: "invited", inviteExpiresAt: expiresAt } as const;
+
+  await lockCompany(context);
+  const { id } = await scope
+    .insert("users", { id: newId(), email, fullName: "", ...invited, version: 1, createdAt: now })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["companyId", "email"])
+        .doUpdateSet((it) => ({ ...invited, version: it("users.version", "+", 1) }))
+        .where("users.status", "!=", "active")
+    )
+    .returning("id")
+    .executeTakeFirstOrThrow(() => new Refusal("already_member"));
+
+  const link = { kind: "invite", companyId: scope.companyId, userId: id, expiresAt } as const;
+  return { id, inviteUrl: await deliverLink(context, delivery, link) };
+}
+
+async function lockInvited(context: CompanyContext, id: string) {
+  await lockCompany(context);
+  const user = await findUserRow(context, id);
+  if (user.status !== "invited") throw new Refusal("invalid_state");
+  return user;
+}
+
+export const resend = async (context: CompanyContext, delivery: Delivery, id: string) =>
+  invite(context, delivery, await lockInvited(context, id));
+
+export async function revoke(context: CompanyContext, id: string) {
+  await lockInvited(context, id);
+  await updateUser(context, id, { status: "deactivated", inviteExpiresAt: null });
+  await endSignIns(context, id);
+}
