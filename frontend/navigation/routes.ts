@@ -140,8 +140,6 @@ type Routes = typeof routes;
 export type ScreenOf<Stack extends StackName> = Stack extends unknown ? keyof Routes[Stack] : never;
 export type ScreenName = ScreenOf<StackName>;
 
-export type Params<Name extends ScreenName> = {
-  [Stack in StackName]: Routes[Stack] extends Record<Name, { params: infer Schema }>
-    ? z.output<Schema>
-    : never;
-}[StackName];
+export type Params<Name extends ScreenName> = Name extends unknown
+  ? z.output<Extract<Routes[StackName], Record<Name, Route>>[Name]["params"]>
+  : never;
