@@ -1,8 +1,10 @@
 import { Command, CommanderError } from "commander";
 import manifest from "../../package.json" with { type: "json" };
+import { addCompanyCommands } from "./companyCommands";
 import { describeFailure } from "./failures";
 import { addServeCommand } from "./serveCommand";
 import { warn, type Shell } from "./shell";
+import { addUserCommands } from "./userCommands";
 
 function createProgram(shell: Shell) {
   const program = new Command("staydesk")
@@ -16,6 +18,8 @@ function createProgram(shell: Shell) {
     .exitOverride();
 
   addServeCommand(program, shell);
+  addCompanyCommands(program, shell);
+  addUserCommands(program, shell);
   return program;
 }
 

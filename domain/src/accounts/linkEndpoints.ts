@@ -4,7 +4,7 @@ import { client, email, fullName, newPassword, oneTimeToken, role } from "./fiel
 import { signedInSchema } from "./signInEndpoints";
 
 /** The screens that links open. The token follows in the fragment, which no server log sees. */
-export const linkPaths = { invite: "/invite", reset: "/reset-password" } as const;
+export const linkPaths = { invite: "/invite", reset: "/reset" } as const;
 export type LinkKind = keyof typeof linkPaths;
 
 export const previewInvite = endpoint({

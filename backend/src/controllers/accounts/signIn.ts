@@ -2,6 +2,7 @@ import * as links from "@staydesk/domain/accounts/linkEndpoints";
 import * as endpoints from "@staydesk/domain/accounts/signInEndpoints";
 import { invalidField, Refusal } from "@staydesk/domain/refusal";
 import { meOf } from "#core/accounts/members";
+import { requestReset, resetWithLink } from "#core/accounts/recovery";
 import { joinWithInvite, openInvite } from "#core/accounts/signIn/join";
 import { signInWithPassword } from "#core/accounts/signIn/password";
 import { rotateTokens } from "#core/accounts/signIn/refresh";
@@ -43,6 +44,10 @@ export function signInRoutes(routes: Routes, platform: Platform) {
   routes.mark(endpoints.sendHeartbeat, () => {});
 
   routes.read(endpoints.getMe, "signedIn", (context) => meOf(platform, context));
+}
+
+export function linkRoutes(routes: Routes, platform: Platform) {
+  const { settings } = platform;
 
   routes.open(links.previewInvite, ({ body }, { request }) =>
     openInvite(platform, body.token, request.ip)
@@ -52,4 +57,13 @@ export function signInRoutes(routes: Routes, platform: Platform) {
     const signedIn = await joinWithInvite(platform, body, visitorOf(http.request));
     return handOut(settings, http, body.client, signedIn);
   });
+
+  routes.open(links.forgotPassword, async ({ body }, { request }) => {
+    await requestReset(platform, body.email, request.ip);
+    return { byMail: settings.smtpUrl !== undefined };
+  });
+
+  routes.open(links.resetPassword, ({ body }, { request }) =>
+    resetWithLink(platform, body, request.ip)
+  );
 }

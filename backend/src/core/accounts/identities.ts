@@ -22,6 +22,16 @@ export const identityOf = ({ scope }: CompanyContext, userId: string) =>
 export const changeIdentity = (db: Database, id: string, columns: Partial<IdentityRow>) =>
   db.updateTable("identities").set(columns).where("id", "=", id).execute();
 
+/** Locks the identity, so that a password replaced while it was being checked opens nothing. */
+export const lockUnchanged = (db: Database, { id, passwordHash }: IdentityRow) =>
+  db
+    .updateTable("identities")
+    .set({ passwordHash })
+    .where("id", "=", id)
+    .where("passwordHash", "=", passwordHash)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => new Refusal("invalid_credentials"));
+
 /** The identity that signs in with an address, and its user if it has one. */
 export const holderOf = (db: Database, email: string) =>
   acrossCompanies(db)

@@ -16,7 +16,7 @@ export interface Link extends UserKey {
 }
 
 /** Where links lead, and whether they go by mail. Without `smtpUrl` the caller is given the link. */
-export type Delivery = Pick<Settings, "publicUrl" | "smtpUrl">;
+export type Delivery = Pick<Settings, "publicUrl"> & { smtpUrl?: string };
 
 export const linkExpired = () => new Refusal("link_expired");
 

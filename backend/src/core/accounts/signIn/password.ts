@@ -1,20 +1,9 @@
 import type { SignedIn } from "@staydesk/domain/accounts/signInEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
-import type { Database } from "#infrastructure/database/database";
-import type { IdentityRow } from "#infrastructure/database/tables/accounts";
 import type { Platform } from "../../platform";
+import { lockUnchanged } from "../identities";
 import { proveCode, provePassword } from "./proofs";
 import { startSignIn, type Visitor } from "./start";
-
-/** Locks the identity, so that a password replaced while it was being checked opens nothing. */
-export const lockUnchanged = (db: Database, { id, passwordHash }: IdentityRow) =>
-  db
-    .updateTable("identities")
-    .set({ passwordHash })
-    .where("id", "=", id)
-    .where("passwordHash", "=", passwordHash)
-    .returning("id")
-    .executeTakeFirstOrThrow(() => new Refusal("invalid_credentials"));
 
 export async function signInWithPassword(
   platform: Platform,

@@ -7,8 +7,7 @@ import type { CompanyContext } from "../../context";
 import { deliverLink, type Delivery } from "../links";
 import { lockCompany } from "../lockCompany";
 import { findUserRow } from "../members";
-import { endSignIns } from "../signIns";
-import { updateUser } from "./users";
+import { deactivate } from "./users";
 
 /** Looks at no other company, so it cannot reveal that the address is in use there. */
 export async function invite(context: CompanyContext, delivery: Delivery, invitation: Invitation) {
@@ -45,6 +44,5 @@ export const resend = async (context: CompanyContext, delivery: Delivery, id: st
 
 export async function revoke(context: CompanyContext, id: string) {
   await lockInvited(context, id);
-  await updateUser(context, id, { status: "deactivated", inviteExpiresAt: null });
-  await endSignIns(context, id);
+  await deactivate(context, id);
 }

@@ -7,6 +7,7 @@ import { z } from "zod";
 import { fetchPage, type Order } from "#infrastructure/database/paging";
 import type { UserRow } from "#infrastructure/database/tables/accounts";
 import type { CompanyContext, Context } from "../../context";
+import { endSignIns } from "../signIns";
 
 export const updateUser = ({ scope }: CompanyContext, id: string, columns: Partial<UserRow>) =>
   scope
@@ -14,6 +15,11 @@ export const updateUser = ({ scope }: CompanyContext, id: string, columns: Parti
     .set((it) => ({ ...columns, version: it("version", "+", 1) }))
     .where("id", "=", id)
     .execute();
+
+export async function deactivate(context: CompanyContext, id: string) {
+  await updateUser(context, id, { status: "deactivated", inviteExpiresAt: null });
+  await endSignIns(context, id);
+}
 
 const colleagues = ({ scope }: Context) =>
   scope
