@@ -12,7 +12,7 @@ import type { Platform } from "#core/platform";
 import type { Routes } from "./http/routes";
 
 export function hotelRoutes(routes: Routes, platform: Platform, app?: FastifyInstance) {
-  const search = new HotelSearch(platform.db);
+  const search = new HotelSearch(platform);
   const recentSearches = new RecentSearches(platform);
   app?.addHook("onClose", () => recentSearches.save());
 

@@ -5,8 +5,8 @@ import { CHECK_IN_PASSED } from "@staydesk/domain/catalog/stay";
 import { dayIn, earliestToday, type Instant } from "@staydesk/domain/common/dates";
 import { toAmount } from "@staydesk/domain/common/money";
 import { invalidField } from "@staydesk/domain/refusal";
-import type { Database } from "#infrastructure/database/database";
 import type { Context } from "../../context";
+import type { Platform } from "../../platform";
 import type { ListedHotel } from "./destinations";
 import { HotelDirectory } from "./hotelDirectory";
 import { RateIndex } from "./rateIndex";
@@ -74,7 +74,7 @@ export class HotelSearch {
   private readonly directory: HotelDirectory;
   private readonly index: RateIndex;
 
-  constructor(db: Database, maxIndexBytes?: number) {
+  constructor({ db }: Platform, maxIndexBytes?: number) {
     this.directory = new HotelDirectory(db);
     this.index = new RateIndex(db, maxIndexBytes);
   }
