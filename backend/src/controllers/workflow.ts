@@ -1,3 +1,51 @@
+import * as endpoints from "@staydesk/domain/workflow/endpoints";
+import { attentionCounts } from "#core/reservations/attention";
+import { addOption, editShortlist, removeOption } from "#core/workflow/changeShortlist";
+import { calendarFile } from "#core/workflow/documents/calendarFile";
+import { quote } from "#core/workflow/documents/quote";
+import { voucher } from "#core/workflow/documents/voucher";
+import { listExport } from "#core/workflow/listExport";
+import { checkedShortlist } from "#core/workflow/shortlist";
+import { statementFor } from "#core/workflow/statement";
+import { statementExport } from "#core/workflow/statementExport";
 import type { Routes } from "./http/routes";
 
-export function workflowRoutes(_routes: Routes) {}
+export function workflowRoutes(routes: Routes) {
+  routes.read(endpoints.getShortlist, "member", (context, { params }) =>
+    checkedShortlist(context, params.id)
+  );
+  routes.change(
+    endpoints.addOption,
+    { policy: "member", activity: "request.shortlisted" },
+    (context, { params, body }) => addOption(context, params.id, body)
+  );
+  routes.change(
+    endpoints.removeOption,
+    { policy: "member", activity: "request.unshortlisted" },
+    (context, { params }) => removeOption(context, params.id, params.optionId)
+  );
+  routes.change(
+    endpoints.editShortlist,
+    { policy: "member", activity: "request.repriced" },
+    (context, { params, body }) => editShortlist(context, params.id, body)
+  );
+
+  routes.read(endpoints.getQuote, "member", (context, { params }) => quote(context, params.id));
+  routes.read(endpoints.getVoucher, "member", (context, { params }) => voucher(context, params.id));
+  routes.read(endpoints.getCalendarFile, "member", (context, { params }) =>
+    calendarFile(context, params.id)
+  );
+
+  routes.read(endpoints.getAttentionCounts, "member", (context, { query }) =>
+    attentionCounts(context, query.scope)
+  );
+  routes.read(endpoints.exportReservations, "member", (context, { query }) =>
+    listExport(context, query)
+  );
+  routes.read(endpoints.getStatement, "member", (context, { params }) =>
+    statementFor(context, params.month)
+  );
+  routes.read(endpoints.exportStatement, "member", (context, { params }) =>
+    statementExport(context, params.month)
+  );
+}

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { hotelPlaceSchema, hotelSummarySchema, offerTermsSchema } from "../catalog/schemas";
 import { visibility } from "../common/fields";
 import { statusEventSchema } from "../common/history";
+import { linkedRequestSchema } from "../requests/schemas";
 import { reservationStatuses } from "./rules";
 
 /** The same stay for less, with free cancellation at least as long. Rebook takes it. */
@@ -54,6 +55,7 @@ export const reservationSchema = reservationSummarySchema.extend({
   notes: z.string(),
   guests: z.array(z.object({ roomIndex: z.number(), fullName: z.string(), isLead: z.boolean() })),
   history: z.array(statusEventSchema),
+  requests: z.array(linkedRequestSchema),
   rebookedFrom: rebookingLink,
   rebookedTo: rebookingLink,
 });

@@ -1,9 +1,14 @@
 import { z } from "zod";
-import { DAY, HOUR } from "../common/dates";
+import { DAY, HOUR, plusTime, type Instant } from "../common/dates";
 
 export const DEADLINE_WARNING = 3 * DAY;
-export const HOLD_WARNING = 3 * HOUR;
+const HOLD_WARNING = 3 * HOUR;
 export const ARRIVAL_DAYS = 7;
+
+export const holdReminder = (expiresAt: Instant) => plusTime(expiresAt, -HOLD_WARNING);
+
+export const deadlineReminder = ({ freeCancelEndsAt }: { freeCancelEndsAt: Instant | null }) =>
+  freeCancelEndsAt && plusTime(freeCancelEndsAt, -DEADLINE_WARNING);
 
 /** Each count is also a value of the list's `attention` filter. */
 export const attentionCountsSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { hotelSummarySchema, offerTermsSchema } from "../catalog/schemas";
+import { hotelPlaceSchema, offerTermsSchema } from "../catalog/schemas";
 import { checkStayLength, stayFields } from "../catalog/stay";
 import { id, version } from "../common/fields";
 import { markupPercent } from "../common/markup";
@@ -18,7 +18,7 @@ export const optionSchema = offerTermsSchema
   .extend({
     id: z.string(),
     offerId: z.string(),
-    hotel: hotelSummarySchema,
+    hotel: hotelPlaceSchema,
     checkIn: z.string(),
     checkOut: z.string(),
     rooms: z.number(),
@@ -33,6 +33,7 @@ export const optionSchema = offerTermsSchema
   });
 
 export const shortlistSchema = z.object({
+  request: z.object({ id: z.string(), number: z.number(), clientName: z.string() }),
   markup: z.string().describe("A percentage"),
   version: z.number(),
   checkedAt: z.string(),

@@ -4,6 +4,7 @@ import { toBasisPoints } from "@staydesk/domain/common/markup";
 import { notFound, Refusal } from "@staydesk/domain/refusal";
 import { holdExpiry, MAX_HOLDS } from "@staydesk/domain/reservations/holds";
 import type { NewReservation } from "@staydesk/domain/reservations/inputs";
+import { deadlineReminder, holdReminder } from "@staydesk/domain/workflow/attention";
 import { customAlphabet } from "nanoid";
 import type { Database } from "#infrastructure/database/database";
 import type { NewRow } from "#infrastructure/database/scope";
@@ -15,6 +16,7 @@ import { takeRooms } from "../catalog/stock";
 import type { Context } from "../context";
 import { recordStatusEvent } from "../records/history";
 import { indexWords } from "../records/wordSearch";
+import { carryLinksOver, link } from "../requests/links";
 import { addGuests, listColumns } from "./guests";
 import { frozenTerms, markedUpSelling, priceAsShown, quotedSelling } from "./terms";
 
@@ -93,6 +95,7 @@ export async function book(context: Context, booking: NewReservation, replaces?:
     board,
     currency,
     checkIn,
+    checkInEndsAt: endOfDayIn(timezone, checkIn),
     checkOut,
     rooms,
     adults,
@@ -103,6 +106,9 @@ export async function book(context: Context, booking: NewReservation, replaces?:
     notes: booking.notes,
     rebookedFrom: replaces?.id ?? null,
     dueAt,
+    remindAt: hold ? holdReminder(dueAt) : deadlineReminder(terms),
+    checkedHotelVersion: 0,
+    priceDrop: null,
     version: 1,
     createdAt: now,
     updatedAt: now,
@@ -118,5 +124,7 @@ export async function book(context: Context, booking: NewReservation, replaces?:
     toStatus: status,
     changes: replaces ? ["rebooked"] : [],
   });
+  if (booking.requestId) await link(context, booking.requestId, id);
+  if (replaces) await carryLinksOver(context, replaces.id, id);
   return id;
 }

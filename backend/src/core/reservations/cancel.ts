@@ -37,7 +37,7 @@ export async function endAsCancelled(
   await changeReservation(
     context,
     row,
-    { status: "cancelled", cancellationCharge, rebookedTo, noShow: 0, dueAt: null },
+    { status: "cancelled", cancellationCharge, rebookedTo, noShow: 0, dueAt: null, remindAt: null },
     rebookedTo ? ["rebooked"] : []
   );
   await releaseRooms(context.db, row);

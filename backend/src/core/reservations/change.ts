@@ -3,6 +3,7 @@ import { canBecome } from "@staydesk/domain/reservations/rules";
 import type { ReservationChange } from "@staydesk/domain/reservations/schemas";
 import type { ReservationRow } from "#infrastructure/database/tables/reservations";
 import type { CompanyContext, Context } from "../context";
+import { notify } from "../notices/notify";
 import { recordStatusEvent } from "../records/history";
 import { findReservationRow } from "./visibility";
 
@@ -18,7 +19,7 @@ export function requireLive({ dueAt }: ReservationRow, { now }: CompanyContext) 
   if (dueAt === null || dueAt <= now) throw new Refusal("invalid_state");
 }
 
-/** The one way a reservation changes: by its state rules, from the version read, with an event. */
+/** The one way a reservation changes: by its rules, from the version read, telling its owner. */
 export async function changeReservation(
   context: CompanyContext,
   row: ReservationRow,
@@ -39,5 +40,12 @@ export async function changeReservation(
     fromStatus: row.status,
     toStatus: columns.status ?? row.status,
     changes,
+  });
+  if (columns.status === "completed") return;
+  await notify(context, [row.ownerId], {
+    kind: "reservationChanged",
+    subjectId: row.id,
+    occasion: row.version + 1,
+    detail: columns.status,
   });
 }

@@ -6,8 +6,10 @@ import { z } from "zod";
 import { fetchPage, newestFirst, type Order } from "#infrastructure/database/paging";
 import type { Context } from "../context";
 import { matchingWords } from "../records/wordSearch";
+import { needingAttention } from "./attention";
+import { currentPriceDrop } from "./priceDrops";
 import { reservationSummaries, summaryView } from "./views";
-import { isMine } from "./visibility";
+import { withinScope } from "./visibility";
 
 const byCheckIn: Order<"checkIn" | "reservations.id", { checkIn: string; id: string }> = {
   columns: ["checkIn", "reservations.id"],
@@ -16,21 +18,28 @@ const byCheckIn: Order<"checkIn" | "reservations.id", { checkIn: string; id: str
   positionOf: (row) => [row.checkIn, row.id],
 };
 
-const orders = { newest: newestFirst("reservations.id"), checkIn: byCheckIn };
+export const listOrders = { newest: newestFirst("reservations.id"), checkIn: byCheckIn };
 
-export async function reservationPage(
-  context: Context,
-  { status, from, to, scope, q, sort, ...page }: ReservationFilters & PageQuery
-): Promise<Page<ReservationSummary>> {
-  let query = reservationSummaries(context);
+export async function filteredReservations(context: Context, filters: ReservationFilters) {
+  const { status, from, to, scope, q, attention } = filters;
+  let query = reservationSummaries(context).where(withinScope(context.user, scope));
   if (status) query = query.where("reservations.status", "=", status);
   if (from) query = query.where("checkIn", ">=", from);
   if (to) query = query.where("checkIn", "<=", to);
-  if (scope === "mine") query = query.where(isMine(context.user));
+  if (attention) query = query.where(await needingAttention(context, attention));
   if (q) {
     const source = { kind: "reservation", table: "reservations" };
     query = query.where(await matchingWords(context.scope, source, q));
   }
-  const { items, nextCursor } = await fetchPage(query, orders[sort], page);
-  return { items: items.map(summaryView), nextCursor };
+  return query;
+}
+
+export async function reservationPage(
+  context: Context,
+  wanted: ReservationFilters & PageQuery
+): Promise<Page<ReservationSummary>> {
+  const query = await filteredReservations(context, wanted);
+  const { items, nextCursor } = await fetchPage(query, listOrders[wanted.sort], wanted);
+  const views = items.map(async (row) => summaryView(row, await currentPriceDrop(context, row)));
+  return { items: await Promise.all(views), nextCursor };
 }

@@ -1,5 +1,5 @@
 import { toAmount } from "@staydesk/domain/common/money";
-import type { ReservationSummary } from "@staydesk/domain/reservations/schemas";
+import type { PriceDrop, ReservationSummary } from "@staydesk/domain/reservations/schemas";
 import type { InferResult } from "kysely";
 import type { Context } from "../context";
 import { visibleReservations } from "./visibility";
@@ -15,18 +15,20 @@ export const reservationSummaries = (context: Context) =>
         .onRef("users.id", "=", "reservations.ownerId")
     )
     .selectAll("reservations")
-    .select(["hotels.name", "city", "countryCode", "stars", "users.fullName as ownerName"])
+    .select(["hotels.name", "city", "countryCode", "stars", "hotels.version as hotelVersion"])
+    .select("users.fullName as ownerName")
     .$narrowType<{
       name: string;
       city: string;
       countryCode: string;
       stars: number;
+      hotelVersion: number;
       ownerName: string;
     }>();
 
-type SummaryRow = InferResult<ReturnType<typeof reservationSummaries>>[number];
+export type SummaryRow = InferResult<ReturnType<typeof reservationSummaries>>[number];
 
-export function summaryView(row: SummaryRow): ReservationSummary {
+export function summaryView(row: SummaryRow, priceDrop: PriceDrop | null): ReservationSummary {
   const { hotelId, name, city, countryCode, stars, currency, cancellationCharge } = row;
   return {
     ...row,
@@ -37,5 +39,6 @@ export function summaryView(row: SummaryRow): ReservationSummary {
     cancellationCharge: cancellationCharge === null ? null : toAmount(cancellationCharge, currency),
     holdExpiresAt: row.status === "pending" ? row.dueAt : null,
     noShow: row.noShow === 1,
+    priceDrop,
   };
 }

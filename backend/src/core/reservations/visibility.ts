@@ -1,13 +1,17 @@
 import type { Actor } from "@staydesk/domain/accounts/schemas";
 import { notFound } from "@staydesk/domain/refusal";
+import type { ReservationFilters } from "@staydesk/domain/reservations/inputs";
 import { expressionBuilder } from "kysely";
 import type { Tables } from "#infrastructure/database/database";
 import type { Context } from "../context";
 
 const row = expressionBuilder<Tables, "reservations">();
 
-export const isMine = ({ id }: Actor) =>
+const isMine = ({ id }: Actor) =>
   row.or([row("reservations.createdBy", "=", id), row("reservations.ownerId", "=", id)]);
+
+export const withinScope = (user: Actor, scope: ReservationFilters["scope"]) =>
+  scope === "mine" ? isMine(user) : row.lit(true);
 
 export const reservationVisibleTo = (user: Actor) =>
   user.role === "admin"

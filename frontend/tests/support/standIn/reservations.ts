@@ -86,6 +86,7 @@ export function book({ world, user, body }) {
       : null,
     cancellationCharge: null,
     noShow: false,
+    requests: [],
     rebookedFrom: null,
     rebookedTo: null,
     createdAt: now(),

@@ -17,6 +17,7 @@ export async function createReservations(schema: Schema) {
       free_cancel_until: "text?",
       free_cancel_ends_at: "text?",
       check_in: "text",
+      check_in_ends_at: "text",
       check_out: "text",
       rooms: "integer",
       adults: "integer",
@@ -33,6 +34,9 @@ export async function createReservations(schema: Schema) {
       rebooked_from: "text?",
       rebooked_to: "text?",
       due_at: "text?",
+      remind_at: "text?",
+      checked_hotel_version: "bigint",
+      price_drop: "text?",
       version: "integer",
       created_at: "text",
       updated_at: "text",
@@ -48,10 +52,22 @@ export async function createReservations(schema: Schema) {
     indexes: [
       ["status", "id"],
       ["check_in", "id"],
+      ["check_out", "id"],
     ],
   });
   await schema.index("reservations", ["number"]).unique().execute();
-  await schema.index("reservations", ["due_at"]).where("due_at", "is not", null).execute();
+  for (const timer of ["due_at", "remind_at"]) {
+    await schema.index("reservations", [timer]).where(timer, "is not", null).execute();
+  }
+  // It answers the search for price drops alone, without a visit to each row.
+  await schema.db.schema
+    .createIndex("reservations_watched")
+    .on("reservations")
+    .columns(["company_id", "free_cancel_ends_at", "due_at", "status"])
+    .columns(["hotel_id", "checked_hotel_version", "price_drop"])
+    .columns(["visibility", "created_by", "owner_id"])
+    .where("due_at", "is not", null)
+    .execute();
 
   await schema.companyTable("guests", {
     columns: {

@@ -23,6 +23,8 @@ export interface ReservationRow extends CompanyRow {
   /** The end of that day at the hotel. */
   freeCancelEndsAt: Instant | null;
   checkIn: CalendarDate;
+  /** The end of check-in day at the hotel. */
+  checkInEndsAt: Instant;
   checkOut: CalendarDate;
   rooms: number;
   adults: number;
@@ -43,6 +45,12 @@ export interface ReservationRow extends CompanyRow {
   rebookedTo: string | null;
   /** When the system next acts: a hold's expiry or a stay's completion. Null once ended. */
   dueAt: Instant | null;
+  /** When to warn the owner of a hold's expiry or the end of free cancellation. Null once done. */
+  remindAt: Instant | null;
+  /** `priceDrop` holds only while the hotel is still at this version. */
+  checkedHotelVersion: number;
+  /** A `PriceDrop` as JSON. */
+  priceDrop: string | null;
   version: number;
   createdAt: Instant;
   updatedAt: Instant;
