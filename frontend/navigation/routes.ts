@@ -4,6 +4,7 @@ import { stayQuery } from "@staydesk/domain/catalog/stay";
 import { amount, calendarDate, queryFlag } from "@staydesk/domain/common/fields";
 import { attentionKinds } from "@staydesk/domain/reservations/inputs";
 import { reservationStatuses } from "@staydesk/domain/reservations/rules";
+import { month } from "@staydesk/domain/workflow/statement";
 import { z } from "zod";
 
 const text = z.string().optional();
@@ -75,12 +76,7 @@ export const routes = {
     },
     Statement: {
       path: "/reservations/statement",
-      params: z.object({
-        month: z
-          .string()
-          .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
-          .optional(),
-      }),
+      params: z.object({ month: month.optional(), currency: text }),
     },
     Reservation: { path: "/reservations/:id", params: record },
     AmendReservation: { path: "/reservations/:id/amend", params: record, parent: "Reservation" },

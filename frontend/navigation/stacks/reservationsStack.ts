@@ -1,3 +1,6 @@
+import { StatementScreen } from "@/screens/workflow/StatementScreen";
 import type { StackScreens } from "../stackScreens";
 
-export const reservationsStack: StackScreens<"ReservationsTab"> = {};
+export const reservationsStack: StackScreens<"ReservationsTab"> = {
+  Statement: StatementScreen,
+};

@@ -1,0 +1,11 @@
+import { StyleSheet } from "react-native";
+import { controlHeight, space } from "@/theme/tokens";
+
+export const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  // It takes the spare height, so that prices and terms line up across the cards.
+  heading: { flexGrow: 1 },
+  remove: { marginVertical: -space.md, marginRight: -space.md },
+  action: { flex: 1 },
+  noActions: { minHeight: controlHeight.md },
+});
