@@ -2,6 +2,8 @@ import { resultSorts, searchSchema } from "@staydesk/domain/catalog/endpoints";
 import { board } from "@staydesk/domain/catalog/schemas";
 import { stayQuery } from "@staydesk/domain/catalog/stay";
 import { amount, calendarDate, queryFlag } from "@staydesk/domain/common/fields";
+import { queueSorts, queueViews } from "@staydesk/domain/requests/queue";
+import { priorities, requestStatuses } from "@staydesk/domain/requests/rules";
 import { attentionKinds } from "@staydesk/domain/reservations/inputs";
 import { reservationStatuses } from "@staydesk/domain/reservations/rules";
 import { month } from "@staydesk/domain/workflow/statement";
@@ -94,12 +96,12 @@ export const routes = {
     Requests: {
       path: "/requests",
       params: z.object({
-        view: text,
-        status: text,
-        priority: text,
+        view: z.enum(queueViews).optional(),
+        status: z.enum(requestStatuses).optional(),
+        priority: z.enum(priorities).optional(),
         assigneeId: text,
         q: text,
-        sort: text,
+        sort: z.enum(queueSorts).optional(),
         selected: text,
       }),
     },

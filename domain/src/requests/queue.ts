@@ -1,7 +1,7 @@
 import type { Instant } from "../common/dates";
 import { isActive, type Priority, type RequestStatus } from "./rules";
 
-export const queueViews = ["mine", "unassigned", "overdue", "waiting", "all"] as const;
+export const queueViews = ["all", "mine", "unassigned", "overdue", "waiting"] as const;
 export type QueueView = (typeof queueViews)[number];
 
 export const queueSorts = ["urgency", "updated"] as const;

@@ -1,0 +1,75 @@
+import type { RequestFields } from "@staydesk/domain/requests/inputs";
+import type { Client } from "@staydesk/domain/requests/schemas";
+import { useState } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/common/Card";
+import { FormTextField } from "@/components/common/FormTextField";
+import { ClientSuggestions } from "./ClientSuggestions";
+
+interface RequestWordingCardProps {
+  form: UseFormReturn<RequestFields>;
+  onSubmit: () => void;
+}
+
+/** The part of the form that says who asked for what. */
+export function RequestWordingCard({ form, onSubmit }: RequestWordingCardProps) {
+  const { t } = useTranslation();
+  const { control, setValue, setFocus } = form;
+  const clientName = useWatch({ control, name: "clientName" });
+  // Suggestions stay until another field is entered, since pressing one blurs the name first.
+  const [suggesting, setSuggesting] = useState(false);
+  const otherField = { control, onFocus: () => setSuggesting(false) };
+
+  function fillIn(client: Client) {
+    for (const field of ["clientName", "clientContact"] as const) {
+      setValue(field, client[field], { shouldDirty: true, shouldValidate: true });
+    }
+    setSuggesting(false);
+    setFocus("subject");
+  }
+
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="clientName"
+        label={t("requests.fields.clientName")}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onFocus={() => setSuggesting(true)}
+        onSubmitEditing={() => setFocus("clientContact")}
+      />
+      {suggesting && <ClientSuggestions typed={clientName} onPick={fillIn} />}
+      <FormTextField
+        {...otherField}
+        optional
+        name="clientContact"
+        label={t("requests.fields.clientContact")}
+        hint={t("requests.fields.clientContactHint")}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("subject")}
+      />
+      <FormTextField
+        {...otherField}
+        name="subject"
+        label={t("requests.fields.subject")}
+        enterKeyHint="done"
+        onSubmitEditing={onSubmit}
+      />
+      <FormTextField
+        {...otherField}
+        optional
+        multiline
+        name="description"
+        label={t("requests.fields.description")}
+      />
+    </Card>
+  );
+}

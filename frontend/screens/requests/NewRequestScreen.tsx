@@ -1,0 +1,38 @@
+import { createRequest } from "@staydesk/domain/requests/endpoints";
+import type { RequestFields } from "@staydesk/domain/requests/inputs";
+import { requestLabel } from "@staydesk/domain/requests/rules";
+import { useTranslation } from "react-i18next";
+import { showToast } from "@/components/common/Toast";
+import { RequestForm } from "@/components/requests/RequestForm";
+import { useMe } from "@/hooks/useMe";
+import { useMutation } from "@/hooks/useMutation";
+import { replaceScreen, useParams } from "@/navigation/navigate";
+import { haptics } from "@/services/haptics";
+
+export function NewRequestScreen() {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const { reservationId = null } = useParams("NewRequest");
+  const creating = useMutation(createRequest);
+
+  async function create(body: RequestFields) {
+    const outcome = await creating.run({ body });
+    if (!outcome.ok) return outcome.error;
+    haptics.success();
+    showToast(t("requests.form.created", { label: requestLabel(outcome.reply.number) }));
+    replaceScreen("Request", { id: outcome.reply.id });
+  }
+
+  const blank: RequestFields = {
+    clientName: "",
+    clientContact: "",
+    subject: "",
+    description: "",
+    priority: "normal",
+    visibility: "company",
+    assigneeId: user.id,
+    followUpAt: null,
+    reservationId,
+  };
+  return <RequestForm values={blank} onSave={create} />;
+}
