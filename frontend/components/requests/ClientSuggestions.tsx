@@ -8,10 +8,20 @@ import { useDebounced } from "@/hooks/useDebounced";
 import { useQuery } from "@/hooks/useQuery";
 import { arrowFocus } from "@/utils/arrowFocus";
 
-export function ClientSuggestions({ typed, onPick }: { typed: string; onPick: (client: Client) => void }) {
+export function ClientSuggestions({
+  typed,
+  onPick,
+}: {
+  typed: string;
+  onPick: (client: Client) => void;
+}) {
   const { t } = useTranslation();
   const q = useDebounced(typed.trim());
-  const { data } = useQuery(suggestClients, { query: { q } }, { enabled: q !== "", keepPrevious: true });
+  const { data } = useQuery(
+    suggestClients,
+    { query: { q } },
+    { enabled: q !== "", keepPrevious: true }
+  );
   if (!data?.items.length) return null;
 
   return (

@@ -59,7 +59,12 @@ export function CommentBox({ requestId, draft, onDraft, onSent }: CommentBoxProp
             onKeyPress={onKeyPress}
           />
         </Column>
-        <Button weight="filled" label={t("requests.comment.send")} disabled={!body} onPress={send} />
+        <Button
+          weight="filled"
+          label={t("requests.comment.send")}
+          disabled={!body}
+          onPress={send}
+        />
       </Row>
       {!!fault && <FieldError message={fault} />}
     </Column>

@@ -46,7 +46,9 @@ export function QueueRow({ request }: { request: RequestSummary }) {
           {active && request.priority === "high" && (
             <Pill icon="flag" tone="danger" label={t("requests.priority.high")} />
           )}
-          {active && followUpAt && <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />}
+          {active && followUpAt && (
+            <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />
+          )}
           {request.visibility === "own" && (
             <Pill icon="lock-closed-outline" label={t("requests.private")} />
           )}

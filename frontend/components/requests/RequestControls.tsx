@@ -15,7 +15,6 @@ import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { useShortcuts } from "@/hooks/useShortcuts";
-import { openScreen } from "@/navigation/navigate";
 import { AssigneeField } from "./AssigneeField";
 import { FollowUpField } from "./FollowUpField";
 import { styles } from "./RequestControls.styles";
@@ -45,7 +44,7 @@ export function RequestControls({ request, onGone }: { request: CrmRequest; onGo
   useShortcuts(
     active && !unavailable
       ? [
-          { keys: ["t"], label: t("requests.keys.take"), run: take },
+          { keys: ["t"], label: t("requests.detail.take"), run: take },
           { keys: ["e"], label: t("requests.keys.resolve"), run: resolve },
         ]
       : []
@@ -98,23 +97,14 @@ export function RequestControls({ request, onGone }: { request: CrmRequest; onGo
             />
           </View>
         </Row>
-        {active && (
-          <Row wrap justify="flex-end">
-            {request.assigneeId !== user.id && (
-              <Button
-                icon="hand-left-outline"
-                label={t("requests.detail.take")}
-                disabled={disabled}
-                onPress={take}
-              />
-            )}
-            <Button
-              icon="search-outline"
-              tone="accent"
-              label={t("requests.detail.findHotels")}
-              onPress={() => openScreen("Search", { requestId: id })}
-            />
-          </Row>
+        {active && request.assigneeId !== user.id && (
+          <Button
+            icon="hand-left-outline"
+            tone="accent"
+            label={t("requests.detail.take")}
+            disabled={disabled}
+            onPress={take}
+          />
         )}
         <OfflineHint />
       </Card>

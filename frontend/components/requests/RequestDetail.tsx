@@ -1,5 +1,6 @@
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import { Column } from "@/components/common/Flex";
+import { ShortlistSummary } from "@/components/workflow/ShortlistSummary";
 import { useMarkRead } from "@/hooks/useMarkRead";
 import { ClientCard } from "./ClientCard";
 import { LinkedReservationsCard } from "./LinkedReservationsCard";
@@ -19,6 +20,7 @@ export function RequestDetail({ request, onGone }: RequestDetailProps) {
     <Column gap="md">
       <RequestControls request={request} onGone={onGone} />
       <ClientCard request={request} />
+      <ShortlistSummary requestId={request.id} closed={request.status === "closed"} />
       <LinkedReservationsCard request={request} />
       <OtherRequestsCard request={request} />
       <Timeline request={request} />

@@ -3,7 +3,13 @@ import { ListRow } from "@/components/common/ListRow";
 import { RequestStatusPill } from "./RequestStatusPill";
 import { requestByline } from "./wording";
 
-export function RequestListRow({ request, onPress }: { request: RequestHeading; onPress: () => void }) {
+export function RequestListRow({
+  request,
+  onPress,
+}: {
+  request: RequestHeading;
+  onPress: () => void;
+}) {
   return (
     <ListRow
       title={request.subject}

@@ -22,7 +22,8 @@ export interface TimelineEntry extends Look {
   body?: string;
 }
 
-const oneOf = <Value>(values: readonly Value[], value: unknown) => values.find((it) => it === value);
+const oneOf = <Value>(values: readonly Value[], value: unknown) =>
+  values.find((it) => it === value);
 
 function statusLook({ fromStatus, toStatus }: StatusEvent): Look {
   const status = oneOf(requestStatuses, toStatus);
@@ -75,7 +76,11 @@ function reservationLook(number: string, { fromStatus, toStatus }: StatusEvent):
 
 function entryOf(look: Look, { byName, at }: StatusEvent | RequestEvent): TimelineEntry {
   const name = byName ?? i18n.t("common.system");
-  return { ...look, at, detail: i18n.t("requests.timeline.byline", { name, time: formatDateTime(at) }) };
+  return {
+    ...look,
+    at,
+    detail: i18n.t("requests.timeline.byline", { name, time: formatDateTime(at) }),
+  };
 }
 
 /** All that happened to a request and to its reservations, oldest first. */

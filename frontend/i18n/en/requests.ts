@@ -81,8 +81,7 @@ export const requests = {
     overdue: "Overdue since {{day}}",
   },
   detail: {
-    take: "Take",
-    findHotels: "Find hotels",
+    take: "Take this request",
     reopen: "Reopen",
     closesOn: "Closes by itself on {{date}}",
     closed: "This request is closed",
@@ -143,7 +142,6 @@ export const requests = {
   keys: {
     next: "Next request",
     previous: "Previous request",
-    take: "Take this request",
     resolve: "Resolve this request",
     comment: "Write a comment",
   },

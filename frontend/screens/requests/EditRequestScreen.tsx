@@ -37,7 +37,9 @@ function LoadedForm({ request }: { request: CrmRequest }) {
     }
   }
 
-  return <RequestForm existing={request} values={requestFieldsSchema.parse(request)} onSave={save} />;
+  return (
+    <RequestForm existing={request} values={requestFieldsSchema.parse(request)} onSave={save} />
+  );
 }
 
 export function EditRequestScreen() {

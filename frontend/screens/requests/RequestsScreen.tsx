@@ -1,3 +1,4 @@
+import type { RequestSummary } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "@/components/common/PagedList";
 import { QueryView } from "@/components/connection/QueryView";
@@ -47,7 +48,7 @@ export function RequestsScreen() {
           />
         </>
       ) : (
-        <PagedList
+        <PagedList<RequestSummary>
           label={t("requests.title")}
           query={list}
           header={header}

@@ -3,6 +3,7 @@ import { CallFailure } from "@/api/errors";
 import { readReply } from "@/api/wire";
 import { accountHandlers, authenticate } from "./accounts";
 import { catalogHandlers } from "./catalog";
+import { requestHandlers } from "./requests";
 import { reservationHandlers } from "./reservations";
 import { createWorld } from "./world";
 
@@ -37,7 +38,12 @@ function parseInput(endpoint, input) {
  */
 export function createStandIn() {
   const world = createWorld();
-  const handlers = new Map([...accountHandlers, ...catalogHandlers, ...reservationHandlers]);
+  const handlers = new Map([
+    ...accountHandlers,
+    ...catalogHandlers,
+    ...reservationHandlers,
+    ...requestHandlers,
+  ]);
   const calls = [];
   let forced = [];
 
