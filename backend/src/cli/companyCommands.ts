@@ -3,6 +3,7 @@ import { email } from "@staydesk/domain/accounts/fields";
 import type { Command } from "commander";
 import { z } from "zod";
 import { listCompanies, onboardCompany, setCompanyStatus } from "#core/accounts/operator";
+import { addProviderCommands } from "./providerCommands";
 import { print, printTable, withPlatform, type Shell } from "./shell";
 import { mailIfPossible } from "./shownLinks";
 
@@ -82,4 +83,6 @@ export function addCompanyCommands(program: Command, shell: Shell) {
       await withPlatform(shell, (platform) => setCompanyStatus(platform, id, "active"));
       print(shell, `Activated ${id}.`);
     });
+
+  addProviderCommands(company, shell);
 }

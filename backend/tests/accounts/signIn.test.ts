@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { provisionIdentity } from "#core/accounts/provision";
 import { hashPassword } from "#infrastructure/passwords";
 import { startServer } from "../support/server";
-import { codeOf, logIn, PASSWORD, refresh, sessionOf, startTeam } from "./support";
+import { outcome, logIn, PASSWORD, refresh, sessionOf, startTeam } from "./support";
 
 describe("signing in", () => {
   test("takes the address in any case, and gives the user, the company and both tokens", async () => {
@@ -18,7 +18,7 @@ describe("signing in", () => {
     const { server } = await startTeam();
     const wrong = await logIn(server, "ana@x.test", { password: "not the password" });
     const unknown = await logIn(server, "nobody@x.test");
-    expect(codeOf(wrong)).toBe("401 invalid_credentials");
+    expect(outcome(wrong)).toBe("401 invalid_credentials");
     expect(unknown.body).toEqual(wrong.body);
   });
 
@@ -27,7 +27,7 @@ describe("signing in", () => {
     const passwordHash = await hashPassword(PASSWORD);
     await provisionIdentity(server.platform, { email: "lone@x.test", passwordHash });
     expect(passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
-    expect(codeOf(await logIn(server, "lone@x.test"))).toBe("403 access_restricted");
+    expect(outcome(await logIn(server, "lone@x.test"))).toBe("403 access_restricted");
     expect((await logIn(server, "lone@x.test", { password: "wrong" })).status).toBe(401);
   });
 
@@ -47,15 +47,15 @@ describe("signing in", () => {
   test("signing out ends both tokens", async () => {
     const { server, ana } = await startTeam();
     expect((await ana.post("/auth/logout")).status).toBe(204);
-    expect(codeOf(await ana.get("/me"))).toBe("401 token_expired");
-    expect(codeOf(await refresh(server, ana.refreshToken))).toBe("401 token_expired");
+    expect(outcome(await ana.get("/me"))).toBe("401 token_expired");
+    expect(outcome(await refresh(server, ana.refreshToken))).toBe("401 token_expired");
   });
 
   test("a token that we did not issue is restricted", async () => {
     const { server, ana } = await startTeam();
     const elsewhere = await startServer();
     expect((await elsewhere.withToken(ana.accessToken).get("/me")).status).toBe(403);
-    expect(codeOf(await refresh(server, "made-up"))).toBe("403 access_restricted");
+    expect(outcome(await refresh(server, "made-up"))).toBe("403 access_restricted");
   });
 });
 

@@ -8,7 +8,7 @@ export const NEW_PASSWORD = "harbour violet cinder oak";
 
 export const tokenOf = (url) => new URL(url).hash.replace("#token=", "");
 
-export const codeOf = ({ status, body }) => `${status} ${body.code ?? ""}`.trim();
+export const outcome = ({ status, body }) => `${status} ${body.code ?? ""}`.trim();
 
 export const logIn = (server, email, more = {}) =>
   server.nobody.post("/auth/login", { email, password: PASSWORD, ...more });
@@ -29,7 +29,7 @@ export const invite = async (admin, email = "ana@x.test", role = "agent") =>
 
 /** The tokens, the user and an API client, from any reply that signs someone in. */
 export function sessionOf(server, reply) {
-  expect(codeOf(reply)).toBe("200");
+  expect(outcome(reply)).toBe("200");
   return { ...reply.body, ...reply.body.user, ...server.withToken(reply.body.accessToken) };
 }
 
@@ -49,15 +49,16 @@ export async function changeUser(admin, { id }, change) {
   return admin.patch(`/users/${id}`, { version: body.version, ...change });
 }
 
+export const codeAt = (secret, instant) =>
+  new TOTP({ secret }).generate({ timestamp: Date.parse(instant) });
+
 /** Turns on two-step sign-in. `nextCode` moves the clock to the authenticator's next code. */
 export async function enrol(server, user) {
   const { body } = await user.post("/me/two-step/start", { currentPassword: PASSWORD });
-  const totp = new TOTP({ secret: body.secret });
-  const codeAt = (instant) => totp.generate({ timestamp: Date.parse(instant) });
-  const nextCode = () => codeAt(server.advance(30_000));
+  const nextCode = () => codeAt(body.secret, server.advance(30_000));
   const confirmed = await user.post("/me/two-step/confirm", { code: nextCode() });
   expect(confirmed.status).toBe(200);
-  return { ...body, ...confirmed.body, codeAt, nextCode };
+  return { ...body, ...confirmed.body, nextCode };
 }
 
 export const trailOf = async (admin, query) =>

@@ -1,3 +1,4 @@
+import { createIdentity } from "#core/accounts/identities";
 import { CompanyScope } from "#infrastructure/database/scope";
 import { newId } from "#infrastructure/ids";
 import { clientOf } from "./server";
@@ -7,7 +8,10 @@ export async function addUser(server, companyId, { fullName, role = "agent", ...
   const { db, clock, accessTokens } = server.platform;
   const id = newId();
   const email = `${fullName.split(" ")[0].toLowerCase()}.${id.slice(-8)}@agency.test`;
-  const user = { id, email, fullName, role, status: "active", version: 1, ...columns };
+  const login = columns.email ?? email;
+  const identitySubject = await createIdentity({ db, now: clock() }, login, {});
+  const active = { status: "active", version: 1 };
+  const user = { id, identitySubject, email, fullName, role, ...active, ...columns };
   await new CompanyScope(db, companyId).insert("users", { ...user, createdAt: clock() }).execute();
 
   async function signIn(now) {

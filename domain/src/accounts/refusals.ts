@@ -21,5 +21,9 @@ export const accountRefusals = {
     status: 409,
     message: "Turn on two-step sign-in for yourself before you require it of your colleagues",
   },
+  provider_failed: {
+    status: 409,
+    message: "Your company's sign-in provider did not confirm who you are. Try again",
+  },
   own_account: { status: 409, message: "Another admin must do this for your own account" },
 } as const satisfies RefusalTable;

@@ -1,5 +1,6 @@
 import * as links from "@staydesk/domain/accounts/linkEndpoints";
 import * as endpoints from "@staydesk/domain/accounts/signInEndpoints";
+import { exchangeSignOnCode } from "@staydesk/domain/accounts/signOnEndpoints";
 import { invalidField, Refusal } from "@staydesk/domain/refusal";
 import { meOf } from "#core/accounts/members";
 import { requestReset, resetWithLink } from "#core/accounts/recovery";
@@ -7,6 +8,7 @@ import { joinWithInvite, openInvite } from "#core/accounts/signIn/join";
 import { signInWithPassword } from "#core/accounts/signIn/password";
 import { rotateTokens } from "#core/accounts/signIn/refresh";
 import { endSignIn } from "#core/accounts/signIns";
+import { exchangeCode } from "#core/accounts/signOn/page";
 import type { Platform } from "#core/platform";
 import type { Routes } from "../http/routes";
 import { cookieOptions, handOut, REFRESH_COOKIE, visitorOf } from "./visitors";
@@ -16,6 +18,11 @@ export function signInRoutes(routes: Routes, platform: Platform) {
 
   routes.open(endpoints.signIn, async ({ body }, http) => {
     const signedIn = await signInWithPassword(platform, body, visitorOf(http.request));
+    return handOut(settings, http, body.client, signedIn);
+  });
+
+  routes.open(exchangeSignOnCode, async ({ body }, http) => {
+    const signedIn = await exchangeCode(platform, body, visitorOf(http.request));
     return handOut(settings, http, body.client, signedIn);
   });
 
