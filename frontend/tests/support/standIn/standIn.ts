@@ -5,6 +5,7 @@ import { accountHandlers, authenticate } from "./accounts";
 import { catalogHandlers } from "./catalog";
 import { requestHandlers } from "./requests";
 import { reservationHandlers } from "./reservations";
+import { workflowHandlers } from "./workflow";
 import { createWorld } from "./world";
 
 const fail = (error) => () => Promise.reject(error);
@@ -42,6 +43,7 @@ export function createStandIn() {
     ...accountHandlers,
     ...catalogHandlers,
     ...reservationHandlers,
+    ...workflowHandlers,
     ...requestHandlers,
   ]);
   const calls = [];

@@ -24,6 +24,7 @@ function cancellationTerms({ current, hotel }: Option, now: Instant): Column {
 
 function optionRows(option: Option, position: number, now: Instant): Column[][] {
   const { hotel, checkIn, checkOut } = option;
+  const boardAndParty = `${boardNames[option.board]} · ${partyText(option)}`;
   return [
     [
       {
@@ -31,7 +32,7 @@ function optionRows(option: Option, position: number, now: Instant): Column[][] 
         lines: [
           ["label", `OPTION ${position}`],
           ["heading", hotel.name],
-          ["muted", `${starsText(hotel.stars)}  ${hotel.address}, ${placeText(hotel)}`],
+          ["muted", `${starsText(hotel.stars)} · ${hotel.address}, ${placeText(hotel)}`],
         ],
       },
       {
@@ -43,9 +44,9 @@ function optionRows(option: Option, position: number, now: Instant): Column[][] 
       },
     ],
     [
-      labelled("Dates", dayText(checkIn), `to ${dayText(checkOut)}`),
-      labelled("Room", option.roomType, `${boardNames[option.board]} · ${partyText(option)}`),
-      cancellationTerms(option, now),
+      { ...labelled("Dates", dayText(checkIn), `to ${dayText(checkOut)}`), share: 2 },
+      { ...labelled("Room", option.roomType, boardAndParty), share: 3.7 },
+      { ...cancellationTerms(option, now), share: 2.9 },
     ],
   ];
 }

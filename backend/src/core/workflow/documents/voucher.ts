@@ -8,8 +8,7 @@ import { agentContact, labelled, letterhead } from "./letterhead";
 import { counted, dayText, instantText, partyText, placeText, starsText } from "./wording";
 
 const ARRIVAL_ADVICE =
-  "Show this voucher and a photo ID at check-in. " +
-  "Local taxes and anything not listed here are paid at the hotel.";
+  "Show this voucher and a photo ID at check-in. Extras not listed here are paid at the hotel.";
 
 function roomRow({ guests }: Reservation, roomIndex: number): Column[] {
   const inRoom = guests.filter((guest) => guest.roomIndex === roomIndex);
