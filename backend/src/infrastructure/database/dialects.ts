@@ -2,19 +2,16 @@ import { mkdirSync } from "node:fs";
 import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
 import {
-  CompiledQuery,
   PostgresDialect,
   sql,
   SqliteAdapter,
   SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
   type Dialect,
   type Kysely,
   type SqlBool,
 } from "kysely";
-import { LRUCache } from "lru-cache";
 import pg from "pg";
+import { LOCK_WAIT_MS, SharedFileDriver } from "./sqliteDriver";
 
 // Everything that differs between SQLite and PostgreSQL is in this file.
 
@@ -68,28 +65,6 @@ export const isAnyOf = <Tables>(db: Kysely<Tables>, column: string, values: (str
     ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
     : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 
-const LOCK_WAIT_MS = 3000;
-
-class WriteFirstDriver extends SqliteDriver {
-  constructor(private readonly file: Sqlite.Database) {
-    const statements = new LRUCache<string, Sqlite.Statement>({
-      max: 500,
-      memoMethod: (text) => file.prepare(text),
-    });
-    super({ database: { prepare: (text) => statements.memo(text), close: () => file.close() } });
-  }
-
-  /** A transaction that began as a reader would fail at once under a second writer. */
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
-  }
-
-  /** SQLite rolls back by itself on a full disk; a second rollback would hide that cause. */
-  override async rollbackTransaction(connection: DatabaseConnection) {
-    if (this.file.inTransaction) await super.rollbackTransaction(connection);
-  }
-}
-
 /** Makes the migrator use one transaction, so that two starting processes migrate once. */
 class TransactionalDdlAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl() {
@@ -104,8 +79,23 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma("synchronous = full");
   file.pragma("foreign_keys = on");
   return Object.assign(new SqliteDialect({ database: file }), {
-    createDriver: () => new WriteFirstDriver(file),
+    createDriver: () => new SharedFileDriver(file),
     createAdapter: () => new TransactionalDdlAdapter(),
+  });
+}
+
+const statementNames = new Map<string, string>();
+
+/** Has each PostgreSQL connection parse and plan this statement once. SQLite's keeps them all. */
+export function keepPlanOf(text: string) {
+  if (!statementNames.has(text)) statementNames.set(text, `staydesk_${statementNames.size}`);
+}
+
+function nameKeptStatements(client: pg.PoolClient) {
+  const query = client.query.bind(client);
+  Object.assign(client, {
+    query: (text: string, values: unknown[]) =>
+      query({ text, values, name: statementNames.get(text) }),
   });
 }
 
@@ -118,6 +108,7 @@ export function postgresDialect(connectionString: string): Dialect {
   // A lost connection fails its own query; as an unheard event it would end the process too.
   const ignore = () => {};
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  pool.on("connect", nameKeptStatements);
   return new PostgresDialect({ pool });
 }
 

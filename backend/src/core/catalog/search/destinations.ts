@@ -1,44 +1,11 @@
 import type { Search } from "@staydesk/domain/catalog/endpoints";
 import { byText } from "@staydesk/domain/catalog/ordering";
-import type { HotelSummary } from "@staydesk/domain/catalog/schemas";
-import { beginsWords, fold, foldedWords } from "@staydesk/domain/common/text";
+import { beginsWords, foldedWords } from "@staydesk/domain/common/text";
 import { firstInOrder } from "./firstInOrder";
+import { byName, summaryOf, type ListedHotel } from "./listedHotel";
 
 const SUGGESTED_CITIES = 5;
 const SUGGESTED_HOTELS = 5;
-
-/** Names sort by this much of their start, which keeps a cursor short. */
-const SORTED_LENGTH = 100;
-
-export interface ListedHotel {
-  id: string;
-  /** Follows the database: the only field that changes in place. */
-  version: number;
-  summary: HotelSummary;
-  stars: number;
-  timezone: string;
-  sortName: string;
-  foldedCity: string;
-  foldedNameAndCity: string;
-}
-
-export function listedHotel(summary: HotelSummary, timezone: string, version: number): ListedHotel {
-  const foldedName = fold(summary.name);
-  const foldedCity = fold(summary.city);
-  return {
-    id: summary.id,
-    version,
-    summary,
-    stars: summary.stars,
-    timezone,
-    sortName: foldedName.slice(0, SORTED_LENGTH),
-    foldedCity,
-    foldedNameAndCity: `${foldedName} ${foldedCity}`,
-  };
-}
-
-export const byName = (a: Pick<ListedHotel, "id" | "sortName">, b: typeof a) =>
-  byText(a.sortName, b.sortName) || byText(a.id, b.id);
 
 interface City {
   city: string;
@@ -61,8 +28,7 @@ export class Destinations {
   constructor(private readonly hotels: ReadonlyMap<string, ListedHotel>) {
     const cities = new Map<string, City>();
     for (const hotel of hotels.values()) {
-      const { city, countryCode } = hotel.summary;
-      const folded = hotel.foldedCity;
+      const { city, countryCode, foldedCity: folded } = hotel;
       this.byCityName.set(folded, []);
       if (!cities.has(countryCode + folded)) {
         cities.set(countryCode + folded, { city, countryCode, folded, hotels: [] });
@@ -70,7 +36,7 @@ export class Destinations {
     }
     for (const hotel of hotels.values()) {
       for (const phrase of leadingPhrases(hotel.foldedCity)) {
-        cities.get(hotel.summary.countryCode + phrase)?.hotels.push(hotel);
+        cities.get(hotel.countryCode + phrase)?.hotels.push(hotel);
         this.byCityName.get(phrase)?.push(hotel);
       }
     }
@@ -84,9 +50,7 @@ export class Destinations {
     const words = foldedWords(destination);
     if (words.length === 0) return [];
     const hotels = this.byCityName.get(words.join(" ")) ?? this.hotelsMatching(words);
-    return countryCode
-      ? hotels.filter((hotel) => hotel.summary.countryCode === countryCode)
-      : hotels;
+    return countryCode ? hotels.filter((hotel) => hotel.countryCode === countryCode) : hotels;
   }
 
   /** A city typed in full leads, then the largest. Hotels whose name starts with the text lead. */
@@ -117,7 +81,7 @@ export class Destinations {
         countryCode,
         hotelCount: hotels.length,
       })),
-      hotels: hotels.map((hotel) => hotel.summary),
+      hotels: hotels.map(summaryOf),
     };
   }
 

@@ -1,8 +1,27 @@
-import { isDeepStrictEqual } from "node:util";
 import type { Database } from "#infrastructure/database/database";
 import { changeStamps, engineOf } from "#infrastructure/database/dialects";
-import { Destinations, listedHotel, type ListedHotel } from "./destinations";
+import { prepared } from "#infrastructure/database/prepared";
 import { oneAtATime } from "#infrastructure/oneAtATime";
+import { Destinations } from "./destinations";
+import { listedHotel, type ListedHotel } from "./listedHotel";
+
+const DESCRIPTION = ["name", "city", "countryCode", "stars", "timezone"] as const;
+
+const allHotels = (db: Database) =>
+  db
+    .selectFrom("hotels")
+    .select([
+      "id",
+      "version",
+      ...DESCRIPTION,
+      changeStamps[engineOf(db)].oldestOpen.as("oldestOpen"),
+    ]);
+
+const changedHotels = prepared((db, fromStamp: number) =>
+  allHotels(db)
+    .where("version", ">=", fromStamp)
+    .where("version", "<", changeStamps[engineOf(db)].limit)
+);
 
 /** This process's copy of the list of hotels. Each use first asks the database what has changed. */
 export class HotelDirectory {
@@ -28,26 +47,20 @@ export class HotelDirectory {
   }
 
   private async catchUp() {
-    for (const { oldestOpen, timezone, version, ...summary } of await this.readChanges()) {
-      this.unreadFrom = Math.min(oldestOpen, Math.max(this.unreadFrom ?? 0, version + 1));
+    const rows =
+      this.unreadFrom === undefined
+        ? await allHotels(this.db).execute()
+        : await changedHotels(this.db, this.unreadFrom);
 
-      const known = this.hotels.get(summary.id);
-      if (known?.timezone === timezone && isDeepStrictEqual(known.summary, summary)) {
-        known.version = version;
+    for (const row of rows) {
+      this.unreadFrom = Math.min(row.oldestOpen, Math.max(this.unreadFrom ?? 0, row.version + 1));
+      const known = this.hotels.get(row.id);
+      if (known && DESCRIPTION.every((column) => known[column] === row[column])) {
+        known.version = row.version;
       } else {
-        this.hotels.set(summary.id, listedHotel(summary, timezone, version));
+        this.hotels.set(row.id, listedHotel(row, known?.offers));
         this.destinations = undefined;
       }
     }
-  }
-
-  private readChanges() {
-    const { oldestOpen, limit } = changeStamps[engineOf(this.db)];
-    const hotels = this.db
-      .selectFrom("hotels")
-      .select(["id", "name", "city", "countryCode", "stars", "timezone", "version"])
-      .select(oldestOpen.as("oldestOpen"));
-    if (this.unreadFrom === undefined) return hotels.execute();
-    return hotels.where("version", ">=", this.unreadFrom).where("version", "<", limit).execute();
   }
 }

@@ -1,91 +1,123 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
-import type { Stay } from "@staydesk/domain/catalog/stay";
+import type { Stay, StayDates } from "@staydesk/domain/catalog/stay";
+import { earliestToday, plusDays, toDayNumber } from "@staydesk/domain/common/dates";
 import { LRUCache } from "lru-cache";
-import type { Database } from "#infrastructure/database/database";
-import type { ListedHotel } from "./destinations";
 import { oneAtATime } from "#infrastructure/oneAtATime";
+import type { Platform } from "../../platform";
+import { chunksOf } from "./chunksOf";
+import { UNREAD, type HotelOffers, type ListedHotel } from "./listedHotel";
 import { fillWeeks, readOffers } from "./readRates";
-import { StayRates, weeksOf } from "./stayRates";
-import { Week, type HotelOffers } from "./week";
+import { StayRates } from "./stayRates";
+import { WEEK, Week } from "./week";
 
-/** Holds a year of about 6,500 hotels with eight offers each. */
-const MAX_BYTES = 160 * 2 ** 20;
+/** Holds a year of some 6,500 hotels with eight offers each. */
+const MAX_BYTES = 150 * 2 ** 20;
 
-/** SQLite holds up the whole process while it reads, so one query covers only this many. */
-const HOTELS_PER_QUERY = 100;
+/** SQLite holds up the whole process while it reads, so other calls get a turn between steps. */
+const HOTELS_PER_STEP = 200;
 
-/** `offers[i]` are those of `hotels[i]`. Both arguments are good only during the call. */
-type Reader<Result> = (offers: HotelOffers[], rates: StayRates) => Result;
+/** After a search that had to wait for this many hotels, the rest of their year is read unasked. */
+const READ_AHEAD = { fromHotels: 100, days: 366 };
+
+const isCurrent = (hotel: ListedHotel) => hotel.offers.version === hotel.version;
+
+const isIn = (weeks: Week[], hotel: HotelOffers) => weeks.every((week) => week.has(hotel));
 
 /**
- * Nightly rates in memory, filled as searches need them. Everything carries the version of its
- * hotel, so a change makes the next search read that hotel again, and only for its own weeks.
+ * Nightly rates in memory, filled as searches need them. When a hotel's version changes, the next
+ * search to meet it reads it again, for its own weeks alone. The least used weeks make room.
  */
 export class RateIndex {
-  private readonly offers = new Map<string, HotelOffers>();
   private readonly weeks: LRUCache<number, Week>;
+  private readonly toReadAhead = new Set<ListedHotel>();
   private readonly inTurn = oneAtATime();
+  private places = 0;
+  private readings = 0;
 
   constructor(
-    private readonly db: Database,
+    private readonly platform: Pick<Platform, "db" | "clock">,
     maxBytes = MAX_BYTES
   ) {
     this.weeks = new LRUCache({ maxSize: maxBytes, sizeCalculation: (week) => week.bytes });
   }
 
-  /** A search that finds all it needs in memory does not wait for those that are loading. */
-  async read<Result>(hotels: ListedHotel[], stay: Stay, reader: Reader<Result>): Promise<Result> {
-    const weeks = this.weeksFor(stay);
-    const offers = hotels.map((hotel) => this.currentOffers(hotel));
-    if (offers.every((hotel): hotel is HotelOffers => !!hotel && isLoaded(hotel, weeks))) {
-      return reader(offers, new StayRates(stay, weeks));
-    }
-    return this.inTurn(async () => {
-      const weeks = this.weeksFor(stay);
-      const offers = await this.loadOffers(hotels);
-      await this.loadNights(offers, weeks);
-      return reader(offers, new StayRates(stay, weeks));
+  /**
+   * Calls `use` at a moment when the hotels' `offers` and the rates agree. A search that finds all
+   * it needs in memory does not wait for those that are loading.
+   */
+  async read<Result>(hotels: ListedHotel[], stay: Stay, use: (rates: StayRates) => Result) {
+    const weeks = this.weeksOf(stay);
+    const missing = hotels.filter((hotel) => !isCurrent(hotel) || !isIn(weeks, hotel.offers));
+    if (missing.length === 0) return use(new StayRates(stay, weeks));
+
+    const result = await this.inTurn(async () =>
+      use(new StayRates(stay, await this.load(hotels, stay)))
+    );
+    if (missing.length >= READ_AHEAD.fromHotels) void this.readAhead(missing);
+    return result;
+  }
+
+  private weeksOf({ checkIn, checkOut }: StayDates): Week[] {
+    const first = Math.floor(toDayNumber(checkIn) / WEEK);
+    return Array.from({ length: Math.ceil(toDayNumber(checkOut) / WEEK) - first }, (_, index) => {
+      const firstNight = (first + index) * WEEK;
+      return this.weeks.get(firstNight) ?? new Week(firstNight);
     });
   }
 
-  private weeksFor(stay: Stay) {
-    return weeksOf(stay).map((night) => this.weeks.get(night) ?? new Week(night));
-  }
+  private async load(hotels: ListedHotel[], dates: StayDates): Promise<Week[]> {
+    await this.loadOffers(hotels.filter((hotel) => !isCurrent(hotel)));
 
-  private currentOffers({ id, version }: ListedHotel) {
-    const known = this.offers.get(id);
-    return known?.version === version ? known : undefined;
-  }
-
-  private async loadOffers(hotels: ListedHotel[]): Promise<HotelOffers[]> {
-    // Versions are noted before the read, so what is read is at least as new as its label.
-    const outdated = hotels.filter((hotel) => !this.currentOffers(hotel));
-    const versions = new Map(outdated.map(({ id, version }) => [id, version]));
-    if (versions.size > 0) {
-      for (const [id, offers] of await readOffers(this.db, [...versions.keys()])) {
-        const place = this.offers.get(id)?.place ?? this.offers.size;
-        this.offers.set(id, { place, version: versions.get(id)!, offers });
-      }
-    }
-    return hotels.map(({ id }) => this.offers.get(id)!);
-  }
-
-  private async loadNights(hotels: HotelOffers[], weeks: Week[]) {
-    const missing = hotels.filter((hotel) => !isLoaded(hotel, weeks));
-    for (let first = 0; first < missing.length; first += HOTELS_PER_QUERY) {
-      if (first > 0) await yieldToRequests();
-      const batch = missing.slice(first, first + HOTELS_PER_QUERY);
-      const lacks = (week: Week) => batch.some((hotel) => week.startOf(hotel) === undefined);
+    const weeks = this.weeksOf(dates);
+    const missing = hotels.map((hotel) => hotel.offers).filter((hotel) => !isIn(weeks, hotel));
+    for (const [step, some] of chunksOf(missing, HOTELS_PER_STEP).entries()) {
+      if (step > 0) await yieldToRequests();
+      const lacks = (week: Week) => some.some((hotel) => !week.has(hotel));
       const span = weeks.slice(weeks.findIndex(lacks), weeks.findLastIndex(lacks) + 1);
-      await fillWeeks(this.db, batch, span);
+      await fillWeeks(this.platform.db, some, span);
     }
+
     for (const week of weeks) {
       // The cache measures a value only when it is new to it.
       this.weeks.delete(week.firstNight);
       this.weeks.set(week.firstNight, week);
     }
+    return weeks;
+  }
+
+  private async loadOffers(hotels: ListedHotel[]) {
+    if (hotels.length === 0) return;
+    // Noted before the read, so that what is read is at least as new as its label.
+    const versions = hotels.map((hotel) => hotel.version);
+    const offers = await readOffers(
+      this.platform.db,
+      hotels.map((hotel) => hotel.id)
+    );
+    for (const [index, hotel] of hotels.entries()) {
+      const place = hotel.offers === UNREAD ? this.places++ : hotel.offers.place;
+      const { keys, kinds } = offers.get(hotel.id)!;
+      hotel.offers = { place, reading: ++this.readings, version: versions[index]!, keys, kinds };
+    }
+  }
+
+  /** Stops before it would push out what searches have asked for. */
+  private async readAhead(hotels: ListedHotel[]) {
+    const isUnderWay = this.toReadAhead.size > 0;
+    for (const hotel of hotels) this.toReadAhead.add(hotel);
+    if (isUnderWay) return;
+
+    const checkIn = earliestToday(this.platform.clock());
+    const year = { checkIn, checkOut: plusDays(checkIn, READ_AHEAD.days) };
+    try {
+      for (const hotel of this.toReadAhead) {
+        await yieldToRequests();
+        if (this.weeks.calculatedSize > 0.75 * this.weeks.maxSize) break;
+        await this.inTurn(() => this.load([hotel], year));
+        this.toReadAhead.delete(hotel);
+      }
+    } catch {
+      // Nobody is waiting. A search that needs these nights meets the fault, and reports it.
+    }
+    this.toReadAhead.clear();
   }
 }
-
-const isLoaded = (hotel: HotelOffers, weeks: Week[]) =>
-  weeks.every((week) => week.startOf(hotel) !== undefined);

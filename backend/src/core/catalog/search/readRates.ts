@@ -1,7 +1,21 @@
 import { sql } from "kysely";
 import type { Database } from "#infrastructure/database/database";
 import { isAnyOf } from "#infrastructure/database/dialects";
-import { WEEK, type HotelOffers, type IndexedOffer, type Week } from "./week";
+import { chunksOf } from "./chunksOf";
+import type { HotelOffers, OfferKind } from "./listedHotel";
+import { WEEK, type Week } from "./week";
+
+/** PostgreSQL reads such shares side by side, on several connections. */
+const OFFERS_PER_QUERY = 400;
+const NUMBERS_PER_NIGHT = 5;
+
+const knownKinds = new Map<string, OfferKind>();
+
+function sharedKind(kind: OfferKind) {
+  const name = `${kind.currency} ${kind.board} ${kind.refundable} ${kind.supplier}`;
+  if (!knownKinds.has(name)) knownKinds.set(name, kind);
+  return knownKinds.get(name)!;
+}
 
 /** Each hotel's offers, by hotel id. */
 export async function readOffers(db: Database, hotelIds: string[]) {
@@ -11,16 +25,17 @@ export async function readOffers(db: Database, hotelIds: string[]) {
     .where(isAnyOf(db, "hotelId", hotelIds))
     .execute();
 
-  const offers = new Map(hotelIds.map((id): [string, IndexedOffer[]] => [id, []]));
+  const offers = new Map<string, Pick<HotelOffers, "keys" | "kinds">>();
+  for (const id of hotelIds) offers.set(id, { keys: [], kinds: [] });
   for (const { hotelId, key, supplier, board, refundable, currency } of rows) {
-    offers.get(hotelId)!.push({ key, supplier, board, refundable: refundable === 1, currency });
+    const { keys, kinds } = offers.get(hotelId)!;
+    keys.push(key);
+    kinds.push(sharedKind({ supplier, board, refundable: refundable === 1, currency }));
   }
   return offers;
 }
 
-const NUMBERS_PER_NIGHT = 5;
-
-/** The nights on sale, as one flat list. An object for each row would take five times as long. */
+/** The nights on sale as one flat list, which is far quicker to fetch than a row for each. */
 async function readNights(db: Database, offerKeys: number[], from: number, until: number) {
   const night = sql`concat_ws(',', offer_key, night, rate, granted - sold, max_adults)`;
   const { numbers } = await db
@@ -34,26 +49,26 @@ async function readNights(db: Database, offerKeys: number[], from: number, until
   return JSON.parse(`[${numbers ?? ""}]`) as number[];
 }
 
-/** Reads these hotels' nights into consecutive weeks. No search can see a week half written. */
+/** Reads these hotels' nights into consecutive weeks. No search can see a block half written. */
 export async function fillWeeks(db: Database, hotels: HotelOffers[], weeks: Week[]) {
-  const offerKeys = hotels.flatMap(({ offers }) => offers.map((offer) => offer.key));
+  const owners = new Map(
+    hotels.flatMap((hotel) => hotel.keys.map((key, index) => [key, { hotel, index }]))
+  );
   const from = weeks[0]!.firstNight;
-  const numbers = await readNights(db, offerKeys, from, from + weeks.length * WEEK);
+  const lists = await Promise.all(
+    chunksOf([...owners.keys()], OFFERS_PER_QUERY).map((keys) =>
+      readNights(db, keys, from, from + weeks.length * WEEK)
+    )
+  );
 
-  const firstCells = new Map<number, number[]>();
-  for (const hotel of hotels) {
-    const starts = weeks.map((week) => week.clearBlock(hotel));
-    for (const [index, { key }] of hotel.offers.entries()) {
-      firstCells.set(
-        key,
-        starts.map((start) => start + index * WEEK)
-      );
+  for (const week of weeks) for (const hotel of hotels) week.clearBlock(hotel);
+  for (const numbers of lists) {
+    for (let at = 0; at < numbers.length; at += NUMBERS_PER_NIGHT) {
+      const { hotel, index } = owners.get(numbers[at]!)!;
+      const night = numbers[at + 1]! - from;
+      const week = weeks[Math.floor(night / WEEK)]!;
+      const cell = week.firstCell(hotel, index) + (night % WEEK);
+      week.setNight(cell, numbers[at + 2]!, numbers[at + 3]!, numbers[at + 4]!);
     }
-  }
-  for (let at = 0; at < numbers.length; at += NUMBERS_PER_NIGHT) {
-    const night = numbers[at + 1]! - from;
-    const week = Math.floor(night / WEEK);
-    const cell = firstCells.get(numbers[at]!)![week]! + (night % WEEK);
-    weeks[week]!.setNight(cell, numbers[at + 2]!, numbers[at + 3]!, numbers[at + 4]!);
   }
 }

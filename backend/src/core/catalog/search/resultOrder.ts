@@ -3,8 +3,8 @@ import { byPrice, type Price } from "@staydesk/domain/catalog/ordering";
 import type { Page, PageQuery } from "@staydesk/domain/common/paging";
 import { z } from "zod";
 import { decodeCursor, encodeCursor } from "#infrastructure/database/paging";
-import { byName, type ListedHotel } from "./destinations";
 import { firstInOrder } from "./firstInOrder";
+import { byName, type ListedHotel } from "./listedHotel";
 
 /** What places a row in the results: the price that it leads with, and its hotel. */
 export interface Rank extends Price {

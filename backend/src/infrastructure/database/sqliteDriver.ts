@@ -1,0 +1,60 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type Sqlite from "better-sqlite3";
+import { CompiledQuery, SqliteDriver, type DatabaseConnection, type QueryResult } from "kysely";
+import { LRUCache } from "lru-cache";
+
+export const LOCK_WAIT_MS = 3000;
+
+const isBusy = (error: unknown) =>
+  String((error as { code?: string }).code).startsWith("SQLITE_BUSY");
+
+/** Kysely's driver, made fit for a file that other processes write to as well. */
+export class SharedFileDriver extends SqliteDriver {
+  constructor(private readonly file: Sqlite.Database) {
+    const statements = new LRUCache<string, Sqlite.Statement>({
+      max: 500,
+      memoMethod: (text) => file.prepare(text),
+    });
+    super({ database: { prepare: (text) => statements.memo(text), close: () => file.close() } });
+    // SQLite's own wait for a lock would stop the whole process, and every search with it.
+    file.pragma("busy_timeout = 0");
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: (query) => this.onceUnlocked(connection, query),
+      streamQuery: (query) => connection.streamQuery(query),
+    };
+  }
+
+  /** A transaction that began as a reader would fail at once under a second writer. */
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  /** SQLite rolls back by itself on a full disk; a second rollback would hide that cause. */
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+
+  /** Between tries the connection goes to other queries, which can read while this one waits. */
+  private async onceUnlocked<Row>(
+    connection: DatabaseConnection,
+    query: CompiledQuery
+  ): Promise<QueryResult<Row>> {
+    const start = performance.now();
+    for (;;) {
+      const mayWait = !this.file.inTransaction;
+      try {
+        return await connection.executeQuery<Row>(query);
+      } catch (error) {
+        const waited = performance.now() - start;
+        if (!mayWait || !isBusy(error) || waited > LOCK_WAIT_MS) throw error;
+        await super.releaseConnection();
+        await sleep(1 + waited / 100);
+        await super.acquireConnection();
+      }
+    }
+  }
+}
