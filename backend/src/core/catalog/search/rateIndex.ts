@@ -42,16 +42,16 @@ export class RateIndex {
   }
 
   /**
-   * Calls `use` at a moment when the hotels' `offers` and the rates agree. A search that finds all
+   * Calls `price` at a moment when the hotels' `offers` and the rates agree. A search that finds all
    * it needs in memory does not wait for those that are loading.
    */
-  async read<Result>(hotels: ListedHotel[], stay: Stay, use: (rates: StayRates) => Result) {
+  async read<Result>(hotels: ListedHotel[], stay: Stay, price: (rates: StayRates) => Result) {
     const weeks = this.weeksOf(stay);
     const missing = hotels.filter((hotel) => !isCurrent(hotel) || !isIn(weeks, hotel.offers));
-    if (missing.length === 0) return use(new StayRates(stay, weeks));
+    if (missing.length === 0) return price(new StayRates(stay, weeks));
 
     const result = await this.inTurn(async () =>
-      use(new StayRates(stay, await this.load(hotels, stay)))
+      price(new StayRates(stay, await this.load(hotels, stay)))
     );
     if (missing.length >= READ_AHEAD.fromHotels) void this.readAhead(missing);
     return result;
