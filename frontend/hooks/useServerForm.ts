@@ -9,7 +9,7 @@ import { useAction } from "./useAction";
 /** A form that is checked by `schema` and then sent. `error` is a failure that no field could show. */
 export function useServerForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
-  defaultValues: DefaultValues<Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
   send: (values: Output) => Promise<unknown>
 ) {
   const resolver = zodResolver(schema);

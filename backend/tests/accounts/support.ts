@@ -24,6 +24,9 @@ export const accept = (server, url, more = {}) =>
 export const refresh = (server, refreshToken) =>
   server.nobody.post("/auth/refresh", { refreshToken });
 
+export const reset = (server, url, password = NEW_PASSWORD) =>
+  server.nobody.post("/auth/password/reset", { token: tokenOf(url), password });
+
 export const invite = async (admin, email = "ana@x.test", role = "agent") =>
   (await admin.post("/users", { email, role })).body;
 

@@ -1,4 +1,4 @@
-import { roles, type Role } from "@staydesk/domain/accounts/schemas";
+import { roles } from "@staydesk/domain/accounts/schemas";
 import { inviteUser } from "@staydesk/domain/accounts/userEndpoints";
 import { useState } from "react";
 import { useController } from "react-hook-form";
@@ -28,8 +28,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
       onClose();
     }
   );
-  const { field } = useController({ control, name: "role" });
-  const role: Role = field.value;
+  const { value: role, onChange: setRole } = useController({ control, name: "role" }).field;
   if (link) return <LinkDialog {...link} onClose={onClose} />;
 
   return (
@@ -56,7 +55,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
         hint={t(`accounts.users.roles.${role}`)}
         options={roles.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
         value={role}
-        onChange={field.onChange}
+        onChange={setRole}
       />
     </ConfirmDialog>
   );
