@@ -56,7 +56,6 @@ export const routes = {
       path: "/search/hotels/:hotelId/offers/:offerId",
       params: hotelStay.safeExtend({
         offerId: z.string(),
-        optionId: text,
         sellingPrice: amount.optional(),
         hold: queryFlag.optional(),
       }),

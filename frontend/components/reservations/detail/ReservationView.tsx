@@ -1,0 +1,106 @@
+import type { Reservation } from "@staydesk/domain/reservations/schemas";
+import { useState } from "react";
+import { Column, Row } from "@/components/common/Flex";
+import { Menu } from "@/components/common/Menu";
+import { ActionError } from "@/components/connection/ActionError";
+import { OfflineHint } from "@/components/connection/OfflineHint";
+import { RefreshFailure } from "@/components/connection/RefreshFailure";
+import { Screen } from "@/components/layout/Screen";
+import { LinkedRequestsCard } from "@/components/requests/LinkedRequestsCard";
+import { useIsWide } from "@/hooks/useIsWide";
+import type { Query } from "@/hooks/useQuery";
+import { refusalText } from "@/i18n/i18n";
+import { formatDateRange } from "@/utils/dates";
+import { Fact } from "../Fact";
+import { Panes } from "../Panes";
+import { PriceChangedDialog } from "../PriceChangedDialog";
+import { joined } from "../stayText";
+import { ActionBar } from "./ActionBar";
+import { CancelDialog } from "./CancelDialog";
+import { GuestsCard } from "./GuestsCard";
+import { HistoryCard } from "./HistoryCard";
+import { PriceCard } from "./PriceCard";
+import { RecordCard } from "./RecordCard";
+import { ReservationNotices } from "./ReservationNotices";
+import { StatusLine } from "./StatusLine";
+import { StayCard } from "./StayCard";
+import { useReservationActions } from "./useReservationActions";
+
+interface ReservationViewProps {
+  reservation: Reservation;
+  query: Query<Reservation>;
+}
+
+export function ReservationView({ reservation, query }: ReservationViewProps) {
+  const { hotel, leadGuest, checkIn, checkOut, currency } = reservation;
+  const wide = useIsWide();
+  const [cancelling, setCancelling] = useState(false);
+  const actions = useReservationActions(reservation, () => setCancelling(true));
+  const hasButtons = actions.buttons.some(Boolean);
+
+  const buttons = <ActionBar buttons={actions.buttons} />;
+  const obstacles = hasButtons && (
+    <>
+      <ActionError {...actions.failure} />
+      {actions.tooLateToCancel && (
+        <Fact icon="information-circle-outline">{refusalText("too_late")}</Fact>
+      )}
+      <OfflineHint />
+    </>
+  );
+
+  return (
+    <Screen
+      title={hotel.name}
+      subtitle={joined(leadGuest, formatDateRange(checkIn, checkOut))}
+      pull={query}
+      actions={<Menu items={actions.menu} />}
+      footer={
+        !wide &&
+        hasButtons && (
+          <>
+            {obstacles}
+            {buttons}
+          </>
+        )
+      }
+    >
+      <RefreshFailure query={query} />
+      <Column gap="md">
+        {wide ? (
+          <Row wrap justify="space-between">
+            <StatusLine reservation={reservation} />
+            {buttons}
+          </Row>
+        ) : (
+          <StatusLine reservation={reservation} />
+        )}
+        {wide && obstacles}
+        <ReservationNotices reservation={reservation} />
+        <Panes
+          aside={
+            <>
+              <PriceCard reservation={reservation} />
+              <HistoryCard history={reservation.history} />
+            </>
+          }
+        >
+          <StayCard reservation={reservation} />
+          <GuestsCard reservation={reservation} />
+          <RecordCard reservation={reservation} />
+          <LinkedRequestsCard reservation={reservation} />
+        </Panes>
+      </Column>
+      {cancelling && (
+        <CancelDialog reservation={reservation} onClose={() => setCancelling(false)} />
+      )}
+      {actions.priceChange && (
+        <PriceChangedDialog
+          change={actions.priceChange}
+          currency={currency}
+          busy={actions.confirming}
+        />
+      )}
+    </Screen>
+  );
+}

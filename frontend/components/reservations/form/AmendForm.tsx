@@ -1,0 +1,84 @@
+import { canBecome, canManage, hasEnded } from "@staydesk/domain/reservations/rules";
+import type { Reservation } from "@staydesk/domain/reservations/schemas";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Notice } from "@/components/common/Notice";
+import { ActionError } from "@/components/connection/ActionError";
+import { OfflineHint } from "@/components/connection/OfflineHint";
+import { LeaveGuard } from "@/components/layout/LeaveGuard";
+import { Screen } from "@/components/layout/Screen";
+import { useMe } from "@/hooks/useMe";
+import { useOnline } from "@/hooks/useOnline";
+import { refusalText } from "@/i18n/i18n";
+import { isBrowser } from "@/services/platform";
+import { formatDateRange } from "@/utils/dates";
+import { joined } from "../stayText";
+import { GuestFields } from "./GuestFields";
+import { RecordFields } from "./RecordFields";
+import { UnsavedChanges } from "./UnsavedChanges";
+import { useAmendment } from "./useAmendment";
+
+export function AmendForm({ reservation }: { reservation: Reservation }) {
+  const { number, hotel, checkIn, checkOut, status, currency } = reservation;
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const online = useOnline();
+  const scroller = useRef<ScrollView>(null);
+  const { form, save, busy, error, unsaved, restore } = useAmendment(reservation, () =>
+    scroller.current?.scrollTo({ y: 0 })
+  );
+  const amendable = canBecome(status, "amended");
+  const manageable = !hasEnded(status) && canManage(user, reservation);
+  const editable = amendable || manageable;
+
+  const footer = (
+    <>
+      <ActionError error={error} onRetry={save} />
+      <OfflineHint />
+      <Button
+        weight="filled"
+        size="lg"
+        label={t("common.save")}
+        busy={busy}
+        disabled={!online}
+        onPress={save}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      width="form"
+      title={t(status === "pending" ? "reservations.detail.editHold" : "reservations.amend.title")}
+      subtitle={joined(number, hotel.name, formatDateRange(checkIn, checkOut))}
+      scrollRef={scroller}
+      footer={editable && footer}
+    >
+      {unsaved && <UnsavedChanges changes={unsaved} onRestore={editable ? restore : undefined} />}
+      {amendable && (
+        <GuestFields
+          control={form.control}
+          party={reservation}
+          onSubmit={isBrowser ? save : undefined}
+        />
+      )}
+      {editable ? (
+        <RecordFields
+          control={form.control}
+          currency={currency}
+          show={{
+            notes: amendable,
+            clientReference: manageable,
+            sellingPrice: manageable,
+            visibility: manageable,
+          }}
+        />
+      ) : (
+        <Notice title={t(`reservations.status.${status}`)} message={refusalText("invalid_state")} />
+      )}
+      <LeaveGuard when={form.formState.isDirty || unsaved !== undefined} />
+    </Screen>
+  );
+}

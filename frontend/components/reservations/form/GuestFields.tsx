@@ -1,0 +1,87 @@
+import type { Party } from "@staydesk/domain/catalog/stay";
+import { Fragment } from "react";
+import { useFieldArray } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/common/Button";
+import { Card, Divider } from "@/components/common/Card";
+import { Column, Row } from "@/components/common/Flex";
+import { FormTextField } from "@/components/common/FormTextField";
+import { IconButton } from "@/components/common/IconButton";
+import { styles } from "./GuestFields.styles";
+import type { ReservationControl } from "./reservationForm";
+
+interface GuestFieldsProps {
+  control: ReservationControl;
+  party: Party;
+  autoFocus?: boolean;
+  /** Enter, in any of the names. */
+  onSubmit?: () => void;
+}
+
+/** One lead guest for each room, and the others on demand. */
+export function GuestFields({ control, party, autoFocus, onSubmit }: GuestFieldsProps) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: "guests" });
+  const context = party.rooms > 1 ? "ofRoom" : undefined;
+  const rooms = Array.from({ length: party.rooms }, (_, roomIndex) =>
+    fields
+      .map((guest, index) => ({ ...guest, index }))
+      .filter((guest) => guest.roomIndex === roomIndex)
+  );
+
+  return (
+    <Card title={t("reservations.field.guests")}>
+      {rooms.map((guests, roomIndex) => (
+        <Fragment key={roomIndex}>
+          {roomIndex > 0 && <Divider />}
+          <Column gap="sm">
+            {guests.map(({ id, index, isLead }, place) => {
+              const label = t(isLead ? "reservations.form.lead" : "reservations.form.other", {
+                context,
+                room: roomIndex + 1,
+                number: place + 1,
+              });
+              return (
+                <Row key={id} gap="xs" align="flex-start">
+                  <Column fill>
+                    <FormTextField
+                      control={control}
+                      name={`guests.${index}.fullName`}
+                      label={label}
+                      optional={!isLead}
+                      placeholder={t("reservations.form.namePlaceholder")}
+                      autoFocus={autoFocus && index === 0}
+                      autoCapitalize="words"
+                      autoCorrect={false}
+                      // Autofill would offer the agent's own name.
+                      autoComplete="off"
+                      onSubmitEditing={onSubmit}
+                    />
+                  </Column>
+                  {!isLead && (
+                    <IconButton
+                      icon="close"
+                      label={t("reservations.form.remove", { guest: label })}
+                      onPress={() => remove(index)}
+                      style={styles.remove}
+                    />
+                  )}
+                </Row>
+              );
+            })}
+            {guests.length < party.adults && (
+              <Button
+                weight="bare"
+                size="sm"
+                icon="add"
+                label={t("reservations.form.addGuest", { context, room: roomIndex + 1 })}
+                onPress={() => append({ roomIndex, fullName: "", isLead: false })}
+                style={styles.add}
+              />
+            )}
+          </Column>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { editReservation } from "@staydesk/domain/reservations/endpoints";
+import { inRoomOrder } from "@staydesk/domain/reservations/guests";
+import type { Reservation } from "@staydesk/domain/reservations/schemas";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { showToast } from "@/components/common/Toast";
+import { useMutation } from "@/hooks/useMutation";
+import { finishScreen } from "@/navigation/navigate";
+import { showFieldErrors } from "@/utils/showFieldErrors";
+import { formOptions, type ReservationForm } from "./reservationForm";
+
+const formOf = ({
+  guests,
+  clientReference,
+  notes,
+  visibility,
+  sellingPrice,
+}: Reservation): ReservationForm => ({
+  guests: inRoomOrder(guests),
+  clientReference,
+  notes,
+  visibility,
+  sellingPrice,
+});
+
+function differences(
+  typed: ReservationForm,
+  saved: Record<string, unknown>
+): Partial<ReservationForm> {
+  return Object.fromEntries(
+    Object.entries(typed).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(saved[field])
+    )
+  );
+}
+
+/**
+ * Edits the version that the user opened, even if `latest` reloads meanwhile, so that a colleague's
+ * change is never overwritten unseen. Only a refused save moves the form on to theirs.
+ */
+export function useAmendment(latest: Reservation, onConflict: () => void) {
+  const { t } = useTranslation();
+  const edit = useMutation(editReservation);
+  const [base, setBase] = useState(latest);
+  const [refused, setRefused] = useState<{ version: number; changes: Partial<ReservationForm> }>();
+  if (refused?.version === base.version && latest.version !== base.version) setBase(latest);
+
+  const form = useForm<ReservationForm>({ ...formOptions, values: formOf(base) });
+
+  const save = form.handleSubmit(async (typed) => {
+    const { id, version } = base;
+    const changes = differences(typed, formOf(base));
+    if (Object.keys(changes).length === 0) return finishScreen();
+
+    const outcome = await edit.run({ params: { id }, body: { version, ...changes } });
+    if (outcome.ok) {
+      showToast(t("reservations.amend.saved"));
+      finishScreen();
+    } else if (outcome.error.code === "version_conflict") {
+      setRefused({ version, changes });
+      onConflict();
+    } else if (showFieldErrors(form, outcome.error)) {
+      edit.reset();
+    }
+  });
+
+  function restore() {
+    form.reset({ ...form.getValues(), ...refused?.changes }, { keepDefaultValues: true });
+    setRefused(undefined);
+  }
+
+  return {
+    form,
+    save: () => void save(),
+    busy: edit.busy,
+    error: edit.error?.code === "version_conflict" ? undefined : edit.error,
+    unsaved: refused?.changes,
+    restore,
+  };
+}

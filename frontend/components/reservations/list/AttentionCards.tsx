@@ -1,0 +1,44 @@
+import { attentionKinds, type AttentionKind } from "@staydesk/domain/reservations/inputs";
+import { getAttentionCounts } from "@staydesk/domain/workflow/endpoints";
+import { useTranslation } from "react-i18next";
+import { Row } from "@/components/common/Flex";
+import type { IconName } from "@/components/common/Icon";
+import { SummaryCard } from "@/components/common/SummaryCard";
+import { useQuery } from "@/hooks/useQuery";
+import type { Tone } from "@/theme/palettes";
+import type { FilterProps } from "./filters";
+
+const LOOKS: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
+  holds: { icon: "hourglass-outline", tone: "warning" },
+  deadlines: { icon: "alarm-outline", tone: "danger" },
+  arrivals: { icon: "log-in-outline", tone: "info" },
+  priceDrops: { icon: "trending-down-outline", tone: "success" },
+};
+
+/** Each card filters the list. While nothing needs attention, they leave the room to the list. */
+export function AttentionCards({ filters: { scope, attention }, onChange }: FilterProps) {
+  const { t } = useTranslation();
+  const { data: counts } = useQuery(
+    getAttentionCounts,
+    { query: { scope } },
+    { keepPrevious: true }
+  );
+  if (!counts || !attentionKinds.some((kind) => counts[kind] > 0 || kind === attention))
+    return null;
+
+  return (
+    <Row wrap align="stretch" role="group" aria-label={t("reservations.attention.label")}>
+      {attentionKinds.map((kind) => (
+        <SummaryCard
+          key={kind}
+          icon={LOOKS[kind].icon}
+          tone={counts[kind] > 0 ? LOOKS[kind].tone : "neutral"}
+          figure={counts[kind]}
+          caption={t(`reservations.attention.${kind}`)}
+          selected={kind === attention}
+          onPress={() => onChange({ attention: kind === attention ? undefined : kind })}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import { getOffers } from "@staydesk/domain/catalog/endpoints";
+import type { Offer } from "@staydesk/domain/catalog/schemas";
+import { getRequest } from "@staydesk/domain/requests/endpoints";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/common/EmptyState";
+import { SkeletonRows } from "@/components/common/Skeleton";
+import { QueryView } from "@/components/connection/QueryView";
+import { Screen } from "@/components/layout/Screen";
+import { NewReservationForm } from "@/components/reservations/form/NewReservationForm";
+import { useQuery } from "@/hooks/useQuery";
+import { refusalText } from "@/i18n/i18n";
+import { replaceScreen, useParams } from "@/navigation/navigate";
+import type { Params } from "@/navigation/routes";
+
+function BookOffer({ params }: { params: Params<"NewReservation"> }) {
+  const { hotelId, offerId, requestId, checkIn, checkOut, rooms, adults } = params;
+  const stay = { checkIn, checkOut, rooms, adults };
+  const { t } = useTranslation();
+  const offers = useQuery(getOffers, { params: { id: hotelId }, query: stay });
+  const request = useQuery(
+    getRequest,
+    { params: { id: requestId ?? "" } },
+    { enabled: !!requestId }
+  );
+
+  // An offer that sells out must not take the half-filled form with it.
+  const onSale = offers.data?.offers.find(({ id }) => id === offerId);
+  const [offer, setOffer] = useState<Offer>();
+  if (onSale && onSale !== offer) setOffer(onSale);
+
+  const awaitsClient = requestId !== undefined && request.status === "loading";
+  if (offers.data && offer && !awaitsClient) {
+    return (
+      <NewReservationForm
+        params={params}
+        hotel={offers.data.hotel}
+        offer={offer}
+        client={request.data?.clientName}
+      />
+    );
+  }
+
+  const soldOut = (
+    <EmptyState
+      icon="bed-outline"
+      title={refusalText("unavailable")}
+      message={t("reservations.unavailable.gone")}
+      action={{
+        label: t("reservations.unavailable.others"),
+        onPress: () => replaceScreen("Compare", { hotelId, requestId, ...stay }),
+      }}
+    />
+  );
+  return (
+    <Screen title={t("reservations.create.title")}>
+      <QueryView query={offers}>{() => (offer ? <SkeletonRows /> : soldOut)}</QueryView>
+    </Screen>
+  );
+}
+
+export function NewReservationScreen() {
+  const params = useParams("NewReservation");
+  // A link to another offer reuses this screen, and must start a form of its own.
+  return <BookOffer key={JSON.stringify(params)} params={params} />;
+}
