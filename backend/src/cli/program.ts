@@ -1,7 +1,9 @@
 import { Command, CommanderError } from "commander";
 import manifest from "../../package.json" with { type: "json" };
 import { addCompanyCommands } from "./companyCommands";
+import { addDemoCommand } from "./demo/demoCommand";
 import { describeFailure } from "./failures";
+import { addImportCommands } from "./importCommands";
 import { addServeCommand } from "./serveCommand";
 import { warn, type Shell } from "./shell";
 import { addUserCommands } from "./userCommands";
@@ -17,7 +19,9 @@ function createProgram(shell: Shell) {
     })
     .exitOverride();
 
+  addDemoCommand(program, shell);
   addServeCommand(program, shell);
+  addImportCommands(program, shell);
   addCompanyCommands(program, shell);
   addUserCommands(program, shell);
   return program;

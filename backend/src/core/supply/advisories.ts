@@ -1,8 +1,6 @@
 import type { Advisory } from "@staydesk/domain/catalog/schemas";
 import { DAY, MINUTE, plusTime, type Instant } from "@staydesk/domain/common/dates";
-import type { Logger } from "pino";
-import type { Clock } from "#infrastructure/clock";
-import type { Database } from "#infrastructure/database/database";
+import type { Platform } from "../platform";
 import { fetchAdvisories } from "./advisorySource";
 
 const MAX_AGE = DAY;
@@ -10,20 +8,13 @@ const RETRY_AFTER = 5 * MINUTE;
 
 type Stored = Advisory & { fetchedAt: Instant };
 
-interface Needs {
-  db: Database;
-  clock: Clock;
-  log: Logger;
-  source: string | undefined;
-}
-
 /** Country advisories: stored for every server, and held in memory so that no search waits. */
-export class Advisories {
+class Advisories {
   private byCountry = new Map<string, Stored>();
   private nextFetchAt: Instant = "";
   private running: Promise<void> | undefined;
 
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly platform: Platform) {}
 
   /** Undefined for a country that the source leaves out, and once the data is a day old. */
   of(countryCode: string): Advisory | undefined {
@@ -37,10 +28,11 @@ export class Advisories {
     return (this.running ??= this.catchUp().finally(() => (this.running = undefined)));
   }
 
-  private isFresh = ({ fetchedAt }: Stored) => this.needs.clock() < plusTime(fetchedAt, MAX_AGE);
+  private isFresh = ({ fetchedAt }: Stored) => this.platform.clock() < plusTime(fetchedAt, MAX_AGE);
 
   private async catchUp() {
-    const { clock, log, source } = this.needs;
+    const { clock, log, settings } = this.platform;
+    const source = settings.advisorySource;
     if (!source) return;
     await this.load();
     if ([...this.byCountry.values()].some(this.isFresh) || clock() < this.nextFetchAt) return;
@@ -55,16 +47,16 @@ export class Advisories {
   }
 
   private async load() {
-    const rows = await this.needs.db.selectFrom("advisories").selectAll().execute();
+    const rows = await this.platform.db.selectFrom("advisories").selectAll().execute();
     this.byCountry = new Map(
       rows.map((row) => [row.countryCode, { ...row, score: Number(row.score) }])
     );
   }
 
   private store(advisories: (Advisory & { countryCode: string })[]) {
-    const fetchedAt = this.needs.clock();
+    const fetchedAt = this.platform.clock();
     const rows = advisories.map((it) => ({ ...it, score: String(it.score), fetchedAt }));
-    return this.needs.db.transaction().execute(async (db) => {
+    return this.platform.db.transaction().execute(async (db) => {
       await db.deleteFrom("advisories").execute();
       if (rows.length === 0) return;
       // Another server may be storing the same list.
@@ -75,4 +67,12 @@ export class Advisories {
         .execute();
     });
   }
+}
+
+const byPlatform = new WeakMap<Platform, Advisories>();
+
+export function advisoriesOf(platform: Platform) {
+  const advisories = byPlatform.get(platform) ?? new Advisories(platform);
+  byPlatform.set(platform, advisories);
+  return advisories;
 }

@@ -1,0 +1,90 @@
+import { CsvError } from "csv-parse";
+import type { Cell } from "#infrastructure/spreadsheets";
+import { CellFault, type Faults, type Place } from "./faults";
+import type { Header } from "./header";
+
+export type CellReader<Value> = (cell: Cell, place: Place) => Value;
+
+export class Row<Column extends string> {
+  isSound = true;
+
+  constructor(
+    readonly line: number,
+    private readonly cells: Cell[],
+    private readonly header: Header<Column>,
+    private readonly faults: Faults
+  ) {}
+
+  /** Empty also where the sheet lacks the column. */
+  cell(column: Column): Cell {
+    const cell = this.cells[this.header.positions.get(column) ?? this.cells.length] ?? "";
+    return typeof cell === "string" ? cell.trim() : cell;
+  }
+
+  /** Undefined for an empty cell, and for one whose fault is now on the list. */
+  optional<Value>(column: Column, read: CellReader<Value>): Value | undefined {
+    const value = this.cell(column);
+    try {
+      return value === "" ? undefined : read(value, { line: this.line, column, value });
+    } catch (error) {
+      if (!(error instanceof CellFault)) throw error;
+      return this.refuse(column, error.message);
+    }
+  }
+
+  required<Value>(column: Column, read: CellReader<Value>): Value | undefined {
+    if (this.cell(column) === "") return this.refuse(column, "This cell is empty.");
+    return this.optional(column, read);
+  }
+
+  refuse(column: Column, message: string): undefined {
+    this.isSound = false;
+    this.faults.add({ line: this.line, column, value: this.cell(column) }, message);
+  }
+}
+
+const isBlank = (cell: Cell) => typeof cell === "string" && cell.trim() === "";
+
+/** A quoted cell can hold line breaks. A workbook's rows are numbered regardless. */
+function extraLines(cells: Cell[]) {
+  let count = 0;
+  for (const cell of cells) {
+    if (typeof cell === "string" && cell.includes("\n")) count += cell.split("\n").length - 1;
+  }
+  return count;
+}
+
+/** Visits each row of data under the header, until `visit` answers "stop". */
+export async function forEachRow<Column extends string>(
+  header: Header<Column>,
+  { faults, maxRows }: { faults: Faults; maxRows: number },
+  visit: (row: Row<Column>) => "stop" | void
+) {
+  const width = header.cells.length;
+  const repeatsHeader = (cells: Cell[]) => header.cells.every((cell, at) => cell === cells[at]);
+  let [nextLine, index, count, firstWidth] = [1, 0, 0, 0];
+
+  // An unquoted "120,50" shifts the cells after it. A delimiter that ends every row does not.
+  const overflows = (cells: Cell[]) =>
+    cells.length > width && (cells.length !== firstWidth || !cells.slice(width).every(isBlank));
+
+  try {
+    for await (const cells of header.grid.rows()) {
+      const line = nextLine;
+      nextLine += 1 + (header.grid.sheetName ? 0 : extraLines(cells));
+      if (index++ <= header.rowsAbove || cells.every(isBlank) || repeatsHeader(cells)) continue;
+      if (++count > maxRows) {
+        throw new Error(`A file holds at most ${maxRows.toLocaleString("en")} rows. Split it.`);
+      }
+      firstWidth ||= cells.length;
+      if (overflows(cells)) {
+        const counts = `This row has ${cells.length} cells, and the header ${width}.`;
+        faults.add({ line }, `${counts} Put quotes around a value that holds the delimiter.`);
+      } else if (visit(new Row(line, cells, header, faults)) === "stop") return;
+    }
+    if (count === 0) throw new Error("The file has no rows under its header.");
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    faults.add({ line: nextLine }, "A quote opened on or after this line is never closed.");
+  }
+}

@@ -1,0 +1,45 @@
+import { fold } from "@staydesk/domain/common/text";
+import { CellFault } from "./faults";
+import type { CellReader } from "./rows";
+
+/** What a decoder leaves behind when it is given the wrong encoding. */
+const UNDECODED = /[\uFFFD\p{Cc}\p{Cs}]/u;
+/** UTF-8 that was once read as Windows-1252: `Ã´` for `ô`. */
+const MISDECODED = /[ÂÃ][\u00A1-\u00BF‚ƒ„…†‡ˆ‰Š‹Œ]|â€/;
+
+/** One line of text, with its spacing and its accents in a single form. */
+export const textReader =
+  (maxLength: number): CellReader<string> =>
+  (cell) => {
+    const text = String(cell).normalize().replaceAll("\u200B", "").replace(/\s+/g, " ").trim();
+    if (UNDECODED.test(text) || MISDECODED.test(text)) {
+      throw new CellFault(
+        'This text is garbled. Save the file as "CSV UTF-8", or name its encoding, ' +
+          "as in --encoding windows-1252."
+      );
+    }
+    if (!text) throw new CellFault("This cell is empty.");
+    if (text.length > maxLength) throw new CellFault(`Use at most ${maxLength} characters.`);
+    return text;
+  };
+
+/** One of a few values, each under any of its names, in any case. */
+export function choiceReader<Value>(
+  names: [Value, string[]][],
+  expected: string
+): CellReader<Value> {
+  const values = new Map(names.flatMap(([value, all]) => all.map((name) => [fold(name), value])));
+  return (cell) => {
+    const value = values.get(fold(String(cell)));
+    if (value === undefined) throw new CellFault(`Use ${expected}.`);
+    return value;
+  };
+}
+
+export const readYesOrNo = choiceReader(
+  [
+    [true, ["yes", "y", "true", "t", "1", "ja", "wahr", "oui", "vrai", "sí", "verdadero"]],
+    [false, ["no", "n", "false", "f", "0", "nein", "falsch", "non", "faux", "falso"]],
+  ],
+  "yes or no"
+);
