@@ -11,10 +11,11 @@ import { endSignIn } from "#core/accounts/signIns";
 import { exchangeCode } from "#core/accounts/signOn/page";
 import type { Platform } from "#core/platform";
 import type { Routes } from "../http/routes";
-import { cookieOptions, handOut, REFRESH_COOKIE, visitorOf } from "./visitors";
+import { handOut, refreshCookie, visitorOf } from "./visitors";
 
 export function signInRoutes(routes: Routes, platform: Platform) {
   const { settings } = platform;
+  const cookie = refreshCookie(settings);
 
   routes.open(endpoints.signIn, async ({ body }, http) => {
     const signedIn = await signInWithPassword(platform, body, visitorOf(http.request));
@@ -29,7 +30,7 @@ export function signInRoutes(routes: Routes, platform: Platform) {
   routes.open(endpoints.refreshTokens, async ({ body }, http) => {
     const { cookies, ip } = http.request;
     const isBrowser = body.client === "web";
-    const token = isBrowser ? cookies[REFRESH_COOKIE] : body.refreshToken;
+    const token = isBrowser ? cookies[cookie.name] : body.refreshToken;
     // A browser drops the cookie when it closes, which ends the sign-in and is nobody's fault.
     if (!token && isBrowser) throw new Refusal("token_expired");
     if (!token) throw invalidField("refreshToken", "Give the refresh token");
@@ -42,7 +43,7 @@ export function signInRoutes(routes: Routes, platform: Platform) {
       policy: "signedIn",
       activity: "access.signed_out",
       prepare: async (_context, _input, { reply }) =>
-        void reply.clearCookie(REFRESH_COOKIE, cookieOptions(settings)),
+        void reply.clearCookie(cookie.name, cookie.options),
     },
     (context) => endSignIn(context, context.signInId)
   );

@@ -5,8 +5,6 @@ import type { Visitor } from "#core/accounts/signIn/start";
 import type { Settings } from "#infrastructure/settings";
 import type { Http } from "../http/routes";
 
-export const REFRESH_COOKIE = "staydesk_refresh";
-
 /** A phone app's requests carry the name of its system's HTTP library. */
 function deviceName(userAgent: string) {
   if (userAgent.startsWith("okhttp")) return "Staydesk app, Android";
@@ -20,13 +18,13 @@ export const visitorOf = ({ ip, headers }: FastifyRequest): Visitor => ({
   device: headers["user-agent"] ? deviceName(headers["user-agent"]) : null,
 });
 
-export const cookieOptions = ({ publicUrl }: Settings) =>
-  ({
-    path: "/api/auth",
-    httpOnly: true,
-    sameSite: "strict",
-    secure: publicUrl.startsWith("https:"),
-  }) as const;
+export function refreshCookie({ publicUrl }: Settings) {
+  const secure = publicUrl.startsWith("https:");
+  return {
+    name: secure ? "__Secure-staydesk_refresh" : "staydesk_refresh",
+    options: { path: "/api/auth", httpOnly: true, sameSite: "strict", secure } as const,
+  };
+}
 
 /** A browser gets its refresh token where no script can read it. */
 export function handOut<Reply extends Tokens>(
@@ -36,6 +34,7 @@ export function handOut<Reply extends Tokens>(
   tokens: Reply
 ): Reply {
   if (client !== "web" || !tokens.refreshToken) return tokens;
-  reply.setCookie(REFRESH_COOKIE, tokens.refreshToken, cookieOptions(settings));
+  const { name, options } = refreshCookie(settings);
+  reply.setCookie(name, tokens.refreshToken, options);
   return { ...tokens, refreshToken: undefined };
 }

@@ -1,0 +1,102 @@
+import { changeCompany, getCompany, getSecurity } from "@staydesk/domain/accounts/companyEndpoints";
+import * as account from "@staydesk/domain/accounts/myAccountEndpoints";
+import * as users from "@staydesk/domain/accounts/userEndpoints";
+import { Refusal } from "@staydesk/domain/refusal";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { device } from "../support/device";
+import { renderApp, setOnline, settle } from "../support/renderApp";
+import { createStandIn } from "../support/standIn/standIn";
+import { byId, companies, people } from "../support/standIn/world";
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function press(name) {
+  fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
+  await settle();
+}
+
+const asColleague = (user) => ({
+  inviteExpiresAt: null,
+  lastActiveAt: null,
+  twoStep: false,
+  mailDelayed: false,
+  ...user,
+});
+
+async function open(url, user = people.admin) {
+  const server = createStandIn();
+  const company = byId(server.world.companies, companies.ours.id);
+  const team = [people.admin, people.agent, people.colleague].map(asColleague);
+  const security = { hasPassword: true, twoStep: false, twoStepRequired: false };
+  server.on(getCompany, () => company);
+  server.on(getSecurity, () => ({ requireTwoStep: false, provider: null }));
+  server.on(users.listUsers, () => ({ items: team, nextCursor: null }));
+  server.on(users.getUser, ({ params }) => byId(team, params.id));
+  server.on(users.getOpenWork, () => ({ reservations: 2, requests: 1 }));
+  server.on(account.getMySecurity, () => ({ ...security, recoveryCodesLeft: 0, devices: [] }));
+  await renderApp({ server, user, url });
+  return { server, company };
+}
+
+test("an agent reads the profile and the team, and is offered no admin's action", async () => {
+  await open("/company", people.agent);
+  expect(await screen.findByText("France")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /Edit|Activity/ })).toBeNull();
+  await press(/Users/);
+  expect(await screen.findByText("Ben Colleague")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Invite" })).toBeNull();
+});
+
+test("a profile that a colleague has changed keeps both their edit and this one", async () => {
+  const { server, company } = await open("/company/profile");
+  server.on(changeCompany, ({ body }) => {
+    if (body.version !== company.version) throw new Refusal("version_conflict");
+    return Object.assign(company, body);
+  });
+  Object.assign(company, { taxId: "FR99", version: 2 });
+  type("Default markup", "12.5");
+  await press("Save");
+  expect(screen.getByText("Changed by a colleague")).toBeOnTheScreen();
+  await press("Save");
+  expect(company).toMatchObject({ taxId: "FR99", defaultMarkup: "12.5" });
+});
+
+test("an invite that cannot be mailed is shown to be copied, and none is made offline", async () => {
+  const { server } = await open("/company/users");
+  const inviteUrl = "https://staydesk.test/invite#token=abc";
+  server.on(users.inviteUser, ({ body }) => asColleague({ ...people.agent, ...body, inviteUrl }));
+  await press("Invite");
+  type("Company e-mail", "cy@sample.test");
+  await press("Send invite");
+  await press("Copy link");
+  expect(device.clipboard).toBe(inviteUrl);
+
+  await press("Done");
+  await setOnline(false);
+  expect(screen.getByRole("button", { name: "Invite" })).toBeDisabled();
+});
+
+test("deactivating counts the work, and hands it to the admin unless told otherwise", async () => {
+  const { server } = await open(`/company/users/${people.agent.id}`);
+  server.on(users.changeUser, () => asColleague(people.agent));
+  await press(/Deactivate/);
+  expect(await screen.findByText("2 upcoming reservations, 1 open request")).toBeOnTheScreen();
+  await press("Deactivate");
+  expect(server.callsTo(users.changeUser)).toMatchObject([
+    { body: { version: 1, status: "deactivated", handOverTo: people.admin.id } },
+  ]);
+});
+
+test("two-step sign-in is set up from a key, and ends with the recovery codes", async () => {
+  const { server } = await open("/company/account/two-step");
+  server.on(account.startTwoStep, () => ({ secret: "JBSWY3DP", uri: "otpauth://totp/Staydesk" }));
+  server.on(account.confirmTwoStep, () => ({ recoveryCodes: ["abcd-efgh", "ijkm-npqr"] }));
+  type("Current password", "the password");
+  await press("Set up");
+  expect(screen.getByText("JBSW Y3DP")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Open authenticator app" })).toBeOnTheScreen();
+  type("Code", "123456");
+  await press("Turn on");
+  await press("Copy codes");
+  expect(device.clipboard).toBe("abcd-efgh\nijkm-npqr");
+});
