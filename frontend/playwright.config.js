@@ -7,6 +7,8 @@ const chromiumOnPath = (process.env.PATH ?? "")
   .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)))
   .find(existsSync);
 
+const WITHOUT_BROWSER = "contract.spec.ts";
+
 module.exports = defineConfig({
   testDir: "e2e",
   fullyParallel: true,
@@ -26,8 +28,19 @@ module.exports = defineConfig({
       args: ["--disable-gpu", "--disable-quic"],
     },
   },
+  // A test tagged @once does not depend on the size of the screen.
   projects: [
-    { name: "phone", use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
-    { name: "desk", use: { viewport: { width: 1280, height: 800 } } },
+    { name: "api", testMatch: WITHOUT_BROWSER },
+    {
+      name: "phone",
+      testIgnore: WITHOUT_BROWSER,
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true },
+    },
+    {
+      name: "desk",
+      testIgnore: WITHOUT_BROWSER,
+      grepInvert: /@once/,
+      use: { viewport: { width: 1280, height: 800 } },
+    },
   ],
 });

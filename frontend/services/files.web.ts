@@ -3,11 +3,11 @@ import type { DownloadedFile } from "@/api/apiClient";
 let lastUrl: string | undefined;
 
 export async function deliverFile({ name, mediaType, bytes }: DownloadedFile) {
-  removeDeliveredFiles();
+  await removeDeliveredFiles();
   lastUrl = URL.createObjectURL(new Blob([bytes], { type: mediaType }));
   Object.assign(document.createElement("a"), { href: lastUrl, download: name }).click();
 }
 
-export function removeDeliveredFiles() {
+export async function removeDeliveredFiles() {
   if (lastUrl) URL.revokeObjectURL(lastUrl);
 }

@@ -48,15 +48,14 @@ export async function setTokens(tokens: Tokens) {
 }
 
 /** Ends the sign-in in this copy of the app only, when another tab has taken over the storage. */
-export function leaveSession(endReason?: EndReason) {
+export async function leaveSession(endReason?: EndReason) {
   useSessionStore.setState(({ epoch }) => ({
     status: "signedOut",
     tokens: undefined,
     endReason,
     epoch: epoch + 1,
   }));
-  removeDeliveredFiles();
-  return wipeCache();
+  await Promise.allSettled([wipeCache(), removeDeliveredFiles()]);
 }
 
 /** Ends the sign-in on this device and wipes what it kept, apart from unsent work. */

@@ -17,6 +17,7 @@ import { reach } from "./connection";
 import { callServer, renewTokens } from "./server";
 import {
   endSession,
+  leaveSession,
   setMe,
   setTokens,
   storedMe,
@@ -52,7 +53,7 @@ export async function beginSession(reply: SignedIn) {
 export async function resumeSession() {
   const presence = await storedPresence.read();
   // iOS keeps the secure store across a reinstall, so tokens alone prove nothing.
-  if (!presence) return endSession();
+  if (!presence) return isBrowser ? leaveSession() : endSession();
   if (Date.now() - presence.activeAt >= IDLE_LIMIT) return endSession("idle");
   return isBrowser ? resumeFromCookie(presence.activeAt) : resumeFromDevice(presence.activeAt);
 }

@@ -21,7 +21,8 @@ function collectErrors(context, errors) {
 
 const firstPort = Number(process.env.E2E_PORT);
 
-export const test = base.extend({
+/** For tests that open no page. */
+export const serverTest = base.extend({
   server: [
     async ({}, use, { parallelIndex }) => {
       const server = await startServer(firstPort ? firstPort + parallelIndex : undefined);
@@ -43,14 +44,16 @@ export const test = base.extend({
     { scope: "worker", timeout: 90_000 },
   ],
 
+  company: async ({ server }, use) => use(await createCompany(server)),
+
+  agent: async ({ company }, use) => use(await company.addUser("Ana Agent")),
+});
+
+export const test = serverTest.extend({
   baseURL: ({ server }, use) => use(server.url),
 
   extraHTTPHeaders: ({}, use) =>
     use({ "x-forwarded-for": `10.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}` }),
-
-  company: async ({ server }, use) => use(await createCompany(server)),
-
-  agent: async ({ company }, use) => use(await company.addUser("Ana Agent")),
 
   consoleErrors: [
     async ({ context }, use) => {
