@@ -17,6 +17,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // All encryption is the operating system's own.
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: identifier,

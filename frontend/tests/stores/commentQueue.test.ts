@@ -1,0 +1,105 @@
+import { IDLE_LIMIT } from "@staydesk/domain/accounts/signInLimits";
+import { MINUTE, SECOND } from "@staydesk/domain/common/dates";
+import { addComment, createRequest } from "@staydesk/domain/requests/endpoints";
+import { Refusal } from "@staydesk/domain/refusal";
+import { queueComment, removeFromQueue, retryComment } from "@/stores/commentDelivery";
+import { useCommentQueueStore } from "@/stores/commentQueue";
+import { signOutByHand } from "@/stores/signIn";
+import { device } from "../support/device";
+import { advance, setOnline, settle } from "../support/settle";
+import { people } from "../support/standIn/world";
+import { restartStores, signInAs, startStores } from "../support/startStores";
+
+let server;
+const queued = () => useCommentQueueStore.getState().comments;
+const posted = () => server.world.requests[0].comments.map(({ body }) => body);
+const refuseNext = (code) =>
+  server.force(() => Promise.reject(new Refusal(code)), { on: addComment, times: 1 });
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  server = await startStores();
+  const client = { clientName: "Acme", clientContact: "acme@sample.test" };
+  const body = { ...client, subject: "Cot", description: "", priority: "normal" };
+  const { id } = await server.as(people.agent)(createRequest, { body });
+  await setOnline(false);
+  await Promise.all([queueComment(id, "Call Greta"), queueComment(id, "Called her")]);
+});
+
+const BOTH = ["Call Greta", "Called her"];
+
+test("comments arrive in order and once each, though the first reply is lost", async () => {
+  server.force("lost", { on: addComment, times: 1 });
+  await setOnline(true);
+  expect([posted(), queued().length]).toEqual([["Call Greta"], 2]);
+
+  await advance(5 * SECOND);
+  expect([posted(), queued()]).toEqual([BOTH, []]);
+});
+
+test.each(["too_many_requests", "service_unavailable"])("all wait out %s", async (code) => {
+  refuseNext(code);
+  await setOnline(true);
+  expect(posted()).toEqual([]);
+
+  await advance(MINUTE);
+  expect(posted()).toEqual(BOTH);
+});
+
+test("they are stored unreadably, and survive a restart", async () => {
+  const stored = [...device.storage.values()].map((text) => text + Buffer.from(text, "base64"));
+  expect(stored.join()).not.toContain("Greta");
+
+  server.force("unreachable");
+  await restartStores(server);
+  expect(queued().map(({ body }) => body)).toEqual(BOTH);
+  server.heal();
+  await setOnline(true);
+  expect(posted()).toEqual(BOTH);
+});
+
+test("after an idle sign-out, they wait for their author", async () => {
+  jest.setSystemTime(Date.now() + IDLE_LIMIT);
+  await advance(SECOND);
+  await setOnline(true);
+  await signInAs(server, people.colleague);
+  await advance(MINUTE);
+  expect([queued(), posted()]).toEqual([[], []]);
+
+  await signOutByHand();
+  await signInAs(server, people.agent);
+  const authors = server.world.requests[0].comments.map(({ authorId }) => authorId);
+  expect(authors).toEqual([people.agent.id, people.agent.id]);
+});
+
+test("signing out by hand drops them", async () => {
+  await signOutByHand();
+  await setOnline(true);
+  await signInAs(server, people.agent);
+  expect([queued(), posted()]).toEqual([[], []]);
+});
+
+describe("a refused comment", () => {
+  beforeEach(async () => {
+    refuseNext("not_found");
+    await setOnline(true);
+    await advance(MINUTE);
+  });
+
+  test("keeps its text and the reason, and holds up no other", () => {
+    expect(queued()).toMatchObject([{ body: "Call Greta", refusal: expect.any(String) }]);
+    expect(posted()).toEqual(["Called her"]);
+  });
+
+  test("can be retried", async () => {
+    await retryComment(queued()[0].id);
+    await settle();
+    expect([queued(), posted()]).toEqual([[], ["Called her", "Call Greta"]]);
+  });
+
+  test("can be discarded for good", async () => {
+    await removeFromQueue(queued()[0].id);
+    await restartStores(server);
+    expect([queued(), posted()]).toEqual([[], ["Called her"]]);
+  });
+});
