@@ -29,7 +29,10 @@ test("tabs share a sign-in whose tokens no script can read @once", async ({ cont
   await Promise.all(tabs.map((tab) => expect(signInForm(tab)).toBeVisible()));
 });
 
-test("an idle user is warned, signed out, and then back where they were", async ({ page, agent }) => {
+test("an idle user is warned, signed out, and then back where they were", async ({
+  page,
+  agent,
+}) => {
   await page.clock.install();
   await signIn(page, agent, "/requests");
   await expect(companyName(page)).toBeVisible();

@@ -11,9 +11,9 @@ import { useCached, type Query, type QueryOptions } from "./useCached";
 type AnyPage = Page<{ id: string }>;
 type PagedEndpoint = Endpoint & { query: z.ZodType; reply: z.ZodType<AnyPage> };
 
-export interface PagedQuery<Reply extends AnyPage> extends Query<Reply> {
+export interface PagedQuery<Reply> extends Query<Reply> {
   /** Every page loaded so far. */
-  items: Reply["items"];
+  items: Reply extends Page<infer Item> ? Item[] : never;
   hasMore: boolean;
   /** For `onEndReached`. It does nothing at the end, offline, or while it is already at work. */
   loadMore: () => Promise<void>;
@@ -33,7 +33,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
   endpoint: E,
   input: InputOf<E>,
   options: QueryOptions = {}
-): PagedQuery<ReplyOf<E> & AnyPage> {
+): PagedQuery<ReplyOf<E>> {
   const url = urlOf(endpoint, input);
   const [loadingMore, setLoadingMore] = useState(false);
 
@@ -69,12 +69,12 @@ export function usePagedQuery<E extends PagedEndpoint>(
     setLoadingMore(false);
   }
 
-  const query = useCached(endpoint, url, reload, options) as Query<ReplyOf<E> & AnyPage>;
+  const query = useCached<PagedEndpoint>(endpoint, url, reload, options);
   return {
     ...query,
     items: query.data?.items ?? NO_ITEMS,
     hasMore: Boolean(query.data?.nextCursor),
     loadMore,
     loadingMore,
-  };
+  } as PagedQuery<ReplyOf<E>>;
 }

@@ -7,6 +7,7 @@ import { useCommentQueueStore } from "@/stores/commentQueue";
 import { signOutByHand } from "@/stores/signIn";
 import { device } from "../support/device";
 import { advance, setOnline, settle } from "../support/settle";
+import { sampleRequest } from "../support/standIn/requests";
 import { people } from "../support/standIn/world";
 import { restartStores, signInAs, startStores } from "../support/startStores";
 
@@ -19,11 +20,10 @@ const refuseNext = (code) =>
 beforeEach(async () => {
   jest.useFakeTimers();
   server = await startStores();
-  const client = { clientName: "Acme", clientContact: "acme@sample.test" };
-  const body = { ...client, subject: "Cot", description: "", priority: "normal" };
-  const { id } = await server.as(people.agent)(createRequest, { body });
+  const { id } = await server.as(people.agent)(createRequest, { body: sampleRequest() });
   await setOnline(false);
   await Promise.all([queueComment(id, "Call Greta"), queueComment(id, "Called her")]);
+  await settle();
 });
 
 const BOTH = ["Call Greta", "Called her"];
