@@ -1,4 +1,4 @@
-import { Refusal } from "@staydesk/domain/refusal";
+import { Refusal, type RefusalCode } from "@staydesk/domain/refusal";
 
 // Like a refusal's, each message is a whole sentence that doubles as its translation key.
 const FAILURES = {
@@ -27,8 +27,13 @@ export const toApiError = (error: unknown): ApiError =>
 
 export const hasCode = (error: unknown, code: ApiError["code"]) => toApiError(error).code === code;
 
-const TURNED_AWAY_UNREAD = [401, 403, 429];
+const TURNED_AWAY_UNREAD: RefusalCode[] = [
+  "token_expired",
+  "access_restricted",
+  "two_step_required",
+  "too_many_requests",
+];
 
 /** The server weighed this very request and said no. After anything else, it may have been done. */
 export const isDefinite = (error: unknown): error is Refusal =>
-  error instanceof Refusal && error.status < 500 && !TURNED_AWAY_UNREAD.includes(error.status);
+  error instanceof Refusal && error.status < 500 && !TURNED_AWAY_UNREAD.includes(error.code);

@@ -9,8 +9,8 @@ import { closeCache, markCacheStale } from "./cache";
 import { sendQueuedComments, sendWaitingComments } from "./commentDelivery";
 import { useCommentQueueStore } from "./commentQueue";
 import { connectTo, isOnline, watchReconnect } from "./connection";
+import { refreshMe } from "./server";
 import { signedInUserId, useSessionStore } from "./session";
-import { refreshMe } from "./signIn";
 
 /** Longer than a call may take, so that tries do not pile up behind a slow server. */
 const RESEND_INTERVAL = 20 * SECOND;

@@ -1,4 +1,4 @@
-import { refreshTokens } from "@staydesk/domain/accounts/signInEndpoints";
+import { getMe, refreshTokens } from "@staydesk/domain/accounts/signInEndpoints";
 import type { Endpoint, InputOf } from "@staydesk/domain/common/endpoint";
 import { Refusal } from "@staydesk/domain/refusal";
 import type { ApiClient, CallOptions } from "@/api/apiClient";
@@ -6,7 +6,14 @@ import { CallFailure, hasCode } from "@/api/errors";
 import { inTurn } from "@/services/inTurn";
 import { clientKind, isBrowser } from "@/services/platform";
 import { reach } from "./connection";
-import { endSession, setTokens, signedInUserId, storedPresence, useSessionStore } from "./session";
+import {
+  endSession,
+  setMe,
+  setTokens,
+  signedInUserId,
+  storedPresence,
+  useSessionStore,
+} from "./session";
 
 type Send<Reply> = (client: ApiClient, options: CallOptions) => Promise<Reply>;
 
@@ -44,6 +51,13 @@ export function renewTokens(epoch = session().epoch): Promise<void> {
   return done;
 }
 
+/** Some refusals say that the user's standing has changed. */
+function heed({ code }: Refusal) {
+  if (code === "token_expired") void endSession("expired");
+  if (code === "access_restricted") void endSession("restricted");
+  if (code === "admin_required" || code === "two_step_required") void refreshMe();
+}
+
 async function authorized<Reply>(send: Send<Reply>): Promise<Reply> {
   const { epoch, tokens } = session();
   if (!tokens) return attempt(epoch, send);
@@ -54,10 +68,7 @@ async function authorized<Reply>(send: Send<Reply>): Promise<Reply> {
       return attempt(epoch, send);
     });
   } catch (error) {
-    if (error instanceof Refusal && session().epoch === epoch) {
-      if (error.code === "token_expired") void endSession("expired");
-      if (error.status === 403) void endSession("restricted");
-    }
+    if (error instanceof Refusal && session().epoch === epoch) heed(error);
     throw error;
   }
 }
@@ -71,3 +82,9 @@ export const callServer = <E extends Endpoint>(
 
 export const downloadFromServer = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
   authorized((client, options) => client.download(endpoint, input, options));
+
+/** Learns of a changed role or company name. If it fails, the last known ones stay. */
+export async function refreshMe() {
+  if (!signedInUserId()) return;
+  await callServer(getMe, {}, { background: true }).then(setMe, () => {});
+}

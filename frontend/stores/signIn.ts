@@ -14,7 +14,7 @@ import { startCountingIdleTime } from "./activity";
 import { openOfflineCopy, wipeCache } from "./cache";
 import { dropQueue } from "./commentQueue";
 import { reach } from "./connection";
-import { callServer, renewTokens } from "./server";
+import { callServer, refreshMe, renewTokens } from "./server";
 import {
   endSession,
   leaveSession,
@@ -25,6 +25,8 @@ import {
   storedTokens,
   useSessionStore,
 } from "./session";
+
+export { refreshMe };
 
 async function enter(me: Me, activeAt: number) {
   await openOfflineCopy(me.user.id);
@@ -75,12 +77,6 @@ async function resumeFromCookie(activeAt: number) {
     if (hasCode(error, "access_restricted")) return endSession("restricted");
     throw error;
   }
-}
-
-/** Learns of a changed role or company name. If it fails, the last known ones stay. */
-export async function refreshMe() {
-  if (useSessionStore.getState().status !== "signedIn") return;
-  await callServer(getMe, {}, { background: true }).then(setMe, () => {});
 }
 
 async function endOnServer({ accessToken, refreshToken }: Tokens) {

@@ -73,6 +73,15 @@ describe("a 401", () => {
   });
 });
 
+test("an admin's action that is refused brings the user's role up to date", async () => {
+  await signInAs(server, people.admin);
+  server.world.users.find(({ id }) => id === people.admin.id).role = "agent";
+  server.force(() => Promise.reject(new Refusal("admin_required")), { times: 1 });
+  await callServer(sendHeartbeat, {}).catch(settle);
+
+  expect(session().me.user.role).toBe("agent");
+});
+
 describe("the end of a sign-in", () => {
   test("follows a 403, and leaves nothing on the device", async () => {
     server.force("restricted");
