@@ -4,29 +4,37 @@ import {
   searchHotels,
   suggestDestinations,
 } from "@staydesk/domain/catalog/endpoints";
-import type { FastifyInstance } from "fastify";
 import { hotelOffers } from "#core/catalog/offers";
-import { RecentSearches } from "#core/catalog/recentSearches";
+import { recentSearchesOf } from "#core/catalog/recentSearches";
 import { HotelSearch } from "#core/catalog/search/hotelSearch";
 import type { Platform } from "#core/platform";
+import { advisoriesOf } from "#core/supply/advisories";
 import type { Routes } from "./http/routes";
 
-export function hotelRoutes(routes: Routes, platform: Platform, app?: FastifyInstance) {
+export function hotelRoutes(routes: Routes, platform: Platform) {
   const search = new HotelSearch(platform);
-  const recentSearches = new RecentSearches(platform);
-  app?.addHook("onClose", () => recentSearches.save());
+  const recentSearches = recentSearchesOf(platform);
+  const advisories = advisoriesOf(platform);
+
+  /** Looks each country up once, since a page is mostly of one. */
+  function withAdvisories<Hotel extends { countryCode: string }>(hotels: Hotel[]) {
+    const countries = new Set(hotels.map((hotel) => hotel.countryCode));
+    const byCountry = new Map([...countries].map((code) => [code, advisories.of(code)]));
+    return hotels.map((hotel) => ({ ...hotel, advisory: byCountry.get(hotel.countryCode) }));
+  }
 
   routes.read(searchHotels, "member", async (context, { query }) => {
     const results = await search.results(context, query);
     if (!query.cursor) recentSearches.remember(context, query);
-    return results;
+    return { ...results, items: withAdvisories(results.items) };
   });
 
   routes.read(suggestDestinations, "member", (_context, { query }) => search.suggest(query.q));
 
   routes.read(listRecentSearches, "member", (context) => recentSearches.list(context));
 
-  routes.read(getOffers, "member", (context, { params, query }) =>
-    hotelOffers(context, params.id, query)
-  );
+  routes.read(getOffers, "member", async (context, { params, query }) => {
+    const { hotel, offers } = await hotelOffers(context, params.id, query);
+    return { hotel: { ...hotel, advisory: advisories.of(hotel.countryCode) }, offers };
+  });
 }

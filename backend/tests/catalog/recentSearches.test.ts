@@ -1,4 +1,4 @@
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { STAY } from "../support/bookings";
 import { resultsOf, searchAs, startCatalog } from "./support";
 
@@ -49,6 +49,7 @@ test("a search is saved without anyone asking for the list", async () => {
   const { server, agent } = await startCatalog();
   await searchAs(agent);
 
-  const saved = () => server.db.selectFrom("searchQueries").select("destination").execute();
-  await vi.waitFor(async () => expect(await saved()).toEqual([{ destination: "Paris" }]), 20_000);
+  await server.runJobs();
+  const saved = await server.db.selectFrom("searchQueries").select("destination").execute();
+  expect(saved).toEqual([{ destination: "Paris" }]);
 });

@@ -1,5 +1,8 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { describe, expect, test } from "vitest";
-import { reserve } from "../support/bookings";
+import { reserve, STAY } from "../support/bookings";
+import { emptyDatabase } from "../support/database";
 import { namesOf, nightly, resultsOf, searchAs, startCatalog } from "./support";
 
 describe("a row", () => {
@@ -124,6 +127,22 @@ describe("order", () => {
     await reserve(agent, first.offers[0]);
     expect(await namesOf(agent, { cursor: nextCursor })).toEqual(["C"]);
   });
+});
+
+test("results and offers carry the advisory of the hotel's country, where there is one", async () => {
+  const ADVISORY_SOURCE = join((await emptyDatabase()).DATA_DIR, "advisories.json");
+  const advisory = { score: 2.1, message: "Take the usual care" };
+  writeFileSync(ADVISORY_SOURCE, JSON.stringify([{ countryCode: "FR", ...advisory }]));
+  const { server, agent, sell } = await startCatalog({ env: { ADVISORY_SOURCE } });
+  const { id } = await sell({ name: "A" });
+  await sell({ name: "B", countryCode: "US" });
+  await server.runJobs();
+
+  expect((await resultsOf(agent)).items.map((hotel) => hotel.advisory)).toEqual([
+    advisory,
+    undefined,
+  ]);
+  expect((await agent.get(`/hotels/${id}/offers`, STAY)).body.hotel.advisory).toEqual(advisory);
 });
 
 test("today is the hotel's day, until check-in has passed everywhere", async () => {

@@ -1,9 +1,11 @@
 import { freeCancelUntil, stayTotal } from "@staydesk/domain/catalog/pricing";
 import type { Board } from "@staydesk/domain/catalog/schemas";
-import { nightCount, type Stay } from "@staydesk/domain/catalog/stay";
+import type { Stay } from "@staydesk/domain/catalog/stay";
 import { toDayNumber, type CalendarDate } from "@staydesk/domain/common/dates";
 import type { MinorUnits } from "@staydesk/domain/common/money";
+import { sql } from "kysely";
 import type { Database } from "#infrastructure/database/database";
+import { prepared } from "#infrastructure/database/prepared";
 import type { TakenRooms } from "./stock";
 
 export interface PricedOffer {
@@ -26,6 +28,30 @@ function ownRoomsOn(offerId: string, night: number, own?: TakenRooms) {
   return night >= toDayNumber(own.checkIn) && night < toDayNumber(own.checkOut) ? own.rooms : 0;
 }
 
+type Night = [night: number, rate: MinorUnits, left: number, maxAdults: number, freeDays: number];
+
+/** One round trip, and one row to an offer, with its nights as the inside of a JSON list. */
+const offersBy = (column: "id" | "hotelId") =>
+  prepared((db, id: string, from: number, until: number) => {
+    const night = sql`concat_ws(',', night, rate, granted - sold, max_adults, free_cancel_days)`;
+    return db
+      .selectFrom("offers")
+      .select(["id", "hotelId", "supplier", "roomType", "board", "refundable", "currency"])
+      .select((offer) =>
+        offer
+          .selectFrom("nightlyRates")
+          .select(sql<string>`string_agg('[' || ${night} || ']', ',')`.as("nights"))
+          .whereRef("offerKey", "=", "offers.key")
+          .where("night", ">=", from)
+          .where("night", "<", until)
+          .as("nights")
+      )
+      .where(column, "=", id);
+  });
+
+const offerById = offersBy("id");
+const offersOfHotel = offersBy("hotelId");
+
 /**
  * The offers that can sell the whole stay, read from the nightly rows, which are the truth.
  * `own` are rooms that the asker already has, and which therefore count as available.
@@ -36,42 +62,26 @@ export async function priceOffers(
   stay: Stay,
   own?: TakenRooms
 ): Promise<PricedOffer[]> {
-  const offers = await db
-    .selectFrom("offers")
-    .selectAll()
-    .where((offer) => offer.and(which))
-    .execute();
-  if (offers.length === 0) return [];
+  const [from, until] = [toDayNumber(stay.checkIn), toDayNumber(stay.checkOut)];
+  const offers = await ("id" in which
+    ? offerById(db, which.id, from, until)
+    : offersOfHotel(db, which.hotelId, from, until));
 
-  const rows = await db
-    .selectFrom("nightlyRates")
-    .select(["offerKey", "night", "rate", "granted", "sold", "maxAdults", "freeCancelDays"])
-    .where(
-      "offerKey",
-      "in",
-      offers.map((offer) => offer.key)
-    )
-    .where("night", ">=", toDayNumber(stay.checkIn))
-    .where("night", "<", toDayNumber(stay.checkOut))
-    .orderBy("offerKey")
-    .orderBy("night")
-    .execute();
-
-  return offers.flatMap(({ key, refundable, ...offer }) => {
-    const nights = rows.filter((row) => row.offerKey === key);
+  return offers.flatMap(({ nights: listed, refundable, ...offer }) => {
+    const nights = (JSON.parse(`[${listed ?? ""}]`) as Night[]).sort(([a], [b]) => a - b);
     const columns = {
-      rate: nights.map((row) => row.rate),
-      maxAdults: nights.map((row) => row.maxAdults),
+      rate: nights.map(([, rate]) => rate),
       roomsLeft: nights.map(
-        (row) => Math.max(0, row.granted - row.sold) + ownRoomsOn(offer.id, row.night, own)
+        ([night, , left]) => Math.max(0, left) + ownRoomsOn(offer.id, night, own)
       ),
+      maxAdults: nights.map(([, , , maxAdults]) => maxAdults),
     };
-    const total = stayTotal(columns, 0, nightCount(stay), stay);
+    const total = stayTotal(columns, 0, until - from, stay);
     if (total === undefined) return [];
-    const cancelDays = nights.map((row) => row.freeCancelDays);
+    const freeDays = nights.map(([, , , , days]) => days);
     return {
       ...offer,
-      freeCancelUntil: refundable ? freeCancelUntil(stay.checkIn, cancelDays) : null,
+      freeCancelUntil: refundable ? freeCancelUntil(stay.checkIn, freeDays) : null,
       rates: columns.rate,
       total,
       roomsLeft: Math.min(...columns.roomsLeft),

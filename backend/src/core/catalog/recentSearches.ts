@@ -1,5 +1,5 @@
 import type { Search } from "@staydesk/domain/catalog/endpoints";
-import { earliestToday, SECOND } from "@staydesk/domain/common/dates";
+import { earliestToday } from "@staydesk/domain/common/dates";
 import { fold } from "@staydesk/domain/common/text";
 import { CompanyScope } from "#infrastructure/database/scope";
 import type { SearchQueryRow } from "#infrastructure/database/tables/catalog";
@@ -9,7 +9,6 @@ import type { Context } from "../context";
 import type { Platform } from "../platform";
 
 const KEPT_PER_USER = 10;
-const SAVE_DELAY = SECOND;
 
 function latestDistinct(newestFirst: SearchQueryRow[]) {
   const distinct = new Map<string, SearchQueryRow>();
@@ -41,10 +40,9 @@ async function merge(scope: CompanyScope, userId: string, added: SearchQueryRow[
     .execute();
 }
 
-/** A commit costs more than a search, so searches are saved together, a moment after the reply. */
-export class RecentSearches {
+/** A commit costs more than a search, so a job saves searches together, after their replies. */
+class RecentSearches {
   private unsaved = new Map<string, SearchQueryRow[]>();
-  private timer?: NodeJS.Timeout;
   private readonly inTurn = oneAtATime();
 
   constructor(private readonly platform: Platform) {}
@@ -67,7 +65,6 @@ export class RecentSearches {
       stars,
     };
     this.unsaved.set(user.id, latestDistinct([row, ...(this.unsaved.get(user.id) ?? [])]));
-    this.timer ??= setTimeout(() => this.save(), SAVE_DELAY).unref();
   }
 
   async list({ scope, user, now }: Context) {
@@ -88,8 +85,6 @@ export class RecentSearches {
     const { db, log } = this.platform;
     const searches = this.unsaved;
     this.unsaved = new Map();
-    clearTimeout(this.timer);
-    this.timer = undefined;
 
     return this.inTurn(async () => {
       if (searches.size === 0) return;
@@ -100,4 +95,11 @@ export class RecentSearches {
       });
     }).catch((err: unknown) => log.warn({ err }, "recent searches not saved"));
   }
+}
+
+const byPlatform = new WeakMap<Platform, RecentSearches>();
+
+export function recentSearchesOf(platform: Platform) {
+  if (!byPlatform.has(platform)) byPlatform.set(platform, new RecentSearches(platform));
+  return byPlatform.get(platform)!;
 }

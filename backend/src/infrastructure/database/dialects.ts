@@ -11,6 +11,7 @@ import {
   type SqlBool,
 } from "kysely";
 import pg from "pg";
+import { keepPlans } from "./postgresPlans";
 import { LOCK_WAIT_MS, SharedFileDriver } from "./sqliteDriver";
 
 // Everything that differs between SQLite and PostgreSQL is in this file.
@@ -84,21 +85,6 @@ export function sqliteDialect(path: string): Dialect {
   });
 }
 
-const statementNames = new Map<string, string>();
-
-/** Has each PostgreSQL connection parse and plan this statement once. SQLite's keeps them all. */
-export function keepPlanOf(text: string) {
-  if (!statementNames.has(text)) statementNames.set(text, `staydesk_${statementNames.size}`);
-}
-
-function nameKeptStatements(client: pg.PoolClient) {
-  const query = client.query.bind(client);
-  Object.assign(client, {
-    query: (text: string, values: unknown[]) =>
-      query({ text, values, name: statementNames.get(text) }),
-  });
-}
-
 export function postgresDialect(connectionString: string): Dialect {
   // Counts and sums arrive as text by default. Ours all fit a safe integer.
   const types = new pg.TypeOverrides();
@@ -108,13 +94,14 @@ export function postgresDialect(connectionString: string): Dialect {
   // A lost connection fails its own query; as an unheard event it would end the process too.
   const ignore = () => {};
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
-  pool.on("connect", nameKeptStatements);
+  pool.on("connect", keepPlans);
   return new PostgresDialect({ pool });
 }
 
 const OUTAGE_CODE =
   /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY)|E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)|(08|40|53|57)\w{3}$)/;
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Client has encountered|cached plan must)/;
 
 /** The database is away, locked or full: trying again later can work. */
 export const isOutage = (error: Error & { code?: string }): boolean =>

@@ -1,15 +1,14 @@
 import type { Compilable, CompiledQuery } from "kysely";
 import type { Database } from "./database";
-import { engineOf, keepPlanOf, type Engine } from "./dialects";
+import { engineOf, type Engine } from "./dialects";
 
 class Slot {
   constructor(readonly index: number) {}
 }
 
 /**
- * For a query on a hot path, where building and planning cost more than running. It is built once,
- * on stand-ins for the arguments, so `build` may only pass them on as values. PostgreSQL then keeps
- * one plan for all arguments, so the query should be a look-up by key.
+ * For a query on a hot path, where building it costs more than running it. It is built once, on
+ * stand-ins for the arguments, so `build` may do nothing with them but pass them on as values.
  */
 export function prepared<Args extends (string | number)[], Row>(
   build: (db: Database, ...args: Args) => Compilable<Row>
@@ -18,9 +17,7 @@ export function prepared<Args extends (string | number)[], Row>(
 
   function compile(db: Database, args: Args) {
     const slots: unknown = args.map((_, index) => new Slot(index));
-    const query = build(db, ...(slots as Args)).compile();
-    keepPlanOf(query.sql);
-    return query;
+    return build(db, ...(slots as Args)).compile();
   }
 
   return async (db: Database, ...args: Args): Promise<Row[]> => {

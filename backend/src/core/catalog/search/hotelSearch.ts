@@ -27,6 +27,8 @@ export class HotelSearch {
   constructor(platform: Platform, maxIndexBytes?: number) {
     this.directory = new HotelDirectory(platform.db);
     this.index = new RateIndex(platform, maxIndexBytes);
+    // A head start for the first search, which tries again if this fails.
+    this.directory.current().catch(() => {});
   }
 
   async suggest(typed: string) {
