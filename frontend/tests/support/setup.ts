@@ -21,6 +21,11 @@ jest.mock("expo-constants", () => ({
   __esModule: true,
   default: { expoConfig: require("@/app.config").default, executionEnvironment: "bare" },
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: require("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock(
   "react-native-safe-area-context",
