@@ -1,4 +1,4 @@
-import { execFile, spawn } from "node:child_process";
+import { fork } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { createServer } from "node:net";
@@ -7,7 +7,27 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
-const COMMAND = ["--import", "tsx", join(__dirname, "../../../backend/src/cli/main.ts")];
+function startProcess(file, words, env) {
+  const child = fork(join(__dirname, file), words, {
+    env,
+    execArgv: ["--import", "tsx"],
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
+  const exited = once(child, "exit");
+  return { child, stop: () => (child.kill(), exited) };
+}
+
+function startCommandRunner(env) {
+  const { child, stop } = startProcess("commandRunner.mts", [], env);
+  let lastAnswer = once(child, "message");
+  async function run(...words) {
+    lastAnswer = lastAnswer.then(() => (child.send(words), once(child, "message")));
+    const [{ code, stdout, stderr }] = await lastAnswer;
+    if (code !== 0) throw new Error(stderr);
+    return stdout;
+  }
+  return { run, stop };
+}
 
 async function freePort() {
   const probe = createServer().listen(0, "127.0.0.1");
@@ -33,13 +53,10 @@ export async function startServer(port) {
   };
   const url = `http://127.0.0.1:${env.PORT}`;
 
-  const child = spawn(process.execPath, [...COMMAND, "serve"], {
-    env,
-    stdio: ["ignore", "ignore", "inherit"],
-  });
-  const exited = once(child, "exit");
+  const serving = startProcess("../../../backend/src/cli/main.ts", ["serve"], env);
+  const commands = startCommandRunner(env);
   while (!(await fetch(`${url}/api/health`).catch(() => undefined))?.ok) {
-    if (child.exitCode !== null) throw new Error("The server did not start");
+    if (serving.child.exitCode !== null) throw new Error("The server did not start");
     await sleep(100);
   }
 
@@ -47,11 +64,9 @@ export async function startServer(port) {
     url,
     folder,
     /** Runs the operator's command beside the server, and gives what it printed. */
-    staydesk: async (...words) =>
-      (await promisify(execFile)(process.execPath, [...COMMAND, ...words], { env })).stdout,
+    staydesk: commands.run,
     async stop() {
-      child.kill();
-      await exited;
+      await Promise.all([serving.stop(), commands.stop()]);
       rmSync(folder, { recursive: true, force: true });
     },
   };
