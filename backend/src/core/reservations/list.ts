@@ -21,11 +21,18 @@ const byCheckIn: Order<"checkIn" | "reservations.id", { checkIn: string; id: str
 export const listOrders = { newest: newestFirst("reservations.id"), checkIn: byCheckIn };
 
 export async function filteredReservations(context: Context, filters: ReservationFilters) {
-  const { status, from, to, scope, q, attention } = filters;
+  const { status, from, to, scope, q, attention, sort } = filters;
   let query = reservationSummaries(context).where(withinScope(context.user, scope));
   if (status) query = query.where("reservations.status", "=", status);
-  if (from) query = query.where("checkIn", ">=", from);
-  if (to) query = query.where("checkIn", "<=", to);
+  if (from && to && sort === "newest") {
+    // Ordering the range's ids from the index alone spares reading rows that miss the page.
+    const ids = context.scope.select("reservations").select("id");
+    const inRange = ids.where((row) => row.between("checkIn", from, to));
+    query = query.where("reservations.id", "in", inRange);
+  } else {
+    if (from) query = query.where("checkIn", ">=", from);
+    if (to) query = query.where("checkIn", "<=", to);
+  }
   if (attention) query = query.where(await needingAttention(context, attention));
   if (q) {
     const source = { kind: "reservation", table: "reservations" };

@@ -75,10 +75,8 @@ export async function havingPriceDrop(context: Context) {
   const justFound = outdated.filter((_, index) => drops[index]).map((stay) => stay.id);
 
   const stored = row.and([row("priceDrop", "is not", null), row.not(isOutdated)]);
-  return row.and([
-    freeToCancel(context.now),
-    justFound.length > 0 ? stored.or("reservations.id", "in", justFound) : stored,
-  ]);
+  const dropped = justFound.length > 0 ? stored.or("id", "in", justFound) : stored;
+  return row("reservations.id", "in", watched.select("id").where(dropped));
 }
 
 async function storePriceDrops(db: Database, companyId: string, ids: string[]) {
