@@ -1,16 +1,15 @@
 import { exportStatement, getStatement } from "@staydesk/domain/workflow/endpoints";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
-import { Chip, ChipRow } from "@/components/common/Chip";
 import { EmptyState } from "@/components/common/EmptyState";
-import { Column, Row } from "@/components/common/Flex";
+import { Row } from "@/components/common/Flex";
+import { Select } from "@/components/common/Select";
 import { ActionError } from "@/components/connection/ActionError";
 import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { CurrencyFigures } from "@/components/workflow/statement/CurrencyFigures";
 import { MonthStepper } from "@/components/workflow/statement/MonthStepper";
 import { useDownload } from "@/hooks/useDownload";
-import { useIsWide } from "@/hooks/useIsWide";
 import { useMe } from "@/hooks/useMe";
 import { useOnline } from "@/hooks/useOnline";
 import { useQuery } from "@/hooks/useQuery";
@@ -26,7 +25,6 @@ export function StatementScreen() {
   const setParams = useSetParams("Statement");
   const query = useQuery(getStatement, { params: { month } });
   const exporting = useDownload(exportStatement);
-  const Controls = useIsWide() ? Row : Column;
 
   const currencies = query.data?.currencies ?? [];
   const shown = currencies.find((figures) => figures.currency === currency) ?? currencies[0];
@@ -49,23 +47,18 @@ export function StatementScreen() {
       }
     >
       <ActionError error={exporting.error} onRetry={download} />
-      <Controls gap="sm" justify="space-between">
+      <Row wrap justify="space-between">
         <MonthStepper month={month} onChange={(next) => setParams({ month: next })} />
         {currencies.length > 1 && (
-          <ChipRow>
-            {currencies.map((figures) => (
-              <Chip
-                key={figures.currency}
-                role="radio"
-                label={figures.currency}
-                count={figures.stays}
-                selected={figures === shown}
-                onPress={() => setParams({ currency: figures.currency })}
-              />
-            ))}
-          </ChipRow>
+          <Select
+            chip
+            label={t("workflow.statement.currency")}
+            options={currencies.map(({ currency: code }) => ({ value: code, label: code }))}
+            value={shown?.currency}
+            onChange={(next) => setParams({ currency: next })}
+          />
         )}
-      </Controls>
+      </Row>
       <QueryView query={query}>
         {() =>
           shown ? (

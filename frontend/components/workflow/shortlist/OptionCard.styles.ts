@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   // It takes the spare height, so that prices and terms line up across the cards.
   heading: { flexGrow: 1 },
   remove: { marginVertical: -space.md, marginRight: -space.md },
+  facts: { paddingVertical: space.xs },
   action: { flex: 1 },
   noActions: { minHeight: controlHeight.md },
 });

@@ -67,7 +67,7 @@ export function OptionCard(props: OptionProps) {
       </Column>
       <OptionPrice option={option} />
       <Divider />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.facts}>
         <Fact icon="calendar-outline">{formatDateRange(option.checkIn, option.checkOut)}</Fact>
         <Fact icon="people-outline">
           {t("workflow.option.party", {

@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import { BarChart } from "@/components/common/BarChart";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Flex";
+import { IconTile } from "@/components/common/IconTile";
 import { SummaryCard } from "@/components/common/SummaryCard";
+import { Text } from "@/components/common/Text";
+import { useIsWide } from "@/hooks/useIsWide";
+import { width } from "@/theme/tokens";
 import { Breakdown } from "./Breakdown";
 import { styles } from "./CurrencyFigures.styles";
 
@@ -40,22 +44,46 @@ function Chart({ figure, lines, currency }: ChartProps) {
   );
 }
 
-export function CurrencyFigures({ statement }: { statement: CurrencyStatement }) {
+/** Long amounts fit four cards only on a desk. */
+function Totals({ statement }: { statement: CurrencyStatement }) {
   const { t } = useTranslation();
+  const { currency } = statement;
+  return useIsWide(width.desk) ? (
+    <Row gap="md" align="stretch">
+      {totals.map(({ figure, ...look }) => (
+        <SummaryCard
+          key={figure}
+          {...look}
+          figure={formatAmount(statement[figure])}
+          caption={`${t(`workflow.statement.totals.${figure}`)}, ${currency}`}
+        />
+      ))}
+    </Row>
+  ) : (
+    <Card>
+      {totals.map(({ figure, ...look }) => (
+        <Row key={figure} gap="md">
+          <IconTile {...look} />
+          <Row fill wrap justify="space-between" gap="xxs">
+            <Text variant="small" tone="muted">
+              {t(`workflow.statement.totals.${figure}`)}
+            </Text>
+            <Text variant="strong" tabular>
+              {formatMoney(statement[figure], currency)}
+            </Text>
+          </Row>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+export function CurrencyFigures({ statement }: { statement: CurrencyStatement }) {
   const { currency, byAgent, bySupplier } = statement;
   const severalAgents = byAgent.length > 1;
   return (
     <>
-      <Row wrap gap="md" align="stretch">
-        {totals.map(({ figure, ...look }) => (
-          <SummaryCard
-            key={figure}
-            {...look}
-            figure={formatAmount(statement[figure])}
-            caption={t(`workflow.statement.totals.${figure}`, { currency })}
-          />
-        ))}
-      </Row>
+      <Totals statement={statement} />
       <Row wrap gap="md" align="stretch">
         {severalAgents && <Chart figure="margin" lines={byAgent} currency={currency} />}
         <Chart figure="net" lines={bySupplier} currency={currency} />

@@ -31,11 +31,12 @@ test("the statement shows one currency at a time, exports, and steps through mon
   }));
   await renderApp({ server, url: "/reservations/statement?month=2027-03" });
   expect(screen.getByLabelText("Alpha Beds: EUR 1,000.00")).toBeOnTheScreen();
-  expect(screen.getAllByText("206.45")).toHaveLength(3);
+  expect(screen.getByText("EUR 206.45")).toBeOnTheScreen();
 
-  await press("radio", /JPY/);
+  await press("button", "Currency: EUR");
+  await press("radio", "JPY");
   expect(screen.getByLabelText("Alpha Beds: JPY 30,000")).toBeOnTheScreen();
-  expect(screen.queryByText("206.45")).toBeNull();
+  expect(screen.queryByText(/206.45/)).toBeNull();
 
   await press("button", "Export");
   expect(server.callsTo(exportStatement)).toMatchObject([{ params: { month: "2027-03" } }]);
