@@ -61,6 +61,7 @@ export const reservations = {
     confirm: "Confirm",
     hold: "Hold",
     holdHint: "Hold keeps the rooms for up to {{hours}} hours, free of charge.",
+    markedUp: "Selling price {{price}}, with {{markup}}% markup",
     changeOffer: "Change offer",
     pickedAt: "Was {{price}}",
     confirmed: "Reservation confirmed",

@@ -10,6 +10,7 @@ import { LinkedRequestsCard } from "@/components/requests/LinkedRequestsCard";
 import { useIsWide } from "@/hooks/useIsWide";
 import type { Query } from "@/hooks/useQuery";
 import { refusalText } from "@/i18n/i18n";
+import { width } from "@/theme/tokens";
 import { formatDateRange } from "@/utils/dates";
 import { Fact } from "../Fact";
 import { Panes } from "../Panes";
@@ -34,10 +35,12 @@ interface ReservationViewProps {
 export function ReservationView({ reservation, query }: ReservationViewProps) {
   const { hotel, leadGuest, checkIn, checkOut, currency } = reservation;
   const wide = useIsWide();
+  const desk = useIsWide(width.desk);
   const [cancelling, setCancelling] = useState(false);
   const actions = useReservationActions(reservation, () => setCancelling(true));
   const hasButtons = actions.buttons.some(Boolean);
 
+  const price = <PriceCard reservation={reservation} />;
   const buttons = <ActionBar buttons={actions.buttons} />;
   const obstacles = hasButtons && (
     <>
@@ -80,12 +83,13 @@ export function ReservationView({ reservation, query }: ReservationViewProps) {
         <Panes
           aside={
             <>
-              <PriceCard reservation={reservation} />
+              {desk && price}
               <HistoryCard history={reservation.history} />
             </>
           }
         >
           <StayCard reservation={reservation} />
+          {!desk && price}
           <GuestsCard reservation={reservation} />
           <RecordCard reservation={reservation} />
           <LinkedRequestsCard reservation={reservation} />

@@ -21,6 +21,7 @@ import { PriceChangedDialog } from "../PriceChangedDialog";
 import { EarlierBookingDialog, UnavailableDialog } from "./BookingDialogs";
 import { ConfirmBar } from "./ConfirmBar";
 import { GuestFields } from "./GuestFields";
+import { MarkedUpPrice } from "./MarkedUpPrice";
 import { OfferSummary } from "./OfferSummary";
 import { RecordFields } from "./RecordFields";
 import { useNewReservation } from "./useNewReservation";
@@ -84,6 +85,7 @@ export function NewReservationForm({ params, hotel, offer, client }: NewReservat
         />
       }
     >
+      {!isQuoted && <MarkedUpPrice total={total} currency={currency} />}
       {desk && (
         <>
           <Divider />

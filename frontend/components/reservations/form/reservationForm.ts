@@ -34,7 +34,7 @@ const formSchema = z.object({
 export type ReservationForm = z.output<typeof formSchema>;
 export type ReservationControl = Control<ReservationForm>;
 
-export const formOptions = { resolver: zodResolver(formSchema), mode: "onTouched" } as const;
+export const formOptions = { resolver: zodResolver(formSchema), mode: "onChange" } as const;
 
 export const blankForm = (rooms: number, firstGuest = ""): ReservationForm => ({
   guests: Array.from({ length: rooms }, (_, roomIndex) => ({
