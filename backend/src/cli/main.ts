@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { systemClock } from "#infrastructure/clock";
 import { runCommand } from "./program";
 
@@ -7,5 +6,6 @@ process.exitCode = await runCommand(process.argv.slice(2), {
   clock: systemClock,
   stdout: process.stdout,
   stderr: process.stderr,
-  stopRequested: () => Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]),
+  // The listeners stay: npm passes on a Ctrl+C that the terminal has already sent.
+  stopRequested: () => new Promise((stop) => process.on("SIGINT", stop).on("SIGTERM", stop)),
 });
