@@ -14,7 +14,9 @@ const url = (protocol: RegExp, example: string) =>
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumber(1, 65_535).default(8080),
-  PUBLIC_URL: url(/^https?$/, "https://staydesk.example.com").optional(),
+  PUBLIC_URL: url(/^https?$/, "https://staydesk.example.com")
+    .regex(/^[^/]*(\/\/[^/?#@]+\/*)?$/, "must be a host alone, with no path")
+    .optional(),
   DATA_DIR: z.string().default(envPaths("staydesk", { suffix: "" }).data),
   DATABASE_URL: z
     .string()
@@ -22,7 +24,10 @@ const environmentSchema = z.object({
     .optional(),
   SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com").optional(),
   MAIL_FROM: z.string().optional(),
-  ADVISORY_SOURCE: z.string().optional(),
+  ADVISORY_SOURCE: z
+    .string()
+    .regex(/^(https?:\/\/.|(?!\w+:\/\/))/i, "must be a file's path or an http(s) address")
+    .optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
   TRUST_PROXY: z.string().optional(),
   WEB_APP_DIR: z.string().optional(),

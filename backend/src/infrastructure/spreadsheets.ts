@@ -2,7 +2,7 @@ import { createReadStream } from "node:fs";
 import { stat } from "node:fs/promises";
 import { extname } from "node:path";
 import { pipeline } from "node:stream";
-import { parse } from "csv-parse";
+import { parse, type Parser } from "csv-parse";
 import { DecodeStream } from "encoding-sniffer";
 import readWorkbook from "read-excel-file/node";
 
@@ -20,23 +20,24 @@ export const MAX_TEXT_BYTES = 2048 * MEGABYTE;
 /** A workbook is unpacked in memory; text is streamed. */
 export const MAX_WORKBOOK_BYTES = 20 * MEGABYTE;
 
-const textGrid = (path: string, delimiter: string, encoding: string): Grid => ({
-  rows: () =>
-    pipeline(
-      createReadStream(path),
-      new DecodeStream({ transportLayerEncodingLabel: encoding }),
-      parse({
-        delimiter,
-        record_delimiter: ["\r\n", "\n", "\r"],
-        relax_column_count: true,
-        relax_quotes: true,
-        ltrim: true,
-        max_record_size: 64 * 1024,
-      }),
-      // A failure reaches whoever iterates the rows.
-      () => {}
-    ),
-});
+/** Takes the place of a row that cannot be split. An error would lose the good rows before it. */
+export const UNCLOSED_QUOTE: Cell[] = [];
+
+function textRows(path: string, delimiter: string, encoding: string) {
+  const parser: Parser = parse({
+    delimiter,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    max_record_size: 64 * 1024,
+    skip_records_with_error: true,
+    on_skip: () => void parser.push(UNCLOSED_QUOTE),
+  });
+  const text = new DecodeStream({ transportLayerEncodingLabel: encoding });
+  // A failure to read reaches whoever iterates the rows.
+  return pipeline(createReadStream(path), text, parser, () => {});
+}
 
 function toCell(value: unknown): Cell {
   if (value instanceof Date) return value.toISOString();
@@ -67,5 +68,7 @@ export async function openGrids(path: string, encoding = "utf-8"): Promise<Grid[
     throw new Error(`${path} is larger than ${limit / MEGABYTE} MB. Split it, or save it as CSV.`);
   }
   if (isWorkbook) return workbookGrids(path);
-  return [",", ";", "\t", "|"].map((delimiter) => textGrid(path, delimiter, encoding));
+  return [",", ";", "\t", "|"].map((delimiter) => ({
+    rows: () => textRows(path, delimiter, encoding),
+  }));
 }

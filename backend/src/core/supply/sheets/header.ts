@@ -1,5 +1,4 @@
 import { foldedWords } from "@staydesk/domain/common/text";
-import { CsvError } from "csv-parse";
 import type { Cell, Grid } from "#infrastructure/spreadsheets";
 
 export interface Columns<Column extends string> {
@@ -34,15 +33,10 @@ function readHeadings<Column extends string>(cells: Cell[], names: Column[]) {
 async function likeliestHeader<Column extends string>(grid: Grid, names: Column[]) {
   let best: Header<Column> = { grid, rowsAbove: 0, ...readHeadings([], names) };
   let rowsAbove = 0;
-  try {
-    for await (const cells of grid.rows()) {
-      const headings = readHeadings(cells, names);
-      if (headings.positions.size > best.positions.size) best = { grid, rowsAbove, ...headings };
-      if (++rowsAbove > MAX_ROWS_ABOVE) break;
-    }
-  } catch (error) {
-    // The wrong delimiter can make good text unreadable. Under the right one, the rows report it.
-    if (!(error instanceof CsvError)) throw error;
+  for await (const cells of grid.rows()) {
+    const headings = readHeadings(cells, names);
+    if (headings.positions.size > best.positions.size) best = { grid, rowsAbove, ...headings };
+    if (++rowsAbove > MAX_ROWS_ABOVE) break;
   }
   return best;
 }

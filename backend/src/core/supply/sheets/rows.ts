@@ -1,5 +1,4 @@
-import { CsvError } from "csv-parse";
-import type { Cell } from "#infrastructure/spreadsheets";
+import { UNCLOSED_QUOTE, type Cell } from "#infrastructure/spreadsheets";
 import { CellFault, type Faults, type Place } from "./faults";
 import type { Header } from "./header";
 
@@ -68,23 +67,20 @@ export async function forEachRow<Column extends string>(
   const overflows = (cells: Cell[]) =>
     cells.length > width && (cells.length !== firstWidth || !cells.slice(width).every(isBlank));
 
-  try {
-    for await (const cells of header.grid.rows()) {
-      const line = nextLine;
-      nextLine += 1 + (header.grid.sheetName ? 0 : extraLines(cells));
-      if (index++ <= header.rowsAbove || cells.every(isBlank) || repeatsHeader(cells)) continue;
-      if (++count > maxRows) {
-        throw new Error(`A file holds at most ${maxRows.toLocaleString("en")} rows. Split it.`);
-      }
-      firstWidth ||= cells.length;
-      if (overflows(cells)) {
-        const counts = `This row has ${cells.length} cells, and the header ${width}.`;
-        faults.add({ line }, `${counts} Put quotes around a value that holds the delimiter.`);
-      } else if (visit(new Row(line, cells, header, faults)) === "stop") return;
+  for await (const cells of header.grid.rows()) {
+    const line = nextLine;
+    nextLine += 1 + (header.grid.sheetName ? 0 : extraLines(cells));
+    if (index++ <= header.rowsAbove) continue;
+    if (cells === UNCLOSED_QUOTE) return faults.add({ line }, "A quote here is never closed.");
+    if (cells.every(isBlank) || repeatsHeader(cells)) continue;
+    if (++count > maxRows) {
+      throw new Error(`A file holds at most ${maxRows.toLocaleString("en")} rows. Split it.`);
     }
-    if (count === 0) throw new Error("The file has no rows under its header.");
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    faults.add({ line: nextLine }, "A quote opened on or after this line is never closed.");
+    firstWidth ||= cells.length;
+    if (overflows(cells)) {
+      const counts = `This row has ${cells.length} cells, and the header ${width}.`;
+      faults.add({ line }, `${counts} Put quotes around a value that holds the delimiter.`);
+    } else if (visit(new Row(line, cells, header, faults)) === "stop") return;
   }
+  if (count === 0) throw new Error("The file has no rows under its header.");
 }
