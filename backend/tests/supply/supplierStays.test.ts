@@ -12,7 +12,7 @@ test("a supplier is told of its new, changed and cancelled stays, and of nothing
   const { server, agent, hotel, offer } = await startAgency({ offer: { allotment: 20 } });
   const change = ({ id }, body) => agent.patch(`/reservations/${id}`, { version: 1, ...body });
   const cancel = ({ id }) => agent.post(`/reservations/${id}/cancel`, { version: 1 });
-  const [_untouched, amended, cancelled, relabelled] = await Promise.all(
+  const [, amended, cancelled, relabelled] = await Promise.all(
     Array.from({ length: 4 }, () => reserve(agent, offer))
   );
   const since = server.advance(HOUR);
