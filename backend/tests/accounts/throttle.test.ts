@@ -75,6 +75,15 @@ describe("one network address", () => {
     expect(statuses).toEqual([...Array(30).fill(409), 429]);
   });
 
+  test("gets 30 wrong passwords across accounts, and its regulars still get in", async () => {
+    const { server } = await startTeam();
+    const statuses = await inTurn(31, (index) =>
+      tryPassword(server, "guess", {}, `${index}@x.test`)
+    );
+    expect(statuses).toEqual([...Array(30).fill(401), 429]);
+    expect((await tryPassword(server, PASSWORD)).status).toBe(200);
+  });
+
   test("is told apart from another behind a trusted proxy, and is forgotten in time", async () => {
     const server = await startServer(BEHIND_PROXY);
     await inTurn(30, () => guessLink(server, from(1)));

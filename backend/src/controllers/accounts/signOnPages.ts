@@ -17,6 +17,7 @@ import { z } from "zod";
 import { submitCode, submitPassword, type NextStep } from "#core/accounts/signOn/page";
 import { returnFromProvider, visitProvider } from "#core/accounts/signOn/provider";
 import type { Platform } from "#core/platform";
+import { serveFonts } from "./signOnFonts";
 import { codePage, deadEndPage, emailPage, passwordPage, PAGE_POLICY } from "./signOnViews";
 
 // What people type is checked by the handlers, so that a slip gets the form again.
@@ -61,6 +62,7 @@ async function attempt(
 export async function signOnPages(instance: FastifyInstance, { platform }: { platform: Platform }) {
   const app = instance.withTypeProvider<ZodTypeProvider>();
   await app.register(formBody);
+  serveFonts(app);
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {
     if (error.validation) return refuse(reply, new Refusal("invalid_input"), deadEndPage);

@@ -1,5 +1,7 @@
+import { FONT_FACES } from "./signOnFonts";
+
 /** The app's colours and shapes, for the one page that the server draws itself. */
-export const STYLES = `
+export const STYLES = `${FONT_FACES}
 :root { color-scheme: light dark; --page: #f2f3f5; --card: #fff; --field: #f9fafb; --text: #000;
   --muted: #4b5563; --border: #0000001f; --edge: #00000042; --link: #086a8a;
   --danger: #b91c1c; --danger-tint: #fde8e8; }

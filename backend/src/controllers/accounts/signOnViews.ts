@@ -7,7 +7,7 @@ const ACTION = `/api${SIGN_ON_PAGE}`;
 const stylesHash = createHash("sha256").update(STYLES).digest("base64");
 
 /** No `form-action`: browsers would apply it to every redirect on the way to a provider. */
-export const PAGE_POLICY = `default-src 'none'; style-src 'sha256-${stylesHash}'; img-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
+export const PAGE_POLICY = `default-src 'none'; style-src 'sha256-${stylesHash}'; img-src 'self'; font-src 'self'; base-uri 'none'; frame-ancestors 'none'`;
 
 const escaped = (text: string) => text.replace(/["&'<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
@@ -36,7 +36,7 @@ const hidden = (values: Record<string, string>) =>
 export const emailPage = (request: SignOnRequest, email = "", fault?: string) =>
   page(
     "Single sign-on",
-    "Your address decides how you sign in.",
+    "Enter your work address to reach your company's sign-in.",
     `<form method="post" action="${ACTION}">${alert(fault)}${hidden(request)}
 <label>Company e-mail<input name="email" type="email" value="${escaped(email)}" autocomplete="username" autocapitalize="none" required autofocus></label>
 <button>Continue</button>

@@ -3,7 +3,7 @@ import type { Job } from "../job";
 import type { Platform } from "../platform";
 import { sendDueMail } from "./outbox";
 
-export const SIGN_IN_MEMORY = 30 * DAY;
+const SIGN_IN_MEMORY = 30 * DAY;
 
 /** Each user's latest sign-in stays, as the record of when they were last active. */
 async function pruneSignIns({ db, clock }: Platform) {

@@ -4,25 +4,27 @@ import type { Database } from "#infrastructure/database/database";
 import { sha256 } from "#infrastructure/secrets";
 import type { Platform } from "../platform";
 
-export const TRIES_PER_ACCOUNT = 5;
-export const TRIES_PER_ADDRESS = 30;
-export const FIRST_WAIT = 30 * SECOND;
-export const LONGEST_WAIT = 15 * MINUTE;
+const TRIES_PER_ACCOUNT = 5;
+const TRIES_PER_ADDRESS = 30;
+const FIRST_WAIT = 30 * SECOND;
+const LONGEST_WAIT = 15 * MINUTE;
 const MEMORY = HOUR;
 
 type Secret = "password" | "code" | "link" | "reset mail";
 
-interface Attempt {
+export interface Attempt {
   secret: Secret;
   /** Whatever names the account under attack, if anything does. It is stored only as a hash. */
   account?: string;
-  address: string;
+  address?: string;
 }
 
 const accountKey = ({ secret, account }: Attempt) => sha256(`${secret} of ${account}`);
 
+const addressKey = ({ secret, address }: Attempt) => sha256(`${secret} from ${address}`);
+
 const countersOf = (attempt: Attempt) => [
-  { key: sha256(`${attempt.secret} from ${attempt.address}`), freeTries: TRIES_PER_ADDRESS },
+  ...(attempt.address ? [{ key: addressKey(attempt), freeTries: TRIES_PER_ADDRESS }] : []),
   ...(attempt.account ? [{ key: accountKey(attempt), freeTries: TRIES_PER_ACCOUNT }] : []),
 ];
 

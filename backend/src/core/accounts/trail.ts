@@ -1,10 +1,18 @@
 import { kindOf, type TrailEntry, type TrailQuery } from "@staydesk/domain/accounts/trailEndpoints";
 import { activities, type ActivityAction } from "@staydesk/domain/activity";
 import type { Page } from "@staydesk/domain/common/paging";
-import { fetchPage, newestFirst } from "#infrastructure/database/paging";
+import { z } from "zod";
+import { fetchPage, type Order } from "#infrastructure/database/paging";
 import type { Context } from "../context";
 
 const actions = Object.keys(activities) as ActivityAction[];
+
+const latestFirst: Order<"at" | "id", { at: string; id: string }> = {
+  columns: ["at", "id"],
+  direction: "desc",
+  position: z.tuple([z.iso.datetime(), z.uuid()]),
+  positionOf: ({ at, id }) => [at, id],
+};
 
 export async function trailPage(
   { scope }: Context,
@@ -18,7 +26,7 @@ export async function trailPage(
   }
   if (since) query = query.where("at", ">=", new Date(since).toISOString());
   if (before) query = query.where("at", "<", new Date(before).toISOString());
-  const { items, nextCursor } = await fetchPage(query, newestFirst("id"), page);
+  const { items, nextCursor } = await fetchPage(query, latestFirst, page);
 
   const ids = items.flatMap((row) => [row.actorId ?? "", row.subjectId ?? ""]);
   const users = await scope

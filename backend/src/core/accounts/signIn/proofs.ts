@@ -7,7 +7,7 @@ import type { Platform } from "../../platform";
 import { recordActivity } from "../../records/activity";
 import { holderOf } from "../identities";
 import { admitUser, type UserKey } from "../members";
-import { throttled } from "../throttle";
+import { throttled, type Attempt } from "../throttle";
 import { spendCode } from "./twoStepCodes";
 
 interface Claimant {
@@ -25,8 +25,15 @@ export const failureRecorder =
     await recordActivity(systemContext(companyId, db, clock()), entry);
   };
 
-/** Tries from where the user has signed in before count apart, so a stranger cannot shut them out. */
-export async function passwordAttempt(db: Database, email: string, { userId, address }: Claimant) {
+/**
+ * Tries from where the user has signed in before have a count of their own, so that neither a
+ * stranger's guesses nor a large office's typing slips can shut them out.
+ */
+export async function passwordAttempt(
+  db: Database,
+  email: string,
+  { userId, address }: Claimant
+): Promise<Attempt> {
   const earlierSignIn = await db
     .selectFrom("signIns")
     .select("id")
@@ -34,8 +41,8 @@ export async function passwordAttempt(db: Database, email: string, { userId, add
     .where("address", "=", address)
     .limit(1)
     .executeTakeFirst();
-  const account = earlierSignIn ? `${email} at ${address}` : email;
-  return { secret: "password", account, address } as const;
+  if (earlierSignIn) return { secret: "password", account: `${email} at ${address}` };
+  return { secret: "password", account: email, address };
 }
 
 /** Whose password this is, provided that they may enter. */
