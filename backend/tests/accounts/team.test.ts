@@ -113,6 +113,19 @@ describe("leaving", () => {
     expect(assignees).toEqual([colleague.id, colleague.id, agent.id]);
   });
 
+  test("without a successor, returns open requests to the queue and lets the rest wait", async () => {
+    const { admin, agent, colleague, offer } = await startAgency();
+    await reserve(agent, offer);
+    const request = await logRequest(admin, { assigneeId: agent.id });
+    const work = async () => (await admin.get(`/users/${agent.id}/work`)).body;
+
+    await changeUser(admin, agent, { status: "deactivated" });
+    expect((await readRequest(admin, request)).assigneeId).toBeNull();
+    expect(await work()).toEqual({ reservations: 1, requests: 0 });
+    await changeUser(admin, agent, { status: "deactivated", handOverTo: colleague.id });
+    expect(await work()).toEqual({ reservations: 0, requests: 0 });
+  });
+
   test("changes nothing unless the successor is another active colleague", async () => {
     const { server, admin, ana } = await startTeam();
     const invited = await invite(admin, "ben@x.test");

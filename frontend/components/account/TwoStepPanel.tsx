@@ -7,23 +7,23 @@ import { TwoStepSettings } from "./TwoStepSettings";
 import { TwoStepSetup } from "./TwoStepSetup";
 
 /** Two-step sign-in's set-up or its settings, and new recovery codes until they are saved. */
-export function TwoStepPanel({ onCodesSaved }: { onCodesSaved?: () => void }) {
+export function TwoStepPanel({ onShowCodes }: { onShowCodes?: (showing: boolean) => void }) {
   const security = useQuery(getMySecurity, {});
   const [codes, setCodes] = useState<string[]>();
 
-  function putCodesAway() {
-    setCodes(undefined);
-    onCodesSaved?.();
+  function showCodes(shown?: string[]) {
+    setCodes(shown);
+    onShowCodes?.(shown !== undefined);
   }
 
-  if (codes) return <RecoveryCodes codes={codes} onSaved={putCodesAway} />;
+  if (codes) return <RecoveryCodes codes={codes} onSaved={() => showCodes(undefined)} />;
   return (
     <QueryView query={security}>
       {(mine) =>
         mine.twoStep ? (
-          <TwoStepSettings security={mine} onNewCodes={setCodes} />
+          <TwoStepSettings security={mine} onNewCodes={showCodes} />
         ) : (
-          <TwoStepSetup hasPassword={mine.hasPassword} onTurnedOn={setCodes} />
+          <TwoStepSetup hasPassword={mine.hasPassword} onTurnedOn={showCodes} />
         )
       }
     </QueryView>

@@ -43,7 +43,15 @@ export function DeactivateDialog({ colleague, onClose }: DeactivateDialogProps) 
 
   const options = [
     ...successors.map((it) => ({ value: it.id, label: it.fullName, detail: it.email })),
-    ...(step === "leaving" ? [{ value: undefined, label: t("accounts.users.deactivate.nobody") }] : []),
+    ...(step === "leaving"
+      ? [
+          {
+            value: undefined,
+            label: t("accounts.users.deactivate.nobody"),
+            detail: t("accounts.users.deactivate.nobodyDetail"),
+          },
+        ]
+      : []),
   ];
   return (
     <ConfirmDialog

@@ -10,7 +10,7 @@ import { useAction } from "@/hooks/useAction";
 import { useMe } from "@/hooks/useMe";
 import { useOnline } from "@/hooks/useOnline";
 import { openScreen } from "@/navigation/navigate";
-import { refreshMe } from "@/stores/signIn";
+import { refreshMe } from "@/stores/server";
 import { nameOf } from "./Colleague";
 import { actionNames, colleagueActions, type ActionName } from "./colleagueActions";
 import { DeactivateDialog } from "./DeactivateDialog";

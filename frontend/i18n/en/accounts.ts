@@ -112,8 +112,16 @@ export const accounts = {
     codesLeft_other: "{{count}} recovery codes left",
     required: "Your company requires it, so it cannot be turned off.",
     codeHint: "From your authenticator app, or a recovery code.",
-    renew: { action: "Make new recovery codes", message: "Your old ones will stop working.", confirm: "Make codes" },
-    stop: { action: "Turn off", message: "Your password alone will sign you in.", confirm: "Turn off" },
+    renew: {
+      action: "Make new recovery codes",
+      message: "Your old ones will stop working.",
+      confirm: "Make codes",
+    },
+    stop: {
+      action: "Turn off",
+      message: "Your password alone will sign you in.",
+      confirm: "Turn off",
+    },
     codes: {
       title: "Save your recovery codes",
       help: "If you lose your phone, each signs you in once. They are not shown again.",
@@ -171,7 +179,12 @@ export const accounts = {
       admin: "Also sees every record, and manages the profile and the team.",
     },
     manage: "Manage",
-    invite: { action: "Invite", title: "Invite a colleague", send: "Send invite", mailed: "Invite mailed to {{email}}" },
+    invite: {
+      action: "Invite",
+      title: "Invite a colleague",
+      send: "Send invite",
+      mailed: "Invite mailed to {{email}}",
+    },
     link: {
       invite: {
         title: "Pass on this invite",
@@ -215,7 +228,8 @@ export const accounts = {
       reset: {
         title: "Reset password",
         detail: "With a link that works for an hour",
-        message: "Using the link lets {{name}} choose a new password, and signs them out everywhere.",
+        message:
+          "Using the link lets {{name}} choose a new password, and signs them out everywhere.",
         confirm: "Make reset link",
         done: "Reset link mailed to {{name}}",
       },
@@ -257,6 +271,7 @@ export const accounts = {
       requests_other: "{{count}} open requests",
       handOverTo: "Hand over to",
       nobody: "Nobody for now",
+      nobodyDetail: "Requests become unassigned",
     },
   },
   trail: {

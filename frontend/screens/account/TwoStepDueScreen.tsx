@@ -6,7 +6,7 @@ import { SignOutButton } from "@/components/connection/SignOutButton";
 import { useMe } from "@/hooks/useMe";
 import { styles } from "./TwoStepDueScreen.styles";
 
-export function TwoStepDueScreen({ onDone }: { onDone: () => void }) {
+export function TwoStepDueScreen({ onShowCodes }: { onShowCodes: (showing: boolean) => void }) {
   const { t } = useTranslation();
   const { company } = useMe();
   return (
@@ -15,7 +15,7 @@ export function TwoStepDueScreen({ onDone }: { onDone: () => void }) {
         title={t("accounts.twoStep.title")}
         subtitle={t("accounts.twoStep.due", { company: company.legalName })}
       >
-        <TwoStepPanel onCodesSaved={onDone} />
+        <TwoStepPanel onShowCodes={onShowCodes} />
         <SignOutButton weight="bare" />
       </AuthScreen>
     </SafeAreaView>

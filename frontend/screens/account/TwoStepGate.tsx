@@ -6,22 +6,20 @@ const TwoStepDueScreen = lazy(async () => ({
   default: (await import("./TwoStepDueScreen")).TwoStepDueScreen,
 }));
 
-/** Holds back the app while the company requires two-step sign-in and the user has none. */
+/** Holds back the app until a user who must have two-step sign-in has it, and has saved the codes. */
 export function TwoStepGate({ children }: { children: ReactNode }) {
   const me = useMe();
-  // It stays shut after the server is satisfied, until the recovery codes have been saved.
-  const [shut, setShut] = useState(false);
-  if (me.twoStepDue && !shut) setShut(true);
+  const [showingCodes, setShowingCodes] = useState(false);
 
-  function open() {
+  function onShowCodes(showing: boolean) {
+    setShowingCodes(showing);
     setMe({ ...me, twoStepDue: false });
-    setShut(false);
   }
 
-  if (!shut) return children;
+  if (!me.twoStepDue && !showingCodes) return children;
   return (
     <Suspense>
-      <TwoStepDueScreen onDone={open} />
+      <TwoStepDueScreen onShowCodes={onShowCodes} />
     </Suspense>
   );
 }

@@ -19,7 +19,7 @@ import { useServerForm } from "@/hooks/useServerForm";
 import { refusalText } from "@/i18n/i18n";
 import { finishScreen } from "@/navigation/navigate";
 import { save } from "@/stores/saving";
-import { refreshMe } from "@/stores/signIn";
+import { refreshMe } from "@/stores/server";
 
 export function CompanyProfileScreen() {
   const { t } = useTranslation();
