@@ -1,0 +1,122 @@
+import { join } from "node:path";
+import { CLOSES_AFTER } from "@staydesk/domain/requests/rules";
+import Sqlite from "better-sqlite3";
+import { book } from "./support/supply";
+import { expect, expectAccessible, signIn, test } from "./support/test";
+
+const button = (page, name) => page.getByRole("button", { name }).filter({ visible: true });
+const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+
+async function choose(page, field, option) {
+  await button(page, new RegExp(`^${field}: `))
+    .last()
+    .click();
+  await page.getByRole("dialog").getByRole("radio", { name: option }).click();
+}
+
+async function startRequest(page, subject) {
+  await button(page, "New request").click();
+  await page.getByRole("textbox", { name: "Client name" }).fill("Acme Tools");
+  await page.getByRole("textbox", { name: "Subject" }).fill(subject);
+}
+
+/** The server keeps the real time, so its record is aged instead. Its own job then acts on it. */
+function ageResolvedRequests(server, company) {
+  const resolvedAt = new Date(Date.now() - CLOSES_AFTER).toISOString();
+  const db = new Sqlite(join(server.folder, "staydesk.db"));
+  db.prepare(
+    "update requests set resolved_at = ?, due_at = ? where company_id = ? and status = 'resolved'"
+  ).run(resolvedAt, new Date().toISOString(), company.id);
+  db.close();
+}
+
+test("a high-priority request is listed as open, and leads to its reservation", async ({
+  page,
+  agent,
+  hotel,
+}) => {
+  const { id, number } = await book(hotel, agent);
+  await signIn(page, agent, "/requests");
+  await startRequest(page, "Late check-out");
+  await page.getByRole("radio", { name: "High" }).click();
+  await button(page, /^Linked reservation/).click();
+  await page.getByRole("searchbox", { name: /booking number/ }).fill("greta");
+  await button(page, number).click();
+  await expectAccessible(page);
+  await button(page, "Create request").click();
+  await expect(text(page, `Reservation ${number} linked`)).toBeVisible();
+
+  await button(page, "Back").click();
+  const row = button(page, /Late check-out.*Open.*High/);
+  await expect(row).toBeVisible();
+  await expectAccessible(page);
+  await row.click();
+  await button(page, /Greta Guest/).click();
+  await expect(page).toHaveURL(`/reservations/${id}`);
+  await expect(button(page, /Late check-out.*#1001/).last()).toBeVisible();
+});
+
+test("two colleagues take a request from logging to closing and reopening", async ({
+  page,
+  otherPage,
+  server,
+  company,
+  agent,
+}) => {
+  await signIn(page, company.admin, "/requests");
+  await startRequest(page, "Rooms for the fair");
+  await choose(page, "Assignee", "Ana Agent");
+  await button(page, "Create request").click();
+  await expect(text(page, "Assigned to Ana Agent")).toBeVisible();
+
+  await signIn(otherPage, agent, "/search");
+  await expect(otherPage.getByLabel("Requests, 1 new")).toBeVisible();
+  await otherPage.goto("/requests/notices");
+  await button(otherPage, /Ada Admin assigned you a request/).click();
+  await expect(otherPage.getByLabel("Requests, 1 new")).toBeHidden();
+  await otherPage.getByRole("textbox", { name: "Comment" }).fill("Three options sent.");
+  await button(otherPage, "Send").click();
+  await choose(otherPage, "Status", "Waiting on client");
+  await expect(text(otherPage, "Status: Waiting on client")).toBeVisible();
+  await choose(otherPage, "Status", "Resolved");
+  await expect(otherPage.getByText(/^Closes by itself on/)).toBeVisible();
+  await expectAccessible(otherPage);
+
+  ageResolvedRequests(server, company);
+  const closed = async () => (await agent.api.get("/requests?status=closed")).items;
+  await expect.poll(closed, { timeout: 20_000, intervals: [250] }).toHaveLength(1);
+  await otherPage.reload();
+  await expect(text(otherPage, "Only an admin can reopen it.")).toBeVisible();
+  await expect(button(otherPage, "Status: Closed")).toBeDisabled();
+
+  await page.reload();
+  await expect(text(page, "Three options sent.")).toBeVisible();
+  await expect(page.getByText(/^System · /)).toBeVisible();
+  await button(page, "Reopen").click();
+  await expect(button(page, "Status: Open")).toBeVisible();
+});
+
+test("on a desk, the queue is worked from the keyboard", async ({ page, agent, viewport }) => {
+  await page.setViewportSize({ ...viewport, width: 1280 });
+  for (const subject of ["First in", "Second in"]) {
+    await agent.api.post("/requests", { clientName: subject, subject });
+  }
+  await signIn(page, agent, "/requests");
+  const pane = page.getByRole("region", { name: "Request" });
+  await expect(pane.getByRole("heading", { name: "First in" })).toBeVisible();
+
+  await page.keyboard.press("j");
+  await expect(pane.getByRole("heading", { name: "Second in" })).toBeVisible();
+  await page.keyboard.press("t");
+  await expect(pane.getByText("Assigned to Ana Agent")).toBeVisible();
+  await page.keyboard.press("c");
+  await page.keyboard.type("On it.");
+  await page.keyboard.press("Escape");
+  await page.keyboard.press("k");
+  await expect(pane.getByRole("textbox", { name: "Comment" })).toHaveValue("");
+
+  await page.keyboard.press("j");
+  await pane.getByRole("textbox", { name: "Comment" }).press("Control+Enter");
+  await expect(pane.getByRole("textbox", { name: "Comment" })).toHaveValue("");
+  await expect(pane.getByText("On it.")).toBeVisible();
+});

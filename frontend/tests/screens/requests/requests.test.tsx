@@ -1,0 +1,175 @@
+import { getUnreadCount } from "@staydesk/domain/notices/endpoints";
+import { Refusal } from "@staydesk/domain/refusal";
+import {
+  addComment,
+  createRequest,
+  editRequest,
+  getRequestOverview,
+} from "@staydesk/domain/requests/endpoints";
+import { createReservation } from "@staydesk/domain/reservations/endpoints";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { followUpOn } from "@/utils/followUps";
+import { renderApp, setOnline, settle } from "../../support/renderApp";
+import { sampleRequest } from "../../support/standIn/requests";
+import { sampleBooking } from "../../support/standIn/reservations";
+import { createStandIn } from "../../support/standIn/standIn";
+import { inDays, people } from "../../support/standIn/world";
+
+async function press(name, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+/** A stand-in on which a colleague has logged these. */
+async function withRequests(...requests) {
+  const server = createStandIn();
+  for (const changes of requests) {
+    await server.as(people.colleague)(createRequest, { body: sampleRequest(changes) });
+  }
+  return { server, request: server.world.requests[0] };
+}
+
+async function openRequest(changes, { path = "", user } = {}) {
+  const { server, request } = await withRequests(changes);
+  await renderApp({ server, user, url: `/requests/${request.id}${path}` });
+  return { server, request };
+}
+
+const colleagueSaves = (server, { id, version }, fields) =>
+  server.as(people.colleague)(editRequest, { params: { id }, body: { version, ...fields } });
+
+describe("the queue", () => {
+  test("opens on the user's own requests, and each view lists its own", async () => {
+    const { server } = await withRequests(
+      { subject: "Assigned", assigneeId: people.agent.id },
+      { subject: "Forgotten", followUpAt: followUpOn(inDays(-2)) }
+    );
+    await renderApp({ server, url: "/requests" });
+    expect(await screen.findByText("Assigned")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Unread")).toBeOnTheScreen();
+    expect(screen.queryByText("Forgotten")).toBeNull();
+
+    await press(/^Overdue/, "radio");
+    expect(await screen.findByText(/^Overdue since/)).toBeOnTheScreen();
+    await press(/^Waiting on client/, "radio");
+    expect(await screen.findByText("Nothing is waiting on a client")).toBeOnTheScreen();
+  });
+
+  test("a notice opens its request, which reads it", async () => {
+    const { server } = await withRequests({ assigneeId: people.agent.id });
+    await renderApp({ server, url: "/requests" });
+    await press("Notices, 1 unread");
+    await press(/Ben Colleague assigned you a request/);
+
+    expect(await screen.findByText("Request logged")).toBeOnTheScreen();
+    expect(await server.as(people.agent)(getUnreadCount)).toEqual({ unread: 0 });
+  });
+
+  test("an admin's overview words the load and the median", async () => {
+    const server = createStandIn();
+    const load = { open: 3, overdue: 1 };
+    server.on(getRequestOverview, () => ({
+      ...load,
+      unassigned: { open: 0, overdue: 0 },
+      agents: [{ ...people.agent, ...load }],
+      resolved: 4,
+      medianSecondsToResolve: 60 * 3600,
+    }));
+    await renderApp({ server, user: people.admin, url: "/requests" });
+    await press("Overview");
+    expect(await screen.findByText("2.5 days")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Ana Agent: 3 open, 1 overdue")).toBeOnTheScreen();
+  });
+});
+
+describe("the form", () => {
+  test("fills in an earlier client, and keeps the draft through a failed save", async () => {
+    const { server } = await withRequests({});
+    await renderApp({ server, url: "/requests/new" });
+    fireEvent(await screen.findByLabelText("Client name"), "focus");
+    await type("Client name", "acm");
+    await press(/Acme Tools/);
+    await type("Subject", "x".repeat(121));
+    expect(screen.getByText("Use at most 120 characters")).toBeOnTheScreen();
+    await type("Subject", "A room in Lyon");
+    await press(/^Follow-up/);
+    await press(/^In 3 days/, "menuitem");
+
+    server.force(() => Promise.reject(new Refusal("internal_error")), {
+      on: createRequest,
+      times: 1,
+    });
+    await press("Create request");
+    expect(screen.getByText("Something went wrong on the server")).toBeOnTheScreen();
+    await press("Create request");
+    expect(await screen.findByText("Request logged")).toBeOnTheScreen();
+    expect(server.world.requests[0]).toMatchObject({
+      clientContact: "travel@acme.test",
+      subject: "A room in Lyon",
+      assigneeId: people.agent.id,
+      followUpAt: followUpOn(inDays(3)),
+    });
+  });
+
+  test("after a colleague's save, keeps both their change and what was typed", async () => {
+    const { server, request } = await openRequest({}, { path: "/edit" });
+    await type("Subject", "Three rooms");
+    await colleagueSaves(server, request, { description: "Near the fair" });
+    await press("Save");
+    expect(await screen.findByText("Changed by a colleague")).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue("Near the fair")).toBeOnTheScreen();
+
+    await press("Save");
+    expect(request).toMatchObject({ subject: "Three rooms", description: "Near the fair" });
+  });
+});
+
+describe("the detail", () => {
+  test("takes a request in one tap, but not over a colleague's change", async () => {
+    const { server, request } = await openRequest({});
+    await screen.findByText("Request logged");
+    await colleagueSaves(server, request, { priority: "high" });
+    await press("Take this request");
+    expect(await screen.findByText("Changed by a colleague")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Priority: High")).toBeOnTheScreen();
+
+    await press("Take this request");
+    expect(request.assigneeId).toBe(people.agent.id);
+  });
+
+  test("links and unlinks a reservation, and calls the client", async () => {
+    const { server } = await openRequest({ clientContact: "Jo, +44 (0)20 7946 0142" });
+    const { number } = await server.as(people.agent)(createReservation, { body: sampleBooking() });
+    await press("Link reservation");
+    await press(/Greta Guest/);
+    await press(`Actions for ${number}`);
+    await press("Unlink", "menuitem");
+    expect(screen.queryByText(number)).toBeNull();
+
+    jest.mocked(Linking.openURL).mockResolvedValue(true);
+    await press(/^Call/);
+    expect(Linking.openURL).toHaveBeenCalledWith("tel:+442079460142");
+  });
+
+  test("a comment written offline waits, and a refused one can be sent again", async () => {
+    const { server, request } = await openRequest({});
+    await screen.findByText("Request logged");
+    await setOnline(false);
+    await type("Comment", "From the airport");
+    await press("Send");
+    expect(await screen.findByText("Will be sent when you are back online")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Status: Open" })).toBeDisabled();
+
+    server.force("conflict", { on: addComment, times: 1 });
+    await setOnline(true);
+    await press("Retry");
+    expect(request.comments).toMatchObject([{ body: "From the airport" }]);
+    expect(screen.getAllByText("From the airport")).toHaveLength(1);
+  });
+});
