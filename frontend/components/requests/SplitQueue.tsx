@@ -44,7 +44,7 @@ export function SplitQueue({ list, empty, selectedId, onSelect }: SplitQueueProp
   return (
     <Row fill gap="lg" align="stretch">
       <Column fill={!shownId} style={shownId ? styles.list : undefined}>
-        <PagedList<RequestSummary>
+        <PagedList
           ref={scroller}
           label={t("requests.title")}
           query={list}

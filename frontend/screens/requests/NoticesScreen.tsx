@@ -1,5 +1,4 @@
 import { listNotices, markNoticesRead } from "@staydesk/domain/notices/endpoints";
-import type { UserNotice } from "@staydesk/domain/notices/schemas";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -42,7 +41,7 @@ export function NoticesScreen() {
     <Screen scroll={false} width="form" title={t("requests.notices.title")} actions={markAll}>
       <ActionError error={marking.error} />
       <RefreshFailure query={list} />
-      <PagedList<UserNotice>
+      <PagedList
         label={t("requests.notices.title")}
         query={list}
         card={(notice) => <NoticeRow notice={notice} />}

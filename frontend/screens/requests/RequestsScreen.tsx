@@ -1,4 +1,3 @@
-import type { RequestSummary } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "@/components/common/PagedList";
 import { QueryView } from "@/components/connection/QueryView";
@@ -48,7 +47,7 @@ export function RequestsScreen() {
           />
         </>
       ) : (
-        <PagedList<RequestSummary>
+        <PagedList
           label={t("requests.title")}
           query={list}
           header={header}
