@@ -32,5 +32,5 @@ export function RequestStanding({ request, reopen }: RequestStandingProps) {
     return <Notice tone="success" title={title} />;
   }
   if (!overdue || !followUpAt) return null;
-  return <Notice tone="warning" icon="alarm-outline" title={overdueText(followUpAt)} />;
+  return <Notice tone="danger" icon="alarm-outline" title={overdueText(followUpAt)} />;
 }

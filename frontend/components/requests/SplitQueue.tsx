@@ -54,7 +54,12 @@ export function SplitQueue({ list, empty, selectedId, onSelect }: SplitQueueProp
           empty={empty}
         />
       </Column>
-      {shownId && <RequestPane id={shownId} onGone={() => onSelect(undefined)} />}
+      {shownId && (
+        <RequestPane
+          id={shownId}
+          onGone={() => onSelect(items.find(({ id }) => id !== shownId)?.id)}
+        />
+      )}
     </Row>
   );
 }

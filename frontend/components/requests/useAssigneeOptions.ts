@@ -20,5 +20,5 @@ export function useAssigneeOptions() {
     .filter(({ id }) => id !== user.id)
     .map(({ id, fullName }) => ({ value: id, label: fullName }))
     .sort((a, b) => a.label.localeCompare(b.label));
-  return [{ value: user.id, label: t("requests.me", { name: user.fullName }) }, ...colleagues];
+  return [{ value: user.id, label: user.fullName, detail: t("requests.me") }, ...colleagues];
 }

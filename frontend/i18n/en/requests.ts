@@ -6,7 +6,7 @@ export const requests = {
   heading: "{{label}} · {{text}}",
   unread: "Unread",
   unassigned: "Unassigned",
-  me: "{{name}} (you)",
+  me: "You",
   private: "Private",
   status: {
     open: "Open",
