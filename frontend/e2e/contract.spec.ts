@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { getMe, refreshTokens, signIn, signOut } from "@staydesk/domain/accounts/signInEndpoints";
+import { changeUser, getUser } from "@staydesk/domain/accounts/userEndpoints";
 import { getOffers, searchHotels } from "@staydesk/domain/catalog/endpoints";
 import { addComment, createRequest, getRequest } from "@staydesk/domain/requests/endpoints";
 import {
@@ -139,6 +140,13 @@ const scenarios = {
       reservationId,
       comments: [comment.body],
     });
+  },
+
+  async "the last admin"({ admin }) {
+    const params = { id: admin.tokens.user.id };
+    const { version } = await admin(getUser, { params });
+    const body = { version, role: "agent" };
+    expect((await admin(changeUser, { params, body })).code).toBe("last_admin");
   },
 
   async tokens({ agent }) {

@@ -6,9 +6,10 @@ import {
   signIn,
   signOut,
 } from "@staydesk/domain/accounts/signInEndpoints";
+import { changeUser, getUser, listUsers } from "@staydesk/domain/accounts/userEndpoints";
 import { getHealth } from "@staydesk/domain/common/health";
 import { Refusal } from "@staydesk/domain/refusal";
-import { byId, PASSWORD } from "./world";
+import { byId, pageOf, PASSWORD } from "./world";
 
 function meOf(world, user) {
   const company = byId(world.companies, user.companyId);
@@ -36,10 +37,38 @@ export function authenticate(world, accessToken) {
   return meOf(world, byId(world.users, entry.userId)).user;
 }
 
+const teamOf = ({ world, user }) =>
+  world.users
+    .filter(({ companyId }) => companyId === user.companyId)
+    .map((member) => ({
+      inviteExpiresAt: null,
+      lastActiveAt: null,
+      twoStep: null,
+      mailDelayed: false,
+      ...member,
+    }));
+
+const findColleague = (context) => byId(teamOf(context), context.params.id);
+
+function changeColleague(context) {
+  const { world, params, body } = context;
+  const changed = teamOf(context).map((member) =>
+    member.id === params.id ? { ...member, ...body } : member
+  );
+  if (!changed.some(({ role, status }) => role === "admin" && status === "active")) {
+    throw new Refusal("last_admin");
+  }
+  Object.assign(byId(world.users, params.id), body, { version: body.version + 1 });
+  return findColleague(context);
+}
+
 export const accountHandlers = new Map()
   .set(getHealth, () => ({ status: "ok" }))
   .set(sendHeartbeat, () => {})
   .set(getMe, ({ world, user }) => meOf(world, user))
+  .set(listUsers, (context) => pageOf(teamOf(context), context.query))
+  .set(getUser, findColleague)
+  .set(changeUser, changeColleague)
   .set(signIn, ({ world, body }) => {
     const user = world.users.find(({ email }) => email === body.email);
     if (!user || body.password !== PASSWORD) throw new Refusal("invalid_credentials");
