@@ -26,8 +26,6 @@ import {
   useSessionStore,
 } from "./session";
 
-export { refreshMe };
-
 async function enter(me: Me, activeAt: number) {
   await openOfflineCopy(me.user.id);
   startCountingIdleTime(activeAt);
