@@ -2,8 +2,8 @@ import { createReadStream } from "node:fs";
 import { stat } from "node:fs/promises";
 import { extname } from "node:path";
 import { pipeline } from "node:stream";
-import { parse, type Parser } from "csv-parse";
 import { DecodeStream } from "encoding-sniffer";
+import Papa from "papaparse";
 import readWorkbook from "read-excel-file/node";
 
 /** Only a workbook's number cells are numbers, which therefore need no guess at their notation. */
@@ -20,23 +20,33 @@ export const MAX_TEXT_BYTES = 2048 * MEGABYTE;
 /** A workbook is unpacked in memory; text is streamed. */
 export const MAX_WORKBOOK_BYTES = 20 * MEGABYTE;
 
-/** Takes the place of a row that cannot be split. An error would lose the good rows before it. */
+/** Takes the place of a row that cannot be split. */
 export const UNCLOSED_QUOTE: Cell[] = [];
 
-function textRows(path: string, delimiter: string, encoding: string) {
-  const parser: Parser = parse({
-    delimiter,
-    record_delimiter: ["\r\n", "\n", "\r"],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    max_record_size: 64 * 1024,
-    skip_records_with_error: true,
-    on_skip: () => void parser.push(UNCLOSED_QUOTE),
-  });
-  const text = new DecodeStream({ transportLayerEncodingLabel: encoding });
-  // A failure to read reaches whoever iterates the rows.
-  return pipeline(createReadStream(path), text, parser, () => {});
+const MAX_ROW_LENGTH = MEGABYTE;
+
+async function* textRows(path: string, delimiter: string, encoding: string) {
+  const decoder = new DecodeStream({ transportLayerEncodingLabel: encoding });
+  // A failure to read reaches the loop below.
+  const chunks = pipeline(createReadStream(path), decoder, () => {});
+  const parser = new Papa.Parser({ delimiter, newline: "\n" });
+  let rest = "";
+
+  function wholeRows(chunk: string) {
+    // A last \r waits for the next chunk, which may begin with its \n.
+    const text = (rest + chunk).replace(/\r\n|\r(?!$)/g, "\n");
+    const { data, errors, meta }: Papa.ParseResult<Cell[]> = parser.parse(text, 0, true);
+    rest = text.slice(meta.cursor);
+    const broken = new Set(errors.map((error) => error.row));
+    return data.map((cells, row) => (broken.has(row) ? UNCLOSED_QUOTE : cells));
+  }
+
+  for await (const chunk of chunks) {
+    for (const cells of wholeRows(chunk)) yield cells;
+    if (rest.length > MAX_ROW_LENGTH) break;
+  }
+  if (rest.length <= MAX_ROW_LENGTH) yield* wholeRows("\n");
+  if (rest) yield UNCLOSED_QUOTE;
 }
 
 function toCell(value: unknown): Cell {

@@ -126,18 +126,23 @@ test.each([
 
 test("an interrupted load leaves each hotel whole, and a second run finishes it", async () => {
   const server = await serverWithHotels();
-  const table = rateTable({}, { hotel_code: "H2" }, { hotel_code: "H2", supplier: "Beta" });
+  const fillsOneCommit = ["A", "B", "C"].map((room_type) => ({ room_type, to: "2031-03-09" }));
+  const table = rateTable(
+    ...fillsOneCommit,
+    { hotel_code: "H2" },
+    { hotel_code: "H2", supplier: "Beta" }
+  );
   // The clock is read at the start, and then for each offer that is written.
   let readings = 0;
   const clock = () => {
-    if (++readings === 4) throw new Error("Interrupted");
+    if (++readings === 6) throw new Error("Interrupted");
     return server.platform.clock();
   };
 
   const interrupted = importRates({ db: server.db, clock }, [{ rows: () => table }]);
 
   await expect(interrupted).rejects.toThrow("Interrupted");
-  expect(await storedNights(server)).toHaveLength(2);
+  expect(await storedNights(server)).toHaveLength(4383);
   const { stdout } = await load(server, "rates", toText(table));
-  expect(stdout).toContain("4 added, 0 changed, 2 unchanged");
+  expect(stdout).toContain("4 added, 0 changed, 4,383 unchanged");
 });

@@ -14,6 +14,22 @@ import type { Span, Spans } from "./spans";
 
 type StoredNight = NightTerms & { sold: number };
 
+interface OfferChange {
+  hotelId: string;
+  /** Undefined for a new offer. */
+  key: number | undefined;
+  facts: OfferFacts;
+  nights: NightTerms[];
+}
+
+/** Small hotels share a commit, since each one waits for the disk. */
+const NIGHTS_PER_COMMIT = 4000;
+const OFFERS_PER_COMMIT = 50;
+
+const fillsCommit = (changes: OfferChange[]) =>
+  changes.length >= OFFERS_PER_COMMIT ||
+  changes.reduce((sum, { nights }) => sum + nights.length, 0) >= NIGHTS_PER_COMMIT;
+
 async function storedCatalogue(db: Database): Promise<Catalogue> {
   const hotels = await db.selectFrom("hotels").select(["code", "id"]).execute();
   const suppliers = await db.selectFrom("offers").select("supplier").distinct().execute();
@@ -67,12 +83,12 @@ async function changesTo(db: Database, hotel: SheetHotel, sheet: Spans, report: 
     .where("hotelId", "=", hotel.id)
     .execute();
   const keys = new Map(offers.map((offer) => [offerIdentity(offer), offer.key]));
-  const changes = [];
+  const changes: OfferChange[] = [];
   for (const [identity, { facts, spans: list }] of hotel.offers) {
     const [key, spans] = [keys.get(identity), sheet.read(list)];
     const stored = key === undefined ? new Map() : await storedNights(db, key, spans);
     const { nights, oversold } = compareNights(spans, stored, report);
-    if (nights.length > 0) changes.push({ key, facts, nights });
+    if (nights.length > 0) changes.push({ hotelId: hotel.id, key, facts, nights });
 
     const [first, ...more] = oversold;
     if (!first) continue;
@@ -94,7 +110,7 @@ async function addOffer(db: Database, hotelId: string, facts: OfferFacts) {
   return key;
 }
 
-/** Sets the nights that the sheet names, one hotel to a transaction, and leaves all others. */
+/** Sets the nights that the sheet names, and leaves all others. No hotel is ever half done. */
 export async function importRates(
   { db, clock }: Pick<Platform, "db" | "clock">,
   grids: Grid[],
@@ -107,22 +123,24 @@ export async function importRates(
   const report = newReport(header.ignored);
   const commit = pacedTransactions(db, options);
   const writeNights = nightWriter();
-  for (const [done, hotel] of hotels.entries()) {
-    options.onProgress?.(
-      options.dryRun ? "Comparing hotels" : "Pricing hotels",
-      done,
-      hotels.length
-    );
-    const changes = await changesTo(db, hotel, spans, report);
-    if (options.dryRun || changes.length === 0) continue;
-
-    await commit(async (transaction) => {
-      await lockHotel(transaction, hotel.id);
-      for (const { key, facts, nights } of changes) {
-        const offerKey = key ?? (await addOffer(transaction, hotel.id, facts));
+  const write = (changes: OfferChange[]) =>
+    commit(async (transaction) => {
+      const hotelIds = [...new Set(changes.map(({ hotelId }) => hotelId))];
+      for (const id of hotelIds.sort()) await lockHotel(transaction, id);
+      for (const { hotelId, key, facts, nights } of changes) {
+        const offerKey = key ?? (await addOffer(transaction, hotelId, facts));
         await writeNights(transaction, offerKey, nights, Date.parse(clock()));
       }
     });
+
+  const step = options.dryRun ? "Comparing hotels" : "Pricing hotels";
+  const waiting: OfferChange[] = [];
+  for (const [done, hotel] of hotels.entries()) {
+    options.onProgress?.(step, done, hotels.length);
+    const changes = await changesTo(db, hotel, spans, report);
+    if (!options.dryRun) waiting.push(...changes);
+    if (fillsCommit(waiting)) await write(waiting.splice(0));
   }
+  if (waiting.length > 0) await write(waiting);
   return report;
 }

@@ -1,6 +1,7 @@
 import { boardNames, boards, type Board } from "@staydesk/domain/catalog/schemas";
 import { isCurrency } from "@staydesk/domain/common/money";
 import { toFlag, type Flag } from "#infrastructure/database/tables/columns";
+import type { Cell } from "#infrastructure/spreadsheets";
 import { readHotelCode } from "./hotelSheet";
 import { CellFault } from "./sheets/faults";
 import type { CellReader, Row } from "./sheets/rows";
@@ -64,6 +65,7 @@ const readCurrency: CellReader<string> = (cell) => {
 export class SheetOffers {
   readonly hotels = new Map<string, SheetHotel>();
   private readonly byCells = new Map<string, SheetOffer>();
+  private latest: { cells: Cell[]; offer: SheetOffer } | undefined;
   private readonly supplierSpellings: Map<string, string>;
 
   constructor(private readonly catalogue: Catalogue) {
@@ -72,11 +74,13 @@ export class SheetOffers {
 
   /** An offer's cells repeat on hundreds of rows, and are checked on the first. */
   of(row: OfferRow): SheetOffer | undefined {
-    const cells = offerColumns.map((column) => row.cell(column)).join("\0");
-    const known = this.byCells.get(cells);
-    if (known) return known;
-    const offer = this.read(row);
-    if (offer) this.byCells.set(cells, offer);
+    const cells = offerColumns.map((column) => row.cell(column));
+    if (this.latest?.cells.every((cell, at) => cell === cells[at])) return this.latest.offer;
+    const key = cells.join("\0");
+    const offer = this.byCells.get(key) ?? this.read(row);
+    if (!offer) return undefined;
+    this.byCells.set(key, offer);
+    this.latest = { cells, offer };
     return offer;
   }
 

@@ -24,7 +24,7 @@ function plainDecimal(text: string, mark: DecimalMark) {
   const match = PATTERNS[mark].exec(text);
   if (!match) return undefined;
   const [, sign, whole = "", fraction] = match;
-  return `${sign === "-" ? sign : ""}${whole.replace(/\D/g, "")}${fraction ? `.${fraction}` : ""}`;
+  return `${sign === "-" ? sign : ""}${whole.length > 3 ? whole.replace(/\D/g, "") : whole}${fraction ? `.${fraction}` : ""}`;
 }
 
 /** How to take `12.500` or `12,500` in a file that does not show its decimal mark. */

@@ -16,8 +16,12 @@ export class Row<Column extends string> {
 
   /** Empty also where the sheet lacks the column. */
   cell(column: Column): Cell {
-    const cell = this.cells[this.header.positions.get(column) ?? this.cells.length] ?? "";
-    return typeof cell === "string" ? cell.trim() : cell;
+    const position = this.header.positions.get(column);
+    const cell = position === undefined ? "" : (this.cells[position] ?? "");
+    if (typeof cell === "number") return cell;
+    const text = cell.trim();
+    // The parser sees no quoting where a space comes between the delimiter and the quote.
+    return cell.startsWith(' "') && text.endsWith('"') ? text.slice(1, -1) : text;
   }
 
   /** Undefined for an empty cell, and for one whose fault is now on the list. */
@@ -32,8 +36,9 @@ export class Row<Column extends string> {
   }
 
   required<Value>(column: Column, read: CellReader<Value>): Value | undefined {
-    if (this.cell(column) === "") return this.refuse(column, "This cell is empty.");
-    return this.optional(column, read);
+    const value = this.optional(column, read);
+    const isEmpty = value === undefined && this.cell(column) === "";
+    return isEmpty ? this.refuse(column, "This cell is empty.") : value;
   }
 
   refuse(column: Column, message: string): undefined {

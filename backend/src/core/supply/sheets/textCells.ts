@@ -20,7 +20,8 @@ export const textReader =
     }
     if (!text) throw new CellFault("This cell is empty.");
     if (text.length > maxLength) throw new CellFault(`Use at most ${maxLength} characters.`);
-    return text;
+    // A copy, since a slice would keep its whole chunk of the file in memory.
+    return structuredClone(text);
   };
 
 /** One of a few values, each under any of its names, in any case. */
