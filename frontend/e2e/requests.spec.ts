@@ -96,7 +96,11 @@ test("two colleagues take a request from logging to closing and reopening", asyn
   await expect(button(page, "Status: Open")).toBeVisible();
 });
 
-test("on a desk, the queue is worked from the keyboard", async ({ page, agent, viewport }) => {
+test("on a desk, the queue is worked from the keyboard @once", async ({
+  page,
+  agent,
+  viewport,
+}) => {
   await page.setViewportSize({ ...viewport, width: 1280 });
   for (const subject of ["First in", "Second in"]) {
     await agent.api.post("/requests", { clientName: subject, subject });

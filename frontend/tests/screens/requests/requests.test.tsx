@@ -10,21 +10,12 @@ import { createReservation } from "@staydesk/domain/reservations/endpoints";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { followUpOn } from "@/utils/followUps";
-import { renderApp, setOnline, settle } from "../../support/renderApp";
+import { renderApp, setOnline } from "../../support/renderApp";
 import { sampleRequest } from "../../support/standIn/requests";
 import { sampleBooking } from "../../support/standIn/reservations";
 import { createStandIn } from "../../support/standIn/standIn";
 import { inDays, people } from "../../support/standIn/world";
-
-async function press(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
-
-async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await settle();
-}
+import { press, type } from "../../support/steps";
 
 /** A stand-in on which a colleague has logged these. */
 async function withRequests(...requests) {
