@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
-import { IconButton } from "@/components/common/IconButton";
 import { ListRow } from "@/components/common/ListRow";
+import { Menu } from "@/components/common/Menu";
 import { ActionError } from "@/components/connection/ActionError";
 import { useMarkRead } from "@/hooks/useMarkRead";
 import { useMutation } from "@/hooks/useMutation";
@@ -36,11 +36,16 @@ export function LinkedRequestsCard({ reservation }: { reservation: Reservation }
           onPress={() => openScreen("Request", { id: request.id })}
         />
       </Column>
-      <IconButton
-        icon="unlink-outline"
-        label={t("requests.links.unlinkNamed", { name: requestLabel(request.number) })}
-        disabled={!online}
-        onPress={() => unlinking.run({ params: { id: request.id, reservationId } })}
+      <Menu
+        label={t("requests.links.actions", { name: requestLabel(request.number) })}
+        items={[
+          {
+            icon: "unlink-outline",
+            label: t("requests.links.unlink"),
+            disabled: !online,
+            onPress: () => unlinking.run({ params: { id: request.id, reservationId } }),
+          },
+        ]}
       />
     </Row>
   );

@@ -18,8 +18,8 @@ export function RequestDetail({ request, onGone }: RequestDetailProps) {
   useMarkRead(request.id, request.unread);
   return (
     <Column gap="md">
-      <RequestControls request={request} onGone={onGone} />
       <ClientCard request={request} />
+      <RequestControls request={request} onGone={onGone} />
       <ShortlistSummary requestId={request.id} closed={request.status === "closed"} />
       <LinkedReservationsCard request={request} />
       <OtherRequestsCard request={request} />

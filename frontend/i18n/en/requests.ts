@@ -102,7 +102,6 @@ export const requests = {
     main: "Main",
     makeMain: "Make it the main one",
     unlink: "Unlink",
-    unlinkNamed: "Unlink {{name}}",
     actions: "Actions for {{name}}",
     privateReservation: "Private reservation",
     privateRequest: "Private request",

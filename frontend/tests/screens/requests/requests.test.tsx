@@ -164,3 +164,14 @@ describe("the detail", () => {
     expect(screen.getAllByText("From the airport")).toHaveLength(1);
   });
 });
+
+test("a reservation links and unlinks a request from its own side", async () => {
+  const { server } = await withRequests({});
+  const { id } = await server.as(people.agent)(createReservation, { body: sampleBooking() });
+  await renderApp({ server, url: `/reservations/${id}` });
+  await press("Link CRM request");
+  await press(/Two rooms in Paris/);
+  await press("Actions for #1001");
+  await press("Unlink", "menuitem");
+  expect(screen.queryByText("Two rooms in Paris")).toBeNull();
+});
