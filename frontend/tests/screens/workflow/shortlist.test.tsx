@@ -1,21 +1,15 @@
 import { createRequest } from "@staydesk/domain/requests/endpoints";
 import { addOption, getShortlist } from "@staydesk/domain/workflow/endpoints";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { navigationRef } from "@/navigation/navigate";
 import { device } from "../../support/device";
-import { renderApp, setOnline, settle } from "../../support/renderApp";
+import { renderApp, setOnline } from "../../support/renderApp";
 import { sampleRequest } from "../../support/standIn/requests";
 import { createStandIn } from "../../support/standIn/standIn";
 import { byId, inDays, offers, people } from "../../support/standIn/world";
+import { button, press, type } from "../../support/steps";
 
 const STAY = { checkIn: inDays(30), checkOut: inDays(33), rooms: 1, adults: 2 };
-
-const button = (name) => screen.getByRole("button", { name });
-
-async function press(name) {
-  fireEvent.press(button(name));
-  await settle();
-}
 
 /** Opens a shortlist of `listed`, after `meanwhile` has happened to the suppliers' offers. */
 async function openShortlist(listed, meanwhile) {
@@ -35,15 +29,15 @@ test("an empty shortlist leads to a search for its request", async () => {
   expect(screen.queryByRole("button", { name: "Share quote" })).toBeNull();
   await press("Find hotels");
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: "Search", params: { requestId } });
-  expect(screen.getByText("For Acme Tools")).toBeOnTheScreen();
+  expect(await screen.findByText("For Acme Tools")).toBeOnTheScreen();
 });
 
 test("a markup sets the selling price, which the quote and a hold then carry", async () => {
   const { requestId } = await openShortlist([offers.flexible, offers.cheapest]);
   await press("Markup 0%");
-  fireEvent.changeText(screen.getByLabelText("Percentage"), "101");
+  await type("Percentage", "101");
   expect(button("Save")).toBeDisabled();
-  fireEvent.changeText(screen.getByLabelText("Percentage"), "12,5");
+  await type("Percentage", "12,5");
   await press("Save");
   expect(screen.getByText("EUR 405.00")).toBeOnTheScreen();
   expect(screen.getByText("Net 360.00 · margin 45.00")).toBeOnTheScreen();

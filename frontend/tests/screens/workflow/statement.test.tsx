@@ -1,7 +1,8 @@
 import { exportStatement, getStatement } from "@staydesk/domain/workflow/endpoints";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { renderApp, settle } from "../../support/renderApp";
+import { screen } from "@testing-library/react-native";
+import { renderApp } from "../../support/renderApp";
 import { createStandIn } from "../../support/standIn/standIn";
+import { press } from "../../support/steps";
 
 function inCurrency(currency, [net, selling, margin, charges]) {
   const figures = { stays: 2, net, selling, margin, charges };
@@ -18,11 +19,6 @@ const MARCH = [
   inCurrency("JPY", ["30000", "33000", "3000", "0"]),
 ];
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
 test("the statement shows one currency at a time, exports, and steps through months", async () => {
   const server = createStandIn();
   server.on(getStatement, ({ params: { month } }) => ({
@@ -33,15 +29,15 @@ test("the statement shows one currency at a time, exports, and steps through mon
   expect(screen.getByLabelText("Alpha Beds: EUR 1,000.00")).toBeOnTheScreen();
   expect(screen.getByText("EUR 206.45")).toBeOnTheScreen();
 
-  await press("button", "Currency: EUR");
-  await press("radio", "JPY");
+  await press("Currency: EUR");
+  await press("JPY", "radio");
   expect(screen.getByLabelText("Alpha Beds: JPY 30,000")).toBeOnTheScreen();
   expect(screen.queryByText(/206.45/)).toBeNull();
 
-  await press("button", "Export");
+  await press("Export");
   expect(server.callsTo(exportStatement)).toMatchObject([{ params: { month: "2027-03" } }]);
 
-  await press("button", "Next month");
+  await press("Next month");
   expect(screen.getByText("No stays check out in April 2027")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Export" })).toBeDisabled();
 });
