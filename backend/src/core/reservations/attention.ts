@@ -1,4 +1,10 @@
-import { DAY, earliestToday, plusDays, plusTime } from "@staydesk/domain/common/dates";
+import {
+  DAY,
+  earliestToday,
+  plusDays,
+  plusTime,
+  type CalendarDate,
+} from "@staydesk/domain/common/dates";
 import type { AttentionKind, ReservationFilters } from "@staydesk/domain/reservations/inputs";
 import {
   ARRIVAL_DAYS,
@@ -12,6 +18,17 @@ import { havingPriceDrop } from "./priceDrops";
 import { visibleReservations, withinScope } from "./visibility";
 
 const row = expressionBuilder<Tables, "reservations">();
+
+/** Taking the ids from the index first lets a newest-first page skip the rows that it won't show. */
+export const checkingInBetween = ({ scope }: Context, from: CalendarDate, to: CalendarDate) =>
+  row(
+    "reservations.id",
+    "in",
+    scope
+      .select("reservations")
+      .select("id")
+      .where(row.between("checkIn", from, to))
+  );
 
 /** A condition on reservations, shared by a card's count and the list that the card opens. */
 export async function needingAttention(
@@ -32,7 +49,7 @@ export async function needingAttention(
     case "arrivals": {
       // The dates narrow it by index, whatever the zone; the instant then goes by the hotel's day.
       const first = earliestToday(now);
-      const isNear = row.between("checkIn", first, plusDays(first, ARRIVAL_DAYS + 1));
+      const isNear = checkingInBetween(context, first, plusDays(first, ARRIVAL_DAYS + 1));
       return isBooked.and(isNear).and(within("checkInEndsAt", ARRIVAL_DAYS * DAY));
     }
     case "priceDrops":

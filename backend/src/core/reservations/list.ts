@@ -6,7 +6,7 @@ import { z } from "zod";
 import { fetchPage, newestFirst, type Order } from "#infrastructure/database/paging";
 import type { Context } from "../context";
 import { matchingWords } from "../records/wordSearch";
-import { needingAttention } from "./attention";
+import { checkingInBetween, needingAttention } from "./attention";
 import { currentPriceDrop } from "./priceDrops";
 import { reservationSummaries, summaryView } from "./views";
 import { withinScope } from "./visibility";
@@ -25,10 +25,7 @@ export async function filteredReservations(context: Context, filters: Reservatio
   let query = reservationSummaries(context).where(withinScope(context.user, scope));
   if (status) query = query.where("reservations.status", "=", status);
   if (from && to && sort === "newest") {
-    // Ordering the range's ids from the index alone spares reading rows that miss the page.
-    const ids = context.scope.select("reservations").select("id");
-    const inRange = ids.where((row) => row.between("checkIn", from, to));
-    query = query.where("reservations.id", "in", inRange);
+    query = query.where(checkingInBetween(context, from, to));
   } else {
     if (from) query = query.where("checkIn", ">=", from);
     if (to) query = query.where("checkIn", "<=", to);
