@@ -69,10 +69,11 @@ export async function attentionCounts(
       .executeTakeFirstOrThrow();
     return found;
   }
-  return {
-    holds: await count("holds"),
-    deadlines: await count("deadlines"),
-    arrivals: await count("arrivals"),
-    priceDrops: await count("priceDrops"),
-  };
+  const [holds, deadlines, arrivals, priceDrops] = await Promise.all([
+    count("holds"),
+    count("deadlines"),
+    count("arrivals"),
+    count("priceDrops"),
+  ]);
+  return { holds, deadlines, arrivals, priceDrops };
 }

@@ -10,7 +10,7 @@ import type { ReservationRow } from "#infrastructure/database/tables/reservation
 import { priceOffers } from "../catalog/priceOffers";
 import type { Context } from "../context";
 import type { Platform } from "../platform";
-import { visibleReservations } from "./visibility";
+import { reservationVisibleTo } from "./visibility";
 
 // A job stores each reservation's drop with the hotel version that it saw. Once the hotel has
 // changed, readers ignore what is stored and price the stay themselves, so no drop is ever stale.
@@ -19,17 +19,18 @@ import { visibleReservations } from "./visibility";
 const PRICED_PER_COUNT = 40;
 const STORED_PER_TRANSACTION = 25;
 
-const row = expressionBuilder<Tables, "reservations">();
+const row = expressionBuilder<Tables, "reservations" | "hotels">();
 
-const hotelVersion = row
-  .selectFrom("hotels as place")
-  .select("place.version")
-  .whereRef("place.id", "=", "reservations.hotelId");
+const isOutdated = row("checkedHotelVersion", "<>", row.ref("hotels.version"));
 
-const isOutdated = row("checkedHotelVersion", "<>", hotelVersion);
+const withHotels = (scope: CompanyScope) =>
+  scope.select("reservations").innerJoin("hotels", "hotels.id", "reservations.hotelId");
 
-const freeToCancel = (now: Instant) =>
-  row.and([row("freeCancelEndsAt", ">", now), row("dueAt", ">", now)]);
+const freeToCancel = (scope: CompanyScope, now: Instant) =>
+  withHotels(scope)
+    .select("reservations.id")
+    .where("freeCancelEndsAt", ">", now)
+    .where("dueAt", ">", now);
 
 async function findPriceDrop(db: Database, stay: ReservationRow): Promise<PriceDrop | null> {
   const { hotelId, currency, totalPrice, freeCancelUntil: promised } = stay;
@@ -59,33 +60,33 @@ export async function currentPriceDrop(
 }
 
 /** A condition on reservations: a cheaper offer exists now. */
-export async function havingPriceDrop(context: Context) {
-  const watched = visibleReservations(context).where(freeToCancel(context.now));
+export async function havingPriceDrop({ db, scope, user, now }: Context) {
+  const watched = freeToCancel(scope, now).where(reservationVisibleTo(user));
   const likeliestFirst = watched
-    .select("id")
     .where(isOutdated)
     .orderBy(row("priceDrop", "is", null))
     .orderBy("freeCancelEndsAt")
     .limit(PRICED_PER_COUNT);
-  const outdated = await visibleReservations(context)
+  const outdated = await scope
+    .select("reservations")
     .selectAll()
     .where("id", "in", likeliestFirst)
     .execute();
-  const drops = await Promise.all(outdated.map((stay) => findPriceDrop(context.db, stay)));
+  const drops = await Promise.all(outdated.map((stay) => findPriceDrop(db, stay)));
   const justFound = outdated.filter((_, index) => drops[index]).map((stay) => stay.id);
 
-  const stored = row.and([row("priceDrop", "is not", null), row.not(isOutdated)]);
-  const dropped = justFound.length > 0 ? stored.or("id", "in", justFound) : stored;
-  return row("reservations.id", "in", watched.select("id").where(dropped));
+  const stored = row("priceDrop", "is not", null).and(row.not(isOutdated));
+  const dropped =
+    justFound.length > 0 ? row.or([stored, row("reservations.id", "in", justFound)]) : stored;
+  return row("reservations.id", "in", watched.where(dropped));
 }
 
 async function storePriceDrops(db: Database, companyId: string, ids: string[]) {
-  const stays = await new CompanyScope(db, companyId)
-    .select("reservations")
-    .selectAll()
-    .select(hotelVersion.$asScalar().as("hotelVersion"))
-    .where("id", "in", ids)
-    .orderBy("id")
+  const stays = await withHotels(new CompanyScope(db, companyId))
+    .selectAll("reservations")
+    .select("hotels.version as hotelVersion")
+    .where("reservations.id", "in", ids)
+    .orderBy("reservations.id")
     .execute();
   const drops = await Promise.all(stays.map((stay) => findPriceDrop(db, stay)));
 
@@ -104,10 +105,7 @@ async function storePriceDrops(db: Database, companyId: string, ids: string[]) {
 /** Looks again at every reservation that cancels free and whose hotel has changed. */
 export async function checkPrices({ db, clock }: Pick<Platform, "db" | "clock">) {
   for (const company of await db.selectFrom("companies").select("id").execute()) {
-    const outdated = await new CompanyScope(db, company.id)
-      .select("reservations")
-      .select("id")
-      .where(freeToCancel(clock()))
+    const outdated = await freeToCancel(new CompanyScope(db, company.id), clock())
       .where(isOutdated)
       .execute();
     const ids = outdated.map(({ id }) => id);
