@@ -119,7 +119,7 @@ test("a private reservation is listed for the admin, and for a colleague only on
   await expect(shown(otherPage, "Greta Guest")).toBeVisible();
 });
 
-test("two-step sign-in, once required, is set up first and then asked for on the sign-on page", async ({
+test("two-step sign-in, once required, is set up first and then asked for on the sign-on page @once", async ({
   company,
   agent,
   page,
@@ -155,7 +155,7 @@ test("two-step sign-in, once required, is set up first and then asked for on the
   await expect(heading(page, "Users")).toBeVisible();
 });
 
-test("a reset link from an admin sets a new password", async ({ company, agent, page }) => {
+test("a reset link from an admin sets a new password @once", async ({ company, agent, page }) => {
   const { resetUrl } = await company.admin.api.post(`/users/${agent.id}/password-reset`, {});
   await page.goto(resetUrl);
   await field(page, "New password").fill("passwordpassword");

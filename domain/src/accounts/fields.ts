@@ -3,7 +3,7 @@ import { line, requiredLine } from "../common/fields";
 import { roles } from "./schemas";
 
 export const MIN_PASSWORD_LENGTH = 15;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 
 export const email = requiredLine(254, "Enter a company e-mail")
   .toLowerCase()

@@ -6,7 +6,7 @@ import { pageOf, pageQuery } from "../common/paging";
 
 export const kindOf = (action: string) => action.slice(0, action.indexOf("."));
 
-export const activityKinds = [...new Set(Object.keys(activities).map(kindOf))];
+const activityKinds = [...new Set(Object.keys(activities).map(kindOf))];
 
 const entrySchema = z.object({
   id: z.string(),

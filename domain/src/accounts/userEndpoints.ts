@@ -5,7 +5,7 @@ import { pageOf, pageQuery } from "../common/paging";
 import { email, role } from "./fields";
 import { userSchema, userStatuses } from "./schemas";
 
-export const colleagueSchema = userSchema.extend({
+const colleagueSchema = userSchema.extend({
   inviteExpiresAt: z.string().nullable(),
   lastActiveAt: z.string().nullable().describe("Null for agents, who are not shown it"),
   twoStep: z.boolean().nullable().describe("Null for agents, who are not shown it"),
@@ -17,7 +17,6 @@ const changedColleagueSchema = colleagueSchema.extend({
 });
 
 export type Colleague = z.output<typeof colleagueSchema>;
-export type ChangedColleague = z.output<typeof changedColleagueSchema>;
 
 export const listUsers = endpoint({
   method: "GET",

@@ -2,18 +2,12 @@ import { changeCompany, getCompany, getSecurity } from "@staydesk/domain/account
 import * as account from "@staydesk/domain/accounts/myAccountEndpoints";
 import * as users from "@staydesk/domain/accounts/userEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { device } from "../support/device";
-import { renderApp, setOnline, settle } from "../support/renderApp";
+import { renderApp, setOnline } from "../support/renderApp";
 import { createStandIn } from "../support/standIn/standIn";
 import { byId, companies, people } from "../support/standIn/world";
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function press(name) {
-  fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
-  await settle();
-}
+import { press, type } from "../support/steps";
 
 const asColleague = (user) => ({
   inviteExpiresAt: null,
@@ -54,7 +48,7 @@ test("a profile that a colleague has changed keeps both their edit and this one"
     return Object.assign(company, body);
   });
   Object.assign(company, { taxId: "FR99", version: 2 });
-  type("Default markup", "12.5");
+  await type("Default markup", "12.5");
   await press("Save");
   expect(screen.getByText("Changed by a colleague")).toBeOnTheScreen();
   await press("Save");
@@ -66,7 +60,7 @@ test("an invite that cannot be mailed is shown to be copied, and none is made of
   const inviteUrl = "https://staydesk.test/invite#token=abc";
   server.on(users.inviteUser, ({ body }) => asColleague({ ...people.agent, ...body, inviteUrl }));
   await press("Invite");
-  type("Company e-mail", "cy@sample.test");
+  await type("Company e-mail", "cy@sample.test");
   await press("Send invite");
   await press("Copy link");
   expect(device.clipboard).toBe(inviteUrl);
@@ -91,11 +85,11 @@ test("two-step sign-in is set up from a key, and ends with the recovery codes", 
   const { server } = await open("/company/account/two-step");
   server.on(account.startTwoStep, () => ({ secret: "JBSWY3DP", uri: "otpauth://totp/Staydesk" }));
   server.on(account.confirmTwoStep, () => ({ recoveryCodes: ["abcd-efgh", "ijkm-npqr"] }));
-  type("Current password", "the password");
+  await type("Current password", "the password");
   await press("Set up");
   expect(screen.getByText("JBSW Y3DP")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Open authenticator app" })).toBeOnTheScreen();
-  type("Code", "123456");
+  await type("Code", "123456");
   await press("Turn on");
   await press("Copy codes");
   expect(device.clipboard).toBe("abcd-efgh\nijkm-npqr");

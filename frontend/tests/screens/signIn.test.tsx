@@ -3,27 +3,21 @@ import { acceptInvite, previewInvite } from "@staydesk/domain/accounts/linkEndpo
 import { signIn } from "@staydesk/domain/accounts/signInEndpoints";
 import { exchangeSignOnCode } from "@staydesk/domain/accounts/signOnEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { signedInUserId } from "@/stores/session";
 import { device } from "../support/device";
-import { launchApp, renderApp, settle } from "../support/renderApp";
+import { launchApp, renderApp } from "../support/renderApp";
 import { signedIn } from "../support/standIn/accounts";
 import { createStandIn } from "../support/standIn/standIn";
 import { PASSWORD, people } from "../support/standIn/world";
+import { press, type } from "../support/steps";
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function press(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await settle();
-}
-
 async function submitPassword(password = PASSWORD) {
-  type("Company e-mail", people.agent.email);
-  type("Password", password);
+  await type("Company e-mail", people.agent.email);
+  await type("Password", password);
   await press("Sign in");
 }
 
@@ -44,7 +38,7 @@ test("the second step is asked for, and sent with the password", async () => {
   const { server } = await renderApp({ user: null });
   server.force(refusing("code_required"), { on: signIn, times: 1 });
   await submitPassword();
-  type("Code", "123456");
+  await type("Code", "123456");
   await press("Sign in");
   expect(server.callsTo(signIn)[1].body).toMatchObject({ password: PASSWORD, code: "123456" });
   expect(signedInUserId()).toBe(people.agent.id);
@@ -61,11 +55,11 @@ describe("an invite's link", () => {
     await renderApp({ server, user: null, url });
     expect(await screen.findByText("Join Sample Travel")).toBeOnTheScreen();
 
-    type("Full name", "Ana Agent");
-    type("Password", "too short");
+    await type("Full name", "Ana Agent");
+    await type("Password", "too short");
     await press("Accept invite");
     expect(screen.getByText("Use at least 15 characters")).toBeOnTheScreen();
-    type("Password", PASSWORD);
+    await type("Password", PASSWORD);
     await press("Accept invite");
     expect(server.callsTo(acceptInvite)).toMatchObject([{ body: { token: "abc" } }]);
     expect(signedInUserId()).toBe(people.agent.id);
