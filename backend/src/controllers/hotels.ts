@@ -23,9 +23,9 @@ export function hotelRoutes(routes: Routes, platform: Platform) {
     return hotels.map((hotel) => ({ ...hotel, advisory: byCountry.get(hotel.countryCode) }));
   }
 
-  routes.read(searchHotels, "member", async (context, { query }) => {
+  routes.read(searchHotels, "member", async (context, { query }, { reply }) => {
     const results = await search.results(context, query);
-    if (!query.cursor) recentSearches.remember(context, query);
+    if (!query.cursor) reply.raw.once("finish", () => recentSearches.remember(context, query));
     return { ...results, items: withAdvisories(results.items) };
   });
 

@@ -1,6 +1,8 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
+import { createCatalog } from "../../bench/data/catalog";
+import { seededRandom } from "../../bench/harness/random";
 import { reserve, STAY } from "../support/bookings";
 import { emptyDatabase } from "../support/database";
 import { namesOf, nightly, resultsOf, searchAs, startCatalog } from "./support";
@@ -179,5 +181,22 @@ test("input is checked on both sides of each limit, and a fault names its field"
     expect((await searchAs(agent, { [field]: accepted })).status).toBe(200);
     const { status, body } = await searchAs(agent, { [field]: refused });
     expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
+  }
+});
+
+test("a city too large for one page or one query of the index is priced whole", async () => {
+  const { server, agent } = await startCatalog();
+  const size = { hotels: 250, inLargeCity: 250, nights: 21 };
+  const { hotels } = await createCatalog(server.db, size, "2027-03-02", seededRandom(1));
+
+  for (const stay of [STAY, { ...STAY, checkIn: "2027-03-17", checkOut: "2027-03-22" }]) {
+    const first = await resultsOf(agent, { ...stay, limit: 200 });
+    const rest = await resultsOf(agent, { ...stay, limit: 200, cursor: first.nextCursor });
+    const found = new Map([...first.items, ...rest.items].map((it) => [it.id, it.lowest[0]]));
+    expect(found.size).toBe(first.total);
+    for (const { id } of hotels.filter((_, index) => index % 10 === 9)) {
+      const [{ currency, total }] = (await agent.get(`/hotels/${id}/offers`, stay)).body.offers;
+      expect(found.get(id)).toEqual({ currency, total });
+    }
   }
 });

@@ -43,7 +43,9 @@ export class HotelSearch {
 
     return this.index.read(hotels, query, (rates) => {
       const matcher = new Matcher(rates, query, company.defaultCurrency);
-      const matches = matcher.matches(hotels);
+      const matches = hotels
+        .map((hotel) => matcher.matchOf(hotel))
+        .filter((it) => it !== undefined);
       const page = pageInOrder(matches, resultOrder(sort, company.defaultCurrency), query);
       return {
         items: page.items.map(({ hotel }) => matcher.resultOf(hotel)),

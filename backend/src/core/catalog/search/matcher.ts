@@ -1,8 +1,8 @@
 import type { ResultsQuery } from "@staydesk/domain/catalog/endpoints";
-import { byPrice, type Price } from "@staydesk/domain/catalog/ordering";
+import { byCurrency, type Price } from "@staydesk/domain/catalog/ordering";
 import type { HotelResult } from "@staydesk/domain/catalog/schemas";
-import { toAmount } from "@staydesk/domain/common/money";
-import type { HotelOffers, ListedHotel } from "./listedHotel";
+import { toAmount, type MinorUnits } from "@staydesk/domain/common/money";
+import type { ListedHotel, OfferKind } from "./listedHotel";
 import type { StayRates } from "./stayRates";
 
 /** A hotel that can sell the stay, with the price that its row leads with. */
@@ -12,53 +12,55 @@ export interface Match extends Price {
 
 /** Holds hotels' offers against one search. */
 export class Matcher {
-  private readonly comparePrices: (a: Price, b: Price) => number;
+  private readonly compareCurrencies: (a: string, b: string) => number;
 
   constructor(
     private readonly rates: StayRates,
     private readonly filters: Pick<ResultsQuery, "refundable" | "board">,
     preferredCurrency: string
   ) {
-    this.comparePrices = byPrice(preferredCurrency);
+    this.compareCurrencies = byCurrency(preferredCurrency);
   }
 
-  /** Runs over every offer of a city, so it works out only what the order and the count need. */
-  matches(hotels: ListedHotel[]): Match[] {
-    const matches = [];
-    for (const hotel of hotels) {
-      const { offers } = hotel;
-      let best: Match | undefined;
-      for (let index = 0; index < offers.kinds.length; index++) {
-        const total = this.total(offers, index);
-        if (total === undefined) continue;
-        const match = { hotel, currency: offers.kinds[index]!.currency, total };
-        if (!best || this.comparePrices(match, best) < 0) best = match;
+  /** Runs for every hotel of a city, so it works out only what the order and the count need. */
+  matchOf(hotel: ListedHotel): Match | undefined {
+    const { kinds } = hotel.offers;
+    const totals = this.rates.totals(hotel.offers);
+    let currency: string | undefined;
+    let total = Infinity;
+    for (let offer = 0; offer < kinds.length; offer++) {
+      const kind = kinds[offer]!;
+      if (!this.qualifies(kind, totals[offer]!)) continue;
+      if (kind.currency === currency) {
+        total = Math.min(total, totals[offer]!);
+      } else if (!currency || this.compareCurrencies(kind.currency, currency) < 0) {
+        currency = kind.currency;
+        total = totals[offer]!;
       }
-      if (best) matches.push(best);
     }
-    return matches;
+    return currency ? { hotel, currency, total } : undefined;
   }
 
   resultOf({ id, name, city, countryCode, stars, offers }: ListedHotel): HotelResult {
-    const onSale = offers.kinds
-      .map(({ supplier, currency }, index) => ({
-        supplier,
-        currency,
-        total: this.total(offers, index),
-      }))
-      .filter((offer): offer is Price & { supplier: string } => offer.total !== undefined)
-      .sort(this.comparePrices);
-    const lowest = onSale
-      .filter(({ currency }, index) => index === 0 || currency !== onSale[index - 1]!.currency)
-      .map(({ currency, total }) => ({ currency, total: toAmount(total, currency) }));
-    const supplierCount = new Set(onSale.map((offer) => offer.supplier)).size;
-    return { id, name, city, countryCode, stars, lowest, supplierCount };
+    const totals = this.rates.totals(offers);
+    const suppliers = new Set<string>();
+    const cheapest = new Map<string, MinorUnits>();
+    offers.kinds.forEach((kind, offer) => {
+      const total = totals[offer]!;
+      if (!this.qualifies(kind, total)) return;
+      suppliers.add(kind.supplier);
+      cheapest.set(kind.currency, Math.min(total, cheapest.get(kind.currency) ?? total));
+    });
+    const lowest = [...cheapest.keys()]
+      .sort(this.compareCurrencies)
+      .map((currency) => ({ currency, total: toAmount(cheapest.get(currency)!, currency) }));
+    return { id, name, city, countryCode, stars, lowest, supplierCount: suppliers.size };
   }
 
-  private total(offers: HotelOffers, index: number) {
+  private qualifies(kind: OfferKind, total: MinorUnits) {
     const { refundable, board } = this.filters;
-    const kind = offers.kinds[index]!;
-    if ((refundable && !kind.refundable) || (board && board !== kind.board)) return undefined;
-    return this.rates.total(offers, index);
+    return (
+      !Number.isNaN(total) && (!refundable || kind.refundable) && (!board || board === kind.board)
+    );
   }
 }

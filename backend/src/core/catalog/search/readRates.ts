@@ -67,8 +67,8 @@ export async function fillWeeks(db: Database, hotels: HotelOffers[], weeks: Week
       const { hotel, index } = owners.get(numbers[at]!)!;
       const night = numbers[at + 1]! - from;
       const week = weeks[Math.floor(night / WEEK)]!;
-      const cell = week.firstCell(hotel, index) + (night % WEEK);
-      week.setNight(cell, numbers[at + 2]!, numbers[at + 3]!, numbers[at + 4]!);
+      const cell = week.startOf(hotel) + index * WEEK + (night % WEEK);
+      week.pageOf(hotel).setNight(cell, numbers[at + 2]!, numbers[at + 3]!, numbers[at + 4]!);
     }
   }
 }

@@ -10,6 +10,7 @@ export class StayRates {
   private readonly party: Party;
   /** The part of the stay in each week. */
   private readonly legs: { week: Week; skipped: number; nights: number }[];
+  private sums = new Float64Array();
 
   constructor({ checkIn, checkOut, rooms, adults }: Stay, weeks: Week[]) {
     this.party = { rooms, adults };
@@ -20,14 +21,20 @@ export class StayRates {
     });
   }
 
-  /** Undefined unless the offer can sell every night. */
-  total(hotel: HotelOffers, offerIndex: number): MinorUnits | undefined {
-    let total = 0;
+  /** Each offer's total, or NaN if it cannot sell every night. The next call reuses the list. */
+  totals(hotel: HotelOffers): ArrayLike<MinorUnits> {
+    const offers = hotel.keys.length;
+    if (this.sums.length < offers) this.sums = new Float64Array(offers);
+    const { sums, party } = this;
+    for (let offer = 0; offer < offers; offer++) sums[offer] = 0;
+
     for (const { week, skipped, nights } of this.legs) {
-      const part = stayTotal(week, week.firstCell(hotel, offerIndex) + skipped, nights, this.party);
-      if (part === undefined) return undefined;
-      total += part;
+      const page = week.pageOf(hotel);
+      const first = week.startOf(hotel) + skipped;
+      for (let offer = 0; offer < offers; offer++) {
+        sums[offer]! += stayTotal(page, first + offer * WEEK, nights, party) ?? NaN;
+      }
     }
-    return total;
+    return sums;
   }
 }

@@ -5,59 +5,24 @@ import type { HotelOffers } from "./listedHotel";
 
 export const WEEK = 7;
 
+const CELLS_PER_PAGE = 8192;
 const MAX_UINT32 = 2 ** 32 - 1;
 
-/** `column`, or a copy with room to spare if it is shorter than `length`. */
-function fitting<Column extends Uint8Array | Uint32Array | Float64Array>(
-  column: Column,
-  length: number
-): Column {
-  if (length <= column.length) return column;
-  const larger = new (column.constructor as new (length: number) => Column)(
-    Math.ceil(length * 1.25)
-  );
-  larger.set(column);
-  return larger;
-}
+/** Cells, each one night of one offer. Pages let a week grow without being copied. */
+class Page implements NightColumns {
+  rate: Uint32Array | Float64Array;
+  readonly roomsLeft: Uint8Array;
+  readonly maxAdults: Uint8Array;
+  usedCells = 0;
 
-/**
- * Seven nights of the hotels that have been read for them. A hotel has one block of cells, seven
- * to an offer, and a city's blocks lie side by side, so that a search walks memory in order.
- */
-export class Week implements NightColumns {
-  rate: Uint32Array | Float64Array = new Uint32Array();
-  roomsLeft = new Uint8Array();
-  maxAdults = new Uint8Array();
-  private usedCells = 0;
-
-  // The blocks, by their hotel's `place`.
-  private starts = new Uint32Array();
-  private lengths = new Uint32Array();
-  private readings = new Float64Array();
-
-  /** `firstNight` is a day number. */
-  constructor(readonly firstNight: number) {}
+  constructor(readonly cells: number) {
+    this.rate = new Uint32Array(cells);
+    this.roomsLeft = new Uint8Array(cells);
+    this.maxAdults = new Uint8Array(cells);
+  }
 
   get bytes() {
-    const { rate, roomsLeft, maxAdults, starts, lengths, readings } = this;
-    const columns = [rate, roomsLeft, maxAdults, starts, lengths, readings];
-    return columns.reduce((bytes, column) => bytes + column.byteLength, 1);
-  }
-
-  has({ place, reading }: HotelOffers): boolean {
-    return this.readings[place] === reading;
-  }
-
-  firstCell({ place }: HotelOffers, offerIndex: number): number {
-    return this.starts[place]! + offerIndex * WEEK;
-  }
-
-  /** Gives the hotel a block of unpriced nights: its old one, if that still fits. */
-  clearBlock({ place, reading, keys }: HotelOffers) {
-    const length = keys.length * WEEK;
-    if (this.lengths[place] !== length) this.allocate(place, length);
-    this.rate.fill(0, this.starts[place], this.starts[place]! + length);
-    this.readings[place] = reading;
+    return this.rate.byteLength + this.roomsLeft.byteLength + this.maxAdults.byteLength;
   }
 
   setNight(cell: number, rate: MinorUnits, roomsLeft: number, maxAdults: number) {
@@ -69,17 +34,72 @@ export class Week implements NightColumns {
     this.roomsLeft[cell] = Math.min(roomsLeft, MAX_ROOMS);
     this.maxAdults[cell] = maxAdults;
   }
+}
+
+/** `column`, or a copy with room to spare if it has no such index. */
+function reaching(column: Uint32Array, index: number) {
+  if (index < column.length) return column;
+  const longer = new Uint32Array(2 * index + 1);
+  longer.set(column);
+  return longer;
+}
+
+/**
+ * Seven nights of the hotels that have been read for them. A hotel has one block of cells, seven
+ * to an offer, and a city's blocks lie side by side, so that a search walks memory in order.
+ */
+export class Week {
+  private readonly pages: Page[] = [];
+
+  // The blocks, by their hotel's `place`.
+  private pageNumbers: Uint32Array = new Uint32Array();
+  private starts: Uint32Array = new Uint32Array();
+  private lengths: Uint32Array = new Uint32Array();
+  private readings: Uint32Array = new Uint32Array();
+
+  /** `firstNight` is a day number. */
+  constructor(readonly firstNight: number) {}
+
+  get bytes() {
+    return this.pages.reduce((bytes, page) => bytes + page.bytes, 4 * this.starts.byteLength);
+  }
+
+  has({ place, reading }: HotelOffers): boolean {
+    return this.readings[place] === reading;
+  }
+
+  pageOf({ place }: HotelOffers): Page {
+    return this.pages[this.pageNumbers[place]!]!;
+  }
+
+  startOf({ place }: HotelOffers): number {
+    return this.starts[place]!;
+  }
+
+  /** Gives the hotel a block of unpriced nights: its old one, if that still fits. */
+  clearBlock(hotel: HotelOffers) {
+    const length = hotel.keys.length * WEEK;
+    if (!this.readings[hotel.place] || this.lengths[hotel.place] !== length) {
+      this.allocate(hotel.place, length);
+    }
+    const start = this.startOf(hotel);
+    this.pageOf(hotel).rate.fill(0, start, start + length);
+    this.readings[hotel.place] = hotel.reading;
+  }
 
   private allocate(place: number, length: number) {
-    this.starts = fitting(this.starts, place + 1);
-    this.lengths = fitting(this.lengths, place + 1);
-    this.readings = fitting(this.readings, place + 1);
-    this.starts[place] = this.usedCells;
-    this.lengths[place] = length;
+    let page = this.pages.at(-1);
+    if (!page || page.usedCells + length > page.cells) {
+      this.pages.push((page = new Page(Math.max(length, CELLS_PER_PAGE))));
+    }
+    this.pageNumbers = reaching(this.pageNumbers, place);
+    this.starts = reaching(this.starts, place);
+    this.lengths = reaching(this.lengths, place);
+    this.readings = reaching(this.readings, place);
 
-    this.usedCells += length;
-    this.rate = fitting(this.rate, this.usedCells);
-    this.roomsLeft = fitting(this.roomsLeft, this.usedCells);
-    this.maxAdults = fitting(this.maxAdults, this.usedCells);
+    this.pageNumbers[place] = this.pages.length - 1;
+    this.starts[place] = page.usedCells;
+    this.lengths[place] = length;
+    page.usedCells += length;
   }
 }
