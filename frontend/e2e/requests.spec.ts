@@ -69,11 +69,10 @@ test("two colleagues take a request from logging to closing and reopening", asyn
   await button(page, "Create request").click();
   await expect(text(page, "Assigned to Ana Agent")).toBeVisible();
 
-  await signIn(otherPage, agent, "/search");
-  await expect(otherPage.getByLabel("Requests, 1 new")).toBeVisible();
-  await otherPage.goto("/requests/notices");
+  await signIn(otherPage, agent, "/requests?view=overdue");
+  await button(otherPage, "Notices, 1 unread").click();
   await button(otherPage, /Ada Admin assigned you a request/).click();
-  await expect(otherPage.getByLabel("Requests, 1 new")).toBeHidden();
+  await expect.poll(() => agent.api.get("/notices/count")).toEqual({ unread: 0 });
   await otherPage.getByRole("textbox", { name: "Comment" }).fill("Three options sent.");
   await button(otherPage, "Send").click();
   await choose(otherPage, "Status", "Waiting on client");
