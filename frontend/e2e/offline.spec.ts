@@ -3,12 +3,12 @@ import { book, offersAt, sampleStay } from "./support/supply";
 import { test as base, expect, expectAccessible, signIn } from "./support/test";
 
 const test = base.extend({
-  proxy: async ({ server }, use) => {
-    const proxy = await startFaultyProxy(server);
-    await use(proxy);
-    proxy.stop();
+  line: async ({ server }, use) => {
+    const line = await startFaultyProxy(server);
+    await use(line);
+    line.stop();
   },
-  baseURL: ({ proxy }, use) => use(proxy.url),
+  baseURL: ({ line }, use) => use(line.url),
 });
 
 const CONFIRM = /^POST \/api\/reservations$/;
@@ -56,37 +56,37 @@ test.describe("Confirm books once @once", () => {
     await page.getByLabel("Lead guest").fill("Greta Guest");
   });
 
-  test("when its reply is lost and the user retries", async ({ page, proxy, agent }) => {
-    proxy.dropReply(CONFIRM);
+  test("when its reply is lost and the user retries", async ({ page, line, agent }) => {
+    line.dropReply(CONFIRM);
     await button(page, "Confirm").click();
     await expect(banner(page)).toBeVisible();
-    proxy.reconnect();
+    line.reconnect();
     await button(page, "Confirm").click();
 
     await expect(page).toHaveURL(/\/reservations\/[\w-]+$/);
     expect(await booked(agent)).toHaveLength(1);
   });
 
-  test("when its reply is lost and the app restarts", async ({ page, proxy, agent }) => {
-    proxy.dropReply(CONFIRM);
+  test("when its reply is lost and the app restarts", async ({ page, line, agent }) => {
+    line.dropReply(CONFIRM);
     await button(page, "Confirm").click();
     await expect(banner(page)).toBeVisible();
     page.on("dialog", (leaving) => leaving.accept());
     await page.goto("about:blank");
-    proxy.reconnect();
+    line.reconnect();
     await page.goto("/");
 
     await expect(text(page, "Your reservation went through")).toBeVisible();
     await expectAccessible(page);
-    expect([(await booked(agent)).length, proxy.count(CONFIRM)]).toEqual([1, 1]);
+    expect([(await booked(agent)).length, line.count(CONFIRM)]).toEqual([1, 1]);
   });
 
   test("when it is given up, retried, and then arrives after all", async ({
     page,
-    proxy,
+    line,
     agent,
   }) => {
-    const delayed = proxy.delay(CONFIRM);
+    const delayed = line.delay(CONFIRM);
     await button(page, "Confirm").click();
     await delayed.arrival;
     await page.clock.fastForward("15");
@@ -94,12 +94,12 @@ test.describe("Confirm books once @once", () => {
     await expect(page).toHaveURL(/\/reservations\/[\w-]+$/);
 
     delayed.release();
-    await expect.poll(() => proxy.count(CONFIRM)).toBe(2);
+    await expect.poll(() => line.count(CONFIRM)).toBe(2);
     expect(await booked(agent)).toHaveLength(1);
   });
 });
 
-test("queued comments outlive a reload and a lost reply @once", async ({ page, proxy, agent }) => {
+test("queued comments outlive a reload and a lost reply @once", async ({ page, line, agent }) => {
   const client = { clientName: "Acme", clientContact: "acme@sample.test" };
   const request = { ...client, subject: "A cot", description: "", priority: "normal" };
   const path = `/requests/${(await agent.api.post("/requests", request)).id}`;
@@ -107,7 +107,7 @@ test("queued comments outlive a reload and a lost reply @once", async ({ page, p
   await signIn(page, agent, path);
   await expect(text(page, "A cot")).toBeVisible();
 
-  proxy.disconnect();
+  line.disconnect();
   for (const [index, body] of ["First", "Second"].entries()) {
     await page.getByRole("textbox", { name: "Comment" }).fill(body);
     await button(page, "Send").click();
@@ -116,13 +116,13 @@ test("queued comments outlive a reload and a lost reply @once", async ({ page, p
   await page.reload();
   await expect(button(page, "Retry")).toBeVisible();
 
-  proxy.dropReply(COMMENT);
-  proxy.reconnect();
-  await expect.poll(() => proxy.count(COMMENT)).toBe(1);
+  line.dropReply(COMMENT);
+  line.reconnect();
+  await expect.poll(() => line.count(COMMENT)).toBe(1);
   await expect(banner(page)).toBeVisible();
-  proxy.reconnect();
+  line.reconnect();
 
-  await expect.poll(() => proxy.count(COMMENT)).toBe(3);
+  await expect.poll(() => line.count(COMMENT)).toBe(3);
   const { comments } = await agent.api.get(path);
   expect(comments.map(({ body }) => body)).toEqual(["First", "Second"]);
   await expect(page.getByText(/^(First|Second)$/)).toHaveText(["First", "Second"]);
