@@ -37,3 +37,7 @@ const TURNED_AWAY_UNREAD: RefusalCode[] = [
 /** The server weighed this very request and said no. After anything else, it may have been done. */
 export const isDefinite = (error: unknown): error is Refusal =>
   error instanceof Refusal && error.status < 500 && !TURNED_AWAY_UNREAD.includes(error.code);
+
+/** What is wrong with each field, if the input was refused. */
+export const fieldFaults = (error: ApiError) =>
+  (error instanceof Refusal && error.details.fields) || {};

@@ -1,12 +1,12 @@
 import { get, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
-import type { ApiError } from "@/api/errors";
+import { fieldFaults, type ApiError } from "@/api/errors";
 
 /** Puts a refusal's faults under their fields. False if none fits, and it needs showing elsewhere. */
 export function showFieldErrors<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, "getValues" | "setError">,
   error: ApiError
 ): boolean {
-  const faults = Object.entries(("details" in error && error.details.fields) || {}).filter(
+  const faults = Object.entries(fieldFaults(error)).filter(
     ([field]) => get(form.getValues(), field) !== undefined
   );
   faults.forEach(([field, message], index) =>

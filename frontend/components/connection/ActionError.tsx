@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { isDefinite, type ApiError } from "@/api/errors";
+import { fieldFaults, isDefinite, type ApiError } from "@/api/errors";
 import { Notice } from "@/components/common/Notice";
 import { useOnline } from "@/hooks/useOnline";
 import { translateMessage } from "@/i18n/i18n";
@@ -15,7 +15,7 @@ export function ActionError({ error, onRetry }: ActionErrorProps) {
   const { t } = useTranslation();
   const online = useOnline();
   if (!error) return null;
-  const faults = isDefinite(error) ? Object.values(error.details.fields ?? {}) : [];
+  const faults = Object.values(fieldFaults(error));
   return (
     <Notice
       tone="danger"

@@ -5,7 +5,7 @@ import { ErrorState } from "@/components/common/ErrorState";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import type { Query } from "@/hooks/useQuery";
 import { translateMessage } from "@/i18n/i18n";
-import { isDefinite } from "@/api/errors";
+import { fieldFaults, isDefinite } from "@/api/errors";
 import { RefreshFailure } from "./RefreshFailure";
 
 interface QueryViewProps<Data> {
@@ -40,7 +40,7 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
   }
   if (!error) return skeleton ?? <SkeletonRows />;
 
-  const faults = isDefinite(error) ? Object.values(error.details.fields ?? {}) : [];
+  const faults = Object.values(fieldFaults(error));
   return (
     <ErrorState
       title={error.code === "not_found" ? t("connection.notFound") : undefined}

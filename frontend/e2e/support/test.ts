@@ -5,12 +5,11 @@ import { createCompany } from "./company";
 import { startServer } from "./server";
 import { addHotel } from "./supply";
 
-/** Chromium logs every refusal and every call made offline, which are ordinary events here. */
+/** Chromium logs every refusal and whatever it could not fetch offline, which are ordinary events. */
 const isOrdinary = (message) =>
-  message.location().url.includes("/api/") &&
-  /^Failed to load resource: (net::ERR_|the server responded with a status of 4)/.test(
-    message.text()
-  );
+  message.text().endsWith("net::ERR_INTERNET_DISCONNECTED") ||
+  (message.location().url.includes("/api/") &&
+    /^Failed to load resource: (net::ERR_|.* status of 4)/.test(message.text()));
 
 function collectErrors(context, errors) {
   context.on("weberror", (event) => errors.push(event.error().stack));
