@@ -44,7 +44,7 @@ async function precompress(folder) {
 }
 
 async function exportWebApp() {
-  announce("Building the web app (about a minute)");
+  announce("Building the web app (a minute or two the first time)");
   const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" };
   run("npx expo export --platform web", {
     cwd: "frontend",

@@ -1,6 +1,9 @@
 import { systemClock } from "#infrastructure/clock";
 import { runCommand } from "./program";
 
+// The database and its backups are for their owner alone, whatever folder they are in.
+process.umask(0o077);
+
 process.exitCode = await runCommand(process.argv.slice(2), {
   env: process.env,
   clock: systemClock,

@@ -30,7 +30,7 @@ function webAppFolder({ settings }: Platform, shell: Shell) {
   const folder = settings.webAppDir ?? BUILT_WEB_APP;
   if (existsSync(join(folder, "index.html"))) return folder;
   if (settings.webAppDir) throw new Error(`WEB_APP_DIR has no index.html: ${folder}`);
-  warn(shell, "The web app is not built, so only the API is served.");
+  warn(shell, "This process has no built web app, and serves only the API.");
   return undefined;
 }
 

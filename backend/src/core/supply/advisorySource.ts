@@ -25,6 +25,8 @@ const advisoryList = z
 
 async function open(source: string, signal: AbortSignal): Promise<AsyncIterable<Uint8Array>> {
   if (!/^https?:\/\//i.test(source)) return createReadStream(source, { signal });
+  // fetch would refuse this too, but with the password in its message, which is logged.
+  if (new URL(source).username) throw new Error("Its address must not hold a user name");
   const response = await fetch(source, { signal, headers: { accept: "application/json" } });
   if (response.ok && response.body) return response.body;
   await response.body?.cancel();

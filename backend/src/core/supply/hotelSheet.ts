@@ -23,7 +23,7 @@ export interface HotelFacts {
   timezone: string;
 }
 
-export const MAX_HOTEL_ROWS = 500_000;
+const MAX_HOTEL_ROWS = 500_000;
 
 export const readHotelCode = textReader(64);
 

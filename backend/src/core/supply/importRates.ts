@@ -53,10 +53,10 @@ async function storedNights(db: Database, offerKey: number, spans: Span[]) {
 /** The nights to write, and those on which more rooms are sold than the sheet grants. */
 function compareNights(spans: Span[], stored: Map<number, StoredNight>, report: LoadReport) {
   const nights: NightTerms[] = [];
-  const oversold: (Span & StoredNight)[] = [];
+  const oversold: { line: number; night: number; granted: number; sold: number }[] = [];
   let night = 0;
   for (const span of spans.sort((a, b) => a.from - b.from)) {
-    const { rate, granted } = span;
+    const { line, rate, granted } = span;
     for (night = Math.max(night, span.from); night <= span.to; night++) {
       const before = stored.get(night);
       const maxAdults = span.maxAdults ?? before?.maxAdults ?? MAX_ADULTS;
@@ -69,7 +69,8 @@ function compareNights(spans: Span[], stored: Map<number, StoredNight>, report: 
 
       report[isSame ? "unchanged" : before ? "changed" : "added"]++;
       if (!isSame) nights.push({ night, rate, granted, maxAdults, freeCancelDays });
-      if (before && before.sold > granted) oversold.push({ ...span, ...before, granted });
+      if (before && before.sold > granted)
+        oversold.push({ line, night, granted, sold: before.sold });
     }
   }
   return { nights, oversold };

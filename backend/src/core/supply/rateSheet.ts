@@ -31,7 +31,7 @@ export interface RateOptions extends LoadOptions {
 
 export const MAX_DAYS_AHEAD = 5 * 366;
 export const MAX_DAYS_BACK = 2 * 366;
-export const MAX_NIGHTS_PER_FILE = 50_000_000;
+const MAX_NIGHTS_PER_FILE = 50_000_000;
 const MAX_ALLOTMENT = 1_000_000;
 
 function spanReader(dates: Notation<DateOrder>, numbers: Notation<DecimalMark>, today: number) {

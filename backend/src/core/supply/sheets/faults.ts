@@ -6,16 +6,15 @@ export interface Place {
   value?: Cell;
 }
 
-export const MAX_FAULTS = 50;
+const MAX_FAULTS = 50;
 
 /** Thrown by a cell's reader, which knows what is wrong but not where. */
 export class CellFault extends Error {}
 
 export function describePlace({ line, column, value }: Place) {
-  const quoted = value ? JSON.stringify(String(value).slice(0, 60)) : value;
-  return [`Line ${line}`, column && `column ${column}`, quoted === "" ? undefined : quoted]
-    .filter((part) => part !== undefined)
-    .join(", ");
+  const text = String(value ?? "").slice(0, 60);
+  const parts = [`Line ${line}`, column && `column ${column}`, text && JSON.stringify(text)];
+  return parts.filter(Boolean).join(", ");
 }
 
 /** Gathers a file's faults, so that one run reports them together. */

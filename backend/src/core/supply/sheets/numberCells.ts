@@ -50,7 +50,7 @@ export const wholeNumberReader =
   };
 
 /** Leaves room for the longest stay, the most rooms and a markup within exact arithmetic. */
-export const MAX_RATE: MinorUnits = 1e12;
+const MAX_RATE: MinorUnits = 1e12;
 
 /** Reads prices in one currency. A cell may carry that currency's code or symbol, and no other. */
 export function rateReader(
