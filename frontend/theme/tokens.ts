@@ -45,6 +45,7 @@ export const typography = {
   title: { fontFamily: font.heavy, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
   heading: { fontFamily: font.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   subheading: { fontFamily: font.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  price: { fontFamily: font.bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
   body: { fontFamily: font.regular, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: font.semibold, fontSize: 15, lineHeight: 22 },
   small: { fontFamily: font.regular, fontSize: 13, lineHeight: 18 },

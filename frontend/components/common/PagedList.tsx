@@ -18,7 +18,7 @@ interface Pages<Item> {
   refreshing: boolean;
 }
 
-interface PagedListProps<Item, Sort> {
+export interface PagedListProps<Item, Sort> {
   label: string;
   query: Pages<Item>;
   /** The inside of an item's card. */

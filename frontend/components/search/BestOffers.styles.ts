@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { space } from "@/theme/tokens";
+
+const NARROWEST_CARD = 150;
+
+export const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: NARROWEST_CARD, gap: space.xs, padding: space.md },
+  figures: { rowGap: 0 },
+});

@@ -1,0 +1,26 @@
+import type { Hotel } from "@staydesk/domain/catalog/schemas";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/common/Card";
+import { Row } from "@/components/common/Flex";
+import { Pill } from "@/components/common/Pill";
+import { Stars } from "@/components/common/Stars";
+import { Text } from "@/components/common/Text";
+import { AdvisoryNotice } from "./Advisory";
+import { placeText } from "./stayText";
+
+export function HotelFacts({ hotel }: { hotel: Hotel }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
+      <Text selectable>{[hotel.address, placeText(hotel)].filter(Boolean).join("\n")}</Text>
+      {hotel.amenities.length > 0 && (
+        <Row wrap gap="xs" role="group" aria-label={t("search.compare.amenities")}>
+          {[...new Set(hotel.amenities)].map((amenity) => (
+            <Pill key={amenity} label={amenity} />
+          ))}
+        </Row>
+      )}
+      {hotel.advisory && <AdvisoryNotice advisory={hotel.advisory} />}
+    </Card>
+  );
+}

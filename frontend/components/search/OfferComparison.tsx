@@ -1,0 +1,92 @@
+import { compareOffers } from "@staydesk/domain/catalog/comparison";
+import type { Hotel, Offer } from "@staydesk/domain/catalog/schemas";
+import { dayIn } from "@staydesk/domain/common/dates";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Column, Row } from "@/components/common/Flex";
+import { Text } from "@/components/common/Text";
+import { useIsWide } from "@/hooks/useIsWide";
+import { width } from "@/theme/tokens";
+import { BestOffers } from "./BestOffers";
+import { HotelFacts } from "./HotelFacts";
+import { NoAvailability } from "./NoAvailability";
+import { NO_OFFER_FILTER, OfferFilters, type OfferFilter } from "./OfferFilters";
+import { OfferList } from "./OfferList";
+import { SupplierCharts } from "./SupplierCharts";
+
+interface OfferComparisonProps {
+  hotel: Hotel;
+  offers: Offer[];
+  filter: OfferFilter;
+  onFilter: (changes: OfferFilter) => void;
+  onPick: (offer: Offer) => void;
+  onChangeStay: () => void;
+  extra?: (offer: Offer) => ReactNode;
+}
+
+/** A hotel's offers. The marks and the chart follow the filters, as the price in Results does. */
+export function OfferComparison(props: OfferComparisonProps) {
+  const { hotel, filter, onFilter, onPick, onChangeStay, extra } = props;
+  const { t } = useTranslation();
+  const desk = useIsWide(width.desk);
+  const today = dayIn(hotel.timezone, new Date().toISOString());
+  const offers = props.offers.filter(
+    ({ refundable, board }) =>
+      (refundable || !filter.refundable) && board === (filter.board ?? board)
+  );
+  const groups = compareOffers(offers, today);
+  const [leading] = groups;
+
+  const filters = props.offers.length > 0 && (
+    <Row wrap justify="space-between">
+      <Text variant="subheading" level={2}>
+        {t("search.offers.count", { count: offers.length })}
+      </Text>
+      <Row wrap>
+        <OfferFilters filter={filter} onChange={onFilter} />
+      </Row>
+    </Row>
+  );
+
+  const best = leading && offers.length > 1 && (
+    <BestOffers group={leading} oneOfSeveral={groups.length > 1} onPick={onPick} />
+  );
+  const charts = leading && <SupplierCharts groups={groups} />;
+  const table = (
+    <Column gap="md">
+      {filters}
+      {leading ? (
+        <OfferList offers={offers} today={today} onPick={onPick} extra={extra} />
+      ) : (
+        <NoAvailability
+          onClearFilters={props.offers.length > 0 ? () => onFilter(NO_OFFER_FILTER) : undefined}
+          message={t("search.unavailable.offers")}
+          action={{ label: t("search.compare.changeStay"), onPress: onChangeStay }}
+        />
+      )}
+    </Column>
+  );
+
+  if (desk) {
+    return (
+      <>
+        <Row gap="lg" align="flex-start">
+          <Column fill gap="lg">
+            <HotelFacts hotel={hotel} />
+            {best}
+          </Column>
+          {charts && <Column fill>{charts}</Column>}
+        </Row>
+        {table}
+      </>
+    );
+  }
+  return (
+    <>
+      {best}
+      {charts}
+      {table}
+      <HotelFacts hotel={hotel} />
+    </>
+  );
+}

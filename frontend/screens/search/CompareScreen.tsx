@@ -1,0 +1,54 @@
+import { getOffers } from "@staydesk/domain/catalog/endpoints";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/common/Button";
+import { QueryView } from "@/components/connection/QueryView";
+import { Screen } from "@/components/layout/Screen";
+import { OfferComparison } from "@/components/search/OfferComparison";
+import { StayDialog } from "@/components/search/StayDialog";
+import { stayText } from "@/components/search/stayText";
+import { useQuery } from "@/hooks/useQuery";
+import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
+
+export function CompareScreen() {
+  const { t } = useTranslation();
+  const { hotelId, requestId, refundable, board, ...stay } = useParams("Compare");
+  const setParams = useSetParams("Compare");
+  const query = useQuery(getOffers, { params: { id: hotelId }, query: stay });
+  const [changingStay, setChangingStay] = useState(false);
+
+  return (
+    <Screen
+      title={query.data?.hotel.name ?? t("search.compare.title")}
+      subtitle={stayText(stay)}
+      pull={query}
+      actions={
+        <Button
+          size="sm"
+          icon="create-outline"
+          label={t("common.edit")}
+          aria-label={t("search.compare.changeStay")}
+          onPress={() => setChangingStay(true)}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {({ hotel, offers }) => (
+          <OfferComparison
+            hotel={hotel}
+            offers={offers}
+            filter={{ refundable, board }}
+            onFilter={setParams}
+            onChangeStay={() => setChangingStay(true)}
+            onPick={({ id }) =>
+              openScreen("NewReservation", { hotelId, offerId: id, ...stay, requestId })
+            }
+          />
+        )}
+      </QueryView>
+      {changingStay && (
+        <StayDialog stay={stay} onChange={setParams} onClose={() => setChangingStay(false)} />
+      )}
+    </Screen>
+  );
+}
