@@ -15,6 +15,8 @@ export interface TableColumn<Item, Sort = never> {
   /** Its share of the room, 1 by default, unless it has a fixed `width`. */
   flex?: number;
   width?: number;
+  /** As wide as its content, for the last of two columns. */
+  fit?: boolean;
   /** For money and counts. */
   right?: boolean;
   /** Makes its header a button that asks for this order. */
@@ -35,16 +37,24 @@ interface TableProps<Item, Sort> extends TableLayout<Item, Sort> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   onPress?: (item: Item) => void;
+  /** Rows hold buttons, which keyboards and screen readers then reach in place of the row. */
+  hasControls?: boolean;
 }
 
 /** A bordered table that shows all its rows. A long list is a `PagedList`. */
 export function Table<Item, Sort = never>(props: TableProps<Item, Sort>) {
-  const { label, items, keyOf, onPress, ...layout } = props;
+  const { label, items, keyOf, onPress, hasControls, ...layout } = props;
   return (
     <View role="table" aria-label={label} style={useStyles().table}>
       <TableHeader {...layout} />
       {items.map((item) => (
-        <TableRow key={keyOf(item)} item={item} columns={layout.columns} onPress={onPress} />
+        <TableRow
+          key={keyOf(item)}
+          item={item}
+          columns={layout.columns}
+          onPress={onPress}
+          hasControls={hasControls}
+        />
       ))}
     </View>
   );
@@ -55,7 +65,7 @@ function useShown<Item, Sort>(columns: TableColumn<Item, Sort>[]) {
 }
 
 const cellBox = (column: Omit<TableColumn<never, unknown>, "cell">): ViewStyle => ({
-  ...(column.width ? { width: column.width } : { flex: column.flex ?? 1 }),
+  ...(column.width ? { width: column.width } : !column.fit && { flex: column.flex ?? 1 }),
   alignItems: column.right ? "flex-end" : "flex-start",
 });
 
@@ -108,9 +118,11 @@ interface TableRowProps<Item, Sort> {
   item: Item;
   columns: TableColumn<Item, Sort>[];
   onPress?: (item: Item) => void;
+  hasControls?: boolean;
 }
 
-export function TableRow<Item, Sort>({ item, columns, onPress }: TableRowProps<Item, Sort>) {
+export function TableRow<Item, Sort>(props: TableRowProps<Item, Sort>) {
+  const { item, columns, onPress, hasControls } = props;
   const styles = useStyles();
   const cells = useShown(columns).map((column) => {
     const content = column.cell(item);
@@ -128,7 +140,12 @@ export function TableRow<Item, Sort>({ item, columns, onPress }: TableRowProps<I
   });
   const style = [styles.row, styles.body];
   return onPress ? (
-    <Touchable role="row" onPress={() => onPress(item)} style={style}>
+    <Touchable
+      role="row"
+      {...(hasControls && { accessible: false, tabIndex: -1 })}
+      onPress={() => onPress(item)}
+      style={style}
+    >
       {cells}
     </Touchable>
   ) : (

@@ -4,9 +4,15 @@ import { Notice } from "@/components/common/Notice";
 import { Pill } from "@/components/common/Pill";
 
 function riskOf(score: number) {
-  if (score < 2.5) return { level: "low", tone: "neutral", icon: "shield-checkmark-outline" } as const;
-  if (score < 3.5) return { level: "medium", tone: "warning", icon: "shield-half-outline" } as const;
-  return { level: score < 4.5 ? "high" : "extreme", tone: "danger", icon: "warning-outline" } as const;
+  if (score < 2.5)
+    return { level: "low", tone: "neutral", icon: "shield-checkmark-outline" } as const;
+  if (score < 3.5)
+    return { level: "medium", tone: "warning", icon: "shield-half-outline" } as const;
+  return {
+    level: score < 4.5 ? "high" : "extreme",
+    tone: "danger",
+    icon: "warning-outline",
+  } as const;
 }
 
 function useRisk({ score }: Advisory) {

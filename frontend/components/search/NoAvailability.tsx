@@ -16,7 +16,9 @@ export function NoAvailability({ onClearFilters, message, action }: NoAvailabili
       icon="calendar-outline"
       title={t("search.unavailable.title")}
       message={onClearFilters ? t("search.unavailable.filtered") : message}
-      action={onClearFilters ? { label: t("search.filters.clear"), onPress: onClearFilters } : action}
+      action={
+        onClearFilters ? { label: t("search.filters.clear"), onPress: onClearFilters } : action
+      }
     />
   );
 }

@@ -1,12 +1,12 @@
 import { compareOffers } from "@staydesk/domain/catalog/comparison";
 import type { Hotel, Offer } from "@staydesk/domain/catalog/schemas";
-import { dayIn } from "@staydesk/domain/common/dates";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
+import { todayIn } from "@/utils/dates";
 import { BestOffers } from "./BestOffers";
 import { HotelFacts } from "./HotelFacts";
 import { NoAvailability } from "./NoAvailability";
@@ -29,7 +29,7 @@ export function OfferComparison(props: OfferComparisonProps) {
   const { hotel, filter, onFilter, onPick, onChangeStay, extra } = props;
   const { t } = useTranslation();
   const desk = useIsWide(width.desk);
-  const today = dayIn(hotel.timezone, new Date().toISOString());
+  const today = todayIn(hotel.timezone);
   const offers = props.offers.filter(
     ({ refundable, board }) =>
       (refundable || !filter.refundable) && board === (filter.board ?? board)

@@ -29,7 +29,13 @@ interface OfferListProps {
 type Columns = TableColumn<OfferRow, OfferOrder["sort"]>[];
 
 /** A sortable table of offers: a column for each term on a desk, and two columns anywhere else. */
-export function OfferList({ offers, onPick, today = deviceToday(), extra, compact }: OfferListProps) {
+export function OfferList({
+  offers,
+  onPick,
+  today = deviceToday(),
+  extra,
+  compact,
+}: OfferListProps) {
   const { t } = useTranslation();
   const desk = useIsWide(width.desk) && !compact;
   const [order, setOrder] = useState<OfferOrder>({ sort: "total", descending: false });

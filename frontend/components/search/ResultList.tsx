@@ -15,8 +15,10 @@ import { placeText } from "./stayText";
 
 export type ResultSort = (typeof resultSorts)[number];
 
-interface ResultListProps
-  extends Omit<PagedListProps<HotelResult, ResultSort>, "label" | "card" | "table"> {
+interface ResultListProps extends Omit<
+  PagedListProps<HotelResult, ResultSort>,
+  "label" | "card" | "table"
+> {
   stay: Stay;
   sort: ResultSort;
   onSort: (sort: ResultSort) => void;

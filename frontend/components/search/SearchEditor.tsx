@@ -18,7 +18,11 @@ export function SearchEditor({ search, onSearch, onClose }: SearchEditorProps) {
   const form = useSearchForm(search, onSearch);
   if (useIsWide()) return <SearchCard form={form} onCancel={onClose} />;
   return (
-    <Dialog title={t("search.results.edit")} onClose={onClose} actions={<SearchButton form={form} />}>
+    <Dialog
+      title={t("search.results.edit")}
+      onClose={onClose}
+      actions={<SearchButton form={form} />}
+    >
       <SearchForm form={form} />
     </Dialog>
   );

@@ -46,7 +46,8 @@ export function useSearchForm(initial: Search, onSearch: (search: Search) => voi
 
   return {
     values,
-    destinationError: submitted || values.destination.trim() ? destinationFault?.message : undefined,
+    destinationError:
+      submitted || values.destination.trim() ? destinationFault?.message : undefined,
     suggesting,
     canSubmit,
     change,

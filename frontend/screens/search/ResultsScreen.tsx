@@ -57,7 +57,9 @@ export function ResultsScreen() {
         />
       }
     >
-      {editing && <SearchEditor search={query} onSearch={refine} onClose={() => setEditing(false)} />}
+      {editing && (
+        <SearchEditor search={query} onSearch={refine} onClose={() => setEditing(false)} />
+      )}
       <ResultList
         ref={list}
         query={results}
