@@ -1,4 +1,5 @@
 import { AmendReservationScreen } from "@/screens/reservations/AmendReservationScreen";
+import { RebookScreen } from "@/screens/reservations/RebookScreen";
 import { ReservationScreen } from "@/screens/reservations/ReservationScreen";
 import { ReservationsScreen } from "@/screens/reservations/ReservationsScreen";
 import { StatementScreen } from "@/screens/workflow/StatementScreen";
@@ -9,4 +10,5 @@ export const reservationsStack: StackScreens<"ReservationsTab"> = {
   Statement: StatementScreen,
   Reservation: ReservationScreen,
   AmendReservation: AmendReservationScreen,
+  Rebook: RebookScreen,
 };

@@ -1,0 +1,91 @@
+import { createRequest } from "@staydesk/domain/requests/endpoints";
+import { createReservation } from "@staydesk/domain/reservations/endpoints";
+import { screen } from "@testing-library/react-native";
+import { renderApp, setOnline } from "../../support/renderApp";
+import { sampleRequest } from "../../support/standIn/requests";
+import { createStandIn } from "../../support/standIn/standIn";
+import { hotels, inDays, offers, people } from "../../support/standIn/world";
+import { button, expectText, press, type } from "../../support/steps";
+
+async function openForm({ server = createStandIn(), ...params } = {}) {
+  const stay = { checkIn: inDays(30), checkOut: inDays(33), rooms: 1, adults: 2 };
+  const query = new URLSearchParams({ ...stay, ...params });
+  await renderApp({
+    server,
+    url: `/search/hotels/${hotels.grand.id}/offers/${offers.flexible.id}?${query}`,
+  });
+  await screen.findByRole("button", { name: "Confirm" });
+  return { server, world: server.world };
+}
+
+test("each room needs a lead guest, and a further guest left blank is left out", async () => {
+  const { server, world } = await openForm({ rooms: 2 });
+  await type("Lead guest, room 1", "Greta Guest");
+  await press("Confirm");
+  await expectText("Enter the guest's name");
+  expect(server.callsTo(createReservation)).toEqual([]);
+
+  await type("Lead guest, room 2", "Hugo Guest");
+  await press("Add a guest to room 1");
+  await type("Guest 2, room 1", "Ida Guest");
+  await press("Add a guest to room 2");
+  await press("Confirm");
+
+  await expectText(world.reservations[0].number);
+  expect(world.reservations[0].guests).toEqual([
+    { roomIndex: 0, fullName: "Greta Guest", isLead: true },
+    { roomIndex: 0, fullName: "Ida Guest", isLead: false },
+    { roomIndex: 1, fullName: "Hugo Guest", isLead: true },
+  ]);
+});
+
+test("a changed price is not booked until it is accepted, and a hold stays a hold", async () => {
+  const { world } = await openForm({ sellingPrice: "420.00" });
+  await type("Lead guest", "Greta Guest");
+  world.offers[0].rate = 13000;
+  await press("Hold");
+  await expectText("EUR 30.00 more");
+  await expectText("The quoted selling price stays EUR 420.00.");
+
+  await press("Not now");
+  await press("Hold");
+  await expectText("Price changed");
+  expect(world.reservations).toEqual([]);
+
+  await press("Accept new price");
+  expect(world.reservations).toMatchObject([
+    { status: "pending", totalPrice: "390.00", sellingPrice: "420.00" },
+  ]);
+});
+
+test("a sold-out offer leads to the others, with the guests kept", async () => {
+  const { world } = await openForm();
+  await type("Lead guest", "Greta Guest");
+  world.offers[0].allotment = 0;
+  await press("Confirm");
+  await expectText("No longer available");
+
+  await press("See other offers");
+  await press(/^Select Beta Rooms/);
+  expect(await screen.findByLabelText("Lead guest")).toHaveDisplayValue("Greta Guest");
+  expect(screen.queryByRole("button", { name: "Hold" })).toBeNull();
+  await press("Confirm");
+  expect(world.reservations).toMatchObject([{ supplier: "Beta Rooms", leadGuest: "Greta Guest" }]);
+});
+
+test("from a request, the client is the lead guest and the reservation is linked", async () => {
+  const server = createStandIn();
+  const request = await server.as(people.agent)(createRequest, { body: sampleRequest() });
+  await openForm({ server, requestId: request.id });
+  await press("Confirm");
+  expect(server.world.reservations).toMatchObject([
+    { leadGuest: request.clientName, requestId: request.id },
+  ]);
+});
+
+test("Confirm is disabled offline, with the reason", async () => {
+  await openForm();
+  await setOnline(false);
+  expect(button("Confirm")).toBeDisabled();
+  await expectText("This needs a connection");
+});
