@@ -55,7 +55,12 @@ test("a reservation's owner hears of a colleague's change", async () => {
   const { id, number } = await reserve(agent, offer);
   await colleague.patch(`/reservations/${id}`, { version: 1, notes: "Late arrival" });
   expect(await noticesOf(agent)).toMatchObject([
-    { kind: "reservationChanged", subjectType: "reservation", reference: number, title: hotel.name },
+    {
+      kind: "reservationChanged",
+      subjectType: "reservation",
+      reference: number,
+      title: hotel.name,
+    },
   ]);
 });
 

@@ -14,7 +14,13 @@ import {
 
 /** Everything that the requests' routes will tell a user, as one text. */
 async function allSeenBy(user, ...paths) {
-  const lists = ["/requests", "/requests/counts", "/requests/clients", "/notices", "/notices/count"];
+  const lists = [
+    "/requests",
+    "/requests/counts",
+    "/requests/clients",
+    "/notices",
+    "/notices/count",
+  ];
   const replies = await Promise.all([...lists, ...paths].map((path) => user.get(path)));
   return JSON.stringify(replies.map(({ body }) => body));
 }
@@ -35,7 +41,8 @@ describe("a private request", () => {
       expect((await outsider.post(`${path}/comments`, comment)).status).toBe(404);
     }
     await changeRequest(agent, request, { assigneeId: colleague.id });
-    for (const user of [admin, agent, colleague]) expect(await subjectsListed(user)).toHaveLength(1);
+    for (const user of [admin, agent, colleague])
+      expect(await subjectsListed(user)).toHaveLength(1);
   });
 
   test("takes its notices with it when its assignee passes it on", async () => {
