@@ -7,6 +7,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { ToastHost } from "@/components/common/Toast";
 import { ConnectionBanner } from "@/components/connection/ConnectionBanner";
 import { useSession } from "@/hooks/useSession";
+import { TwoStepGate } from "@/screens/account/TwoStepGate";
 import { isBrowser } from "@/services/platform";
 import { useTheme } from "@/theme/useTheme";
 import { forgetPlace, landingFor, mailedScreens, rememberPlace } from "./arrival";
@@ -54,7 +55,7 @@ function Visit({ userId, atLaunch }: { userId: string | undefined; atLaunch: boo
   const styles = useStyles();
   const signedIn = userId !== undefined;
   const [initialState] = useState(() => (atLaunch ? undefined : landingState(userId)));
-  const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
+  const linking = useMemo(() => linkingFor(signedIn, atLaunch), [signedIn, atLaunch]);
   const colours = useMemo(() => navigationTheme(theme), [theme]);
   const noteWhere = () => rememberPlace(placeIn(navigationRef.getRootState()), userId);
 
@@ -72,7 +73,15 @@ function Visit({ userId, atLaunch }: { userId: string | undefined; atLaunch: boo
       }}
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>
-        {signedIn && <Root.Screen name="Home" component={HomeTabs} />}
+        {signedIn && (
+          <Root.Screen name="Home">
+            {() => (
+              <TwoStepGate>
+                <HomeTabs />
+              </TwoStepGate>
+            )}
+          </Root.Screen>
+        )}
         <Root.Screen name="Auth">
           {() => (
             <SafeAreaView style={styles.page}>

@@ -5,8 +5,13 @@ import { admit } from "./arrival";
 import { pathTo, placeAt, placeIn, stateAt } from "./links";
 import { navigationRef } from "./navigate";
 
-export const linkingFor = (signedIn: boolean): LinkingOptions<ParamListBase> => ({
+export const linkingFor = (
+  signedIn: boolean,
+  atLaunch: boolean
+): LinkingOptions<ParamListBase> => ({
   prefixes: isBrowser ? [] : ["staydesk://", createURL("/")],
+  // A phone reports the link that launched the app for as long as it runs.
+  ...(!atLaunch && { getInitialURL: () => null }),
   getStateFromPath(path) {
     const place = placeAt(isBrowser ? path + location.hash : path);
     // A phone's link that leads nowhere, or to a sign-on that has finished, changes nothing.

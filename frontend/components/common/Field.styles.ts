@@ -29,7 +29,8 @@ export const useStyles = makeStyles(({ colors, tones }) => ({
     borderRadius: radius.control,
     color: colors.text,
   },
-  multiline: { minHeight: 2 * controlHeight.md, textAlignVertical: "top" },
+  multiline: { textAlignVertical: "top" },
+  tall: { minHeight: 2 * controlHeight.md },
   suffix: { paddingRight: space.md },
   opener: {
     flex: 1,

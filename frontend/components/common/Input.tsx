@@ -42,7 +42,11 @@ export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: Inp
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          rest.multiline && styles.multiline,
+          rest.multiline && !rest.numberOfLines && styles.tall,
+        ]}
         {...rest}
       />
       {trailing}

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/common/Touchable";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useKeyboardShown } from "@/hooks/useKeyboardShown";
 import { useMe } from "@/hooks/useMe";
+import { useUnreadCount } from "@/hooks/useUnreadCount";
 import { openScreen } from "@/navigation/navigate";
 import { tabs } from "@/navigation/routes";
 import { Logo } from "./Logo";
@@ -21,6 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const wide = useIsWide();
   const keyboardShown = useKeyboardShown();
   const { user } = useMe();
+  const unread = useUnreadCount();
 
   const items = tabs.map((tab, index) => {
     const selected = index === state.index;
@@ -33,7 +35,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       });
       if (!selected) navigation.navigate(tab);
     }
-    return <TabItem key={tab} tab={tab} selected={selected} onPress={press} />;
+    const count = tab === "RequestsTab" ? unread : 0;
+    return <TabItem key={tab} tab={tab} count={count} selected={selected} onPress={press} />;
   });
 
   if (!wide) {

@@ -20,11 +20,11 @@ const LARGEST_TEXT_SCALE = 1.15;
 interface TabItemProps {
   tab: Tab;
   selected: boolean;
-  count?: number;
+  count: number;
   onPress: () => void;
 }
 
-export function TabItem({ tab, selected, count = 0, onPress }: TabItemProps) {
+export function TabItem({ tab, selected, count, onPress }: TabItemProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();

@@ -40,11 +40,12 @@ export function OfferList({
   const desk = useIsWide(width.desk) && !compact;
   const [order, setOrder] = useState<OfferOrder>({ sort: "total", descending: false });
 
+  const Controls = desk ? Row : Column;
   const controls = ({ offer }: OfferRow) => (
-    <Row gap="xs">
+    <Controls gap="sm">
       {extra?.(offer)}
       <SelectOfferButton offer={offer} onPress={() => onPick(offer)} />
-    </Row>
+    </Controls>
   );
   const supplier = (row: OfferRow) => (
     <>
@@ -117,7 +118,7 @@ export function OfferList({
       flex: 1.2,
       cell: (row) => <OfferTotal {...row} />,
     },
-    { title: t("search.offers.action"), right: true, width: extra ? 124 : 80, cell: controls },
+    { title: t("search.offers.action"), right: true, width: extra ? 204 : 80, cell: controls },
   ];
 
   return (

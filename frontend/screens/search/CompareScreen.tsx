@@ -7,6 +7,8 @@ import { Screen } from "@/components/layout/Screen";
 import { OfferComparison } from "@/components/search/OfferComparison";
 import { StayDialog } from "@/components/search/StayDialog";
 import { stayText } from "@/components/search/stayText";
+import { ForClientStrip } from "@/components/workflow/ForClientStrip";
+import { ShortlistToggle } from "@/components/workflow/ShortlistToggle";
 import { useQuery } from "@/hooks/useQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
 
@@ -32,6 +34,12 @@ export function CompareScreen() {
         />
       }
     >
+      {requestId && (
+        <ForClientStrip
+          requestId={requestId}
+          onDismiss={() => setParams({ requestId: undefined })}
+        />
+      )}
       <QueryView query={query}>
         {({ hotel, offers }) => (
           <OfferComparison
@@ -39,6 +47,11 @@ export function CompareScreen() {
             offers={offers}
             filter={{ refundable, board }}
             onFilter={setParams}
+            extra={
+              requestId
+                ? (offer) => <ShortlistToggle requestId={requestId} offer={offer} stay={stay} />
+                : undefined
+            }
             onChangeStay={() => setChangingStay(true)}
             onPick={({ id }) =>
               openScreen("NewReservation", { hotelId, offerId: id, ...stay, requestId })

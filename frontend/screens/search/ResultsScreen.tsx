@@ -13,6 +13,7 @@ import { ResultControls } from "@/components/search/ResultControls";
 import { ResultList } from "@/components/search/ResultList";
 import { SearchEditor } from "@/components/search/SearchEditor";
 import { stayText } from "@/components/search/stayText";
+import { ForClientStrip } from "@/components/workflow/ForClientStrip";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
 import type { Params } from "@/navigation/routes";
@@ -57,6 +58,12 @@ export function ResultsScreen() {
         />
       }
     >
+      {requestId && (
+        <ForClientStrip
+          requestId={requestId}
+          onDismiss={() => setParams({ requestId: undefined })}
+        />
+      )}
       {editing && (
         <SearchEditor search={query} onSearch={refine} onClose={() => setEditing(false)} />
       )}
