@@ -16,7 +16,7 @@ const MAX_BYTES = 150 * 2 ** 20;
 /** SQLite holds up the whole process while it reads, so other calls get a turn between steps. */
 const HOTELS_PER_STEP = 200;
 
-/** After a search that had to wait for this many hotels, the rest of their year is read unasked. */
+/** Where a search spans this many hotels, those that it had to read get the rest of their year. */
 const READ_AHEAD = { fromHotels: 100, days: 366 };
 
 const isCurrent = (hotel: ListedHotel) => hotel.offers.version === hotel.version;
@@ -53,7 +53,7 @@ export class RateIndex {
     const result = await this.inTurn(async () =>
       price(new StayRates(stay, await this.load(hotels, stay)))
     );
-    if (missing.length >= READ_AHEAD.fromHotels) void this.readAhead(missing);
+    if (hotels.length >= READ_AHEAD.fromHotels) void this.readAhead(missing);
     return result;
   }
 
