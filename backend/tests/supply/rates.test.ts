@@ -28,6 +28,20 @@ test("a load sets the nights that it names, and keeps terms that it leaves out",
   ]);
 });
 
+test("the largest rate and allotment are stored exactly, and larger ones refused", async () => {
+  const server = await serverWithHotels();
+  const largest = { nightly_rate: "10000000000.00", allotment: "1000000", free_cancel_days: "365" };
+  await load(server, "rates", rateSheet(largest));
+  expect((await storedNights(server))[0]).toMatchObject({
+    rate: 1e12,
+    granted: 1e6,
+    freeCancelDays: 365,
+  });
+
+  const larger = rateSheet({ nightly_rate: "10000000000.01", allotment: "1000001" });
+  expect((await load(server, "rates", larger)).stderr).toMatch(/nightly_rate.*\n.*allotment/);
+});
+
 test("neither a second load nor a dry run writes anything", async () => {
   const server = await serverWithHotels();
   const sheet = rateSheet({ to: "2029-03-10" });

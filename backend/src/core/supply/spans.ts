@@ -18,24 +18,25 @@ export interface Span {
 /** The last span of a list in `Spans`. Zero is the empty list. */
 export type SpanList = number;
 
-const ROW_BYTES = 27;
+/** Each field is as wide as the limit on it needs: rows, the rate and the allotment. */
+const ROW_BYTES = 22;
 const ROWS_PER_PAGE = 4096;
 
-/** Holds a whole sheet in 27 bytes a row; as objects, ten million rows would take a gigabyte. */
+/** Holds a whole sheet in 22 bytes a row; as objects, ten million rows would take a gigabyte. */
 export class Spans {
   private readonly pages: Buffer[] = [];
   private count = 0;
 
   append(list: SpanList, span: Span): SpanList {
     const [page, at] = this.locate(++this.count);
-    page.writeUInt32LE(list, at);
-    page.writeUInt32LE(span.line, at + 4);
-    page.writeUInt16LE(span.from, at + 8);
-    page.writeUInt16LE(span.to, at + 10);
-    page.writeDoubleLE(span.rate, at + 12);
-    page.writeUInt32LE(span.granted, at + 20);
-    page.writeInt8(span.maxAdults ?? -1, at + 24);
-    page.writeInt16LE(span.freeCancelDays ?? -1, at + 25);
+    page.writeUIntLE(list, at, 3);
+    page.writeUInt32LE(span.line, at + 3);
+    page.writeUInt16LE(span.from, at + 7);
+    page.writeUInt16LE(span.to, at + 9);
+    page.writeUIntLE(span.rate, at + 11, 5);
+    page.writeUIntLE(span.granted, at + 16, 3);
+    page.writeInt8(span.maxAdults ?? -1, at + 19);
+    page.writeInt16LE(span.freeCancelDays ?? -1, at + 20);
     return this.count;
   }
 
@@ -45,15 +46,15 @@ export class Spans {
     const spans = [];
     for (let row = list; row !== 0;) {
       const [page, at] = this.locate(row);
-      row = page.readUInt32LE(at);
+      row = page.readUIntLE(at, 3);
       spans.push({
-        line: page.readUInt32LE(at + 4),
-        from: page.readUInt16LE(at + 8),
-        to: page.readUInt16LE(at + 10),
-        rate: page.readDoubleLE(at + 12),
-        granted: page.readUInt32LE(at + 20),
-        maxAdults: unlessUnset(page.readInt8(at + 24)),
-        freeCancelDays: unlessUnset(page.readInt16LE(at + 25)),
+        line: page.readUInt32LE(at + 3),
+        from: page.readUInt16LE(at + 7),
+        to: page.readUInt16LE(at + 9),
+        rate: page.readUIntLE(at + 11, 5),
+        granted: page.readUIntLE(at + 16, 3),
+        maxAdults: unlessUnset(page.readInt8(at + 19)),
+        freeCancelDays: unlessUnset(page.readInt16LE(at + 20)),
       });
     }
     return spans.reverse();
