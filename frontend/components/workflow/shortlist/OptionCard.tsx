@@ -1,5 +1,5 @@
 import { boardNames } from "@staydesk/domain/catalog/schemas";
-import { nightCount } from "@staydesk/domain/catalog/stay";
+import { dayIn } from "@staydesk/domain/common/dates";
 import { removeOption } from "@staydesk/domain/workflow/endpoints";
 import { useTranslation } from "react-i18next";
 import { Card, Divider } from "@/components/common/Card";
@@ -9,10 +9,11 @@ import { IconButton } from "@/components/common/IconButton";
 import { Stars } from "@/components/common/Stars";
 import { Text } from "@/components/common/Text";
 import { ActionError } from "@/components/connection/ActionError";
+import { CancellationTerms } from "@/components/search/OfferTerms";
+import { stayText } from "@/components/search/stayText";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { translateMessage } from "@/i18n/i18n";
-import { formatDateRange, formatShortDate } from "@/utils/dates";
 import { OptionActions, type OptionProps } from "./OptionActions";
 import { styles } from "./OptionCard.styles";
 import { OptionPrice } from "./OptionPrice";
@@ -20,7 +21,7 @@ import { OptionStatePill } from "./OptionStatePill";
 
 function Fact({ icon, children }: { icon: IconName; children: string }) {
   return (
-    <Row>
+    <Row gap="xs" align="flex-start">
       <Icon name={icon} size="sm" />
       <Text variant="small">{children}</Text>
     </Row>
@@ -33,7 +34,6 @@ export function OptionCard(props: OptionProps) {
   const online = useOnline();
   const removing = useMutation(removeOption);
   const { hotel } = option;
-  const { freeCancelUntil } = option.current ?? option.priced;
   const remove = () => removing.run({ params: { id: shortlist.request.id, optionId: option.id } });
 
   return (
@@ -68,22 +68,14 @@ export function OptionCard(props: OptionProps) {
       <OptionPrice option={option} />
       <Divider />
       <Column gap="sm" style={styles.facts}>
-        <Fact icon="calendar-outline">{formatDateRange(option.checkIn, option.checkOut)}</Fact>
-        <Fact icon="people-outline">
-          {t("workflow.option.party", {
-            nights: t("common.nights", { count: nightCount(option) }),
-            rooms: t("common.rooms", { count: option.rooms }),
-            adults: t("common.adults", { count: option.adults * option.rooms }),
-          })}
-        </Fact>
+        <Fact icon="calendar-outline">{stayText(option).replace(" · ", "\n")}</Fact>
         <Fact icon="bed-outline">{option.roomType}</Fact>
         <Fact icon="restaurant-outline">{translateMessage(boardNames[option.board])}</Fact>
-        <Fact icon={freeCancelUntil ? "shield-checkmark-outline" : "lock-closed-outline"}>
-          {freeCancelUntil
-            ? t("workflow.option.freeUntil", { date: formatShortDate(freeCancelUntil) })
-            : t("workflow.option.nonRefundable")}
-        </Fact>
         <Fact icon="business-outline">{option.supplier}</Fact>
+        <CancellationTerms
+          offer={option.current ?? option.priced}
+          today={dayIn(hotel.timezone, shortlist.checkedAt)}
+        />
       </Column>
       <OptionActions {...props} />
     </Card>

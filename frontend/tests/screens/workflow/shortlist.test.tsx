@@ -30,6 +30,10 @@ test("an empty shortlist leads to a search for its request", async () => {
   await press("Find hotels");
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: "Search", params: { requestId } });
   expect(await screen.findByText("For Acme Tools")).toBeOnTheScreen();
+
+  await press("Dismiss");
+  expect(screen.queryByText("For Acme Tools")).toBeNull();
+  expect(navigationRef.getCurrentRoute().params.requestId).toBeUndefined();
 });
 
 test("a markup sets the selling price, which the quote and a hold then carry", async () => {
