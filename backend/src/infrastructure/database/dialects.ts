@@ -14,7 +14,7 @@ import pg from "pg";
 import { keepPlans } from "./postgresPlans";
 import { LOCK_WAIT_MS, SharedFileDriver } from "./sqliteDriver";
 
-// Everything that differs between SQLite and PostgreSQL is in this file.
+// All SQL that differs between SQLite and PostgreSQL is in this file.
 
 export type Engine = "sqlite" | "postgres";
 

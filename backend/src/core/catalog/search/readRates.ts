@@ -11,10 +11,11 @@ const NUMBERS_PER_NIGHT = 5;
 
 const knownKinds = new Map<string, OfferKind>();
 
+/** Parsing also interns the short strings, so that comparing currencies is comparing pointers. */
 function sharedKind(kind: OfferKind) {
-  const name = `${kind.currency} ${kind.board} ${kind.refundable} ${kind.supplier}`;
-  if (!knownKinds.has(name)) knownKinds.set(name, kind);
-  return knownKinds.get(name)!;
+  const json = JSON.stringify(kind);
+  if (!knownKinds.has(json)) knownKinds.set(json, JSON.parse(json));
+  return knownKinds.get(json)!;
 }
 
 /** Each hotel's offers, by hotel id. */
