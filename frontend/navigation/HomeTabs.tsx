@@ -37,10 +37,8 @@ export function HomeTabs() {
 function TabPage({ tab }: { tab: Tab }) {
   const wide = useIsWide();
   const focused = useIsFocused();
-  // A browser would otherwise let the Tab key wander into the pages behind.
-  const hidden = !focused && isBrowser;
   return (
-    <View style={[styles.page, hidden && styles.hidden]}>
+    <View style={styles.page}>
       {focused && <AppHeader />}
       {focused && <ConnectionBanner />}
       <SafeAreaView edges={wide ? ["right", "bottom"] : ["left", "right"]} style={styles.page}>

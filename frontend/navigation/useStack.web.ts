@@ -1,35 +1,27 @@
 import { useEffect } from "react";
 import { create } from "zustand";
-import { tabs, type StackName } from "./routes";
+import type { StackName } from "./routes";
+import { authStack } from "./stacks/authStack";
+import type { tabStacks } from "./stacks/tabStacks";
 import type { LoadedStack } from "./stackScreens";
 
-const loaders = {
-  Auth: async () => (await import("./stacks/authStack")).authStack,
-  SearchTab: async () => (await import("./stacks/searchStack")).searchStack,
-  ReservationsTab: async () => (await import("./stacks/reservationsStack")).reservationsStack,
-  RequestsTab: async () => (await import("./stacks/requestsStack")).requestsStack,
-  CompanyTab: async () => (await import("./stacks/companyStack")).companyStack,
-};
+const useTabs = create<{ stacks?: typeof tabStacks; failed?: boolean }>(() => ({}));
 
-const PREFETCH_DELAY = 500;
-const NOT_LOADED: LoadedStack = {};
-
-const useLoaded = create<Partial<Record<StackName, LoadedStack>>>(() => ({}));
-
-async function load(stack: StackName) {
-  if (useLoaded.getState()[stack]?.screens) return;
+// One script for all four tabs: Metro puts whatever two scripts share into the first page's.
+async function loadTabs() {
+  if (useTabs.getState().stacks) return;
   try {
-    useLoaded.setState({ [stack]: { screens: await loaders[stack]() } });
+    useTabs.setState({ stacks: (await import("./stacks/tabStacks")).tabStacks, failed: false });
   } catch {
-    useLoaded.setState({ [stack]: { retry: () => load(stack) } });
+    useTabs.setState({ failed: true });
   }
 }
 
-/** Fetches a stack's script, then the other tabs', so that they open at once and work offline. */
 export function useStack(stack: StackName): LoadedStack {
+  const { stacks, failed } = useTabs();
   useEffect(() => {
-    const next = stack === "Auth" ? tabs.slice(0, 1) : tabs;
-    void load(stack).then(() => setTimeout(() => next.forEach(load), PREFETCH_DELAY));
+    if (stack !== "Auth") void loadTabs();
   }, [stack]);
-  return useLoaded((loaded) => loaded[stack] ?? NOT_LOADED);
+  if (stack === "Auth") return { screens: authStack };
+  return { screens: stacks?.[stack], retry: failed ? loadTabs : undefined };
 }

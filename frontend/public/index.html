@@ -35,6 +35,11 @@
       #root {
         display: flex;
       }
+      /* React Navigation hides a covered screen with display: none, which loses a list's place. */
+      [aria-hidden="true"]:has(main) {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: thin;
       }

@@ -1,5 +1,5 @@
 import { plusDays, type CalendarDate } from "@staydesk/domain/common/dates";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { deviceToday, formatFullDate, formatMonth, formatWeekday } from "@/utils/dates";
@@ -28,15 +28,17 @@ export function Calendar({ value, min, max, span, onPick }: CalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const clamp = (date: CalendarDate) => (min && date < min ? min : max && date > max ? max : date);
-  const [cursor, setCursor] = useState({ date: clamp(value), focus: true });
+  const [cursor, setCursor] = useState({ date: clamp(value), focus: false });
   const cursorDay = useRef<View>(null);
   const month = monthOf(cursor.date);
   const weeks = weeksAround(cursor.date);
   const today = deviceToday();
 
   // After a frame, so that the dialog has first noted where to give the focus back.
-  useEffect(() => {
-    if (cursor.focus) requestAnimationFrame(() => cursorDay.current?.focus());
+  useEffect(() => void requestAnimationFrame(() => cursorDay.current?.focus()), []);
+
+  useLayoutEffect(() => {
+    if (cursor.focus) cursorDay.current?.focus();
   }, [cursor]);
 
   const moveTo = (date: CalendarDate, focus = true) => setCursor({ date: clamp(date), focus });

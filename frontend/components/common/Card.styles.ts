@@ -9,6 +9,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   padded: { padding: space.lg, gap: space.md },
+  fill: { flex: 1 },
   flush: { overflow: "hidden" },
   flushHeading: { paddingHorizontal: space.lg, paddingVertical: space.md },
   divider: { height: 1, backgroundColor: colors.border },

@@ -11,14 +11,16 @@ interface CardProps {
   action?: ReactNode;
   /** Children reach the edges, with a line between them: for list rows and tables. */
   flush?: boolean;
+  /** Shares a row equally with its siblings. */
+  fill?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ title, action, flush, onPress, style, children }: CardProps) {
+export function Card({ title, action, flush, fill, onPress, style, children }: CardProps) {
   const styles = useStyles();
-  const cardStyle = [styles.card, flush ? styles.flush : styles.padded, style];
+  const cardStyle = [styles.card, flush ? styles.flush : styles.padded, fill && styles.fill, style];
   const content = (
     <>
       {title !== undefined && (

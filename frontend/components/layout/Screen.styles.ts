@@ -10,7 +10,8 @@ export const useStyles = makeStyles(({ colors }) => ({
   wideColumn: { padding: space.xxl },
   openBottom: { paddingBottom: 0, gap: space.md },
   centred: { flexGrow: 1, justifyContent: "center" },
-  title: { lineHeight: typography.title.lineHeight },
+  title: { flex: 1, lineHeight: typography.title.lineHeight },
+  indented: { marginLeft: TOUCH_TARGET - space.md + space.xs },
   back: { marginVertical: OVERHANG, marginLeft: -space.md },
   actions: { minHeight: TOUCH_TARGET, marginVertical: OVERHANG },
   inlineFooter: {

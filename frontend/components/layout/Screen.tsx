@@ -79,30 +79,30 @@ function Heading({ title, subtitle, actions }: ScreenProps) {
   const navigation = useNavigation();
   const nested = parentOf(useRoute().name) !== undefined;
   return (
-    <Row gap="xs" align="flex-start">
-      {nested && (
-        <IconButton
-          icon="arrow-back"
-          label={t("common.back")}
-          onPress={navigation.goBack}
-          style={styles.back}
-        />
-      )}
-      <Column fill gap="xxs">
+    <Column gap="xs">
+      <Row gap="xs" align="flex-start">
+        {nested && (
+          <IconButton
+            icon="arrow-back"
+            label={t("common.back")}
+            onPress={navigation.goBack}
+            style={styles.back}
+          />
+        )}
         <Text variant={nested && !wide ? "heading" : "title"} level={1} style={styles.title}>
           {title}
         </Text>
-        {!!subtitle && (
-          <Text variant={wide ? "body" : "small"} tone="muted">
-            {subtitle}
-          </Text>
+        {actions && (
+          <Row gap={wide ? "sm" : "xs"} style={styles.actions}>
+            {actions}
+          </Row>
         )}
-      </Column>
-      {actions && (
-        <Row gap={wide ? "sm" : "xs"} style={styles.actions}>
-          {actions}
-        </Row>
+      </Row>
+      {!!subtitle && (
+        <Text variant={wide ? "body" : "small"} tone="muted" style={nested && styles.indented}>
+          {subtitle}
+        </Text>
       )}
-    </Row>
+    </Column>
   );
 }

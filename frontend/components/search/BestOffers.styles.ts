@@ -1,9 +1,8 @@
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
-const NARROWEST_CARD = 150;
-
 export const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: NARROWEST_CARD, gap: space.xs, padding: space.md },
+  beside: { width: "29%" },
+  card: { flexGrow: 1, gap: space.xxs, paddingVertical: space.md },
   figures: { rowGap: 0 },
 });

@@ -1,25 +1,29 @@
 import { surcharge, type Comparison } from "@staydesk/domain/catalog/comparison";
 import type { Offer } from "@staydesk/domain/catalog/schemas";
+import type { CalendarDate } from "@staydesk/domain/common/dates";
 import { formatMoney } from "@staydesk/domain/common/money";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { formatShortDate } from "@/utils/dates";
+import { useIsWide } from "@/hooks/useIsWide";
+import { width } from "@/theme/tokens";
 import { styles } from "./BestOffers.styles";
-import { boardText } from "./OfferFilters";
+import { OfferTerms } from "./OfferTerms";
 
 interface BestOffersProps {
   group: Comparison;
+  today: CalendarDate;
   /** Names the currency, because offers in another may be cheaper. */
   oneOfSeveral: boolean;
   onPick: (offer: Offer) => void;
 }
 
 /** The two offers that most clients choose between, and what free cancellation costs. */
-export function BestOffers({ group, oneOfSeveral, onPick }: BestOffersProps) {
+export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersProps) {
   const { t } = useTranslation();
+  const desk = useIsWide(width.desk);
   const { currency, cheapest, cheapestRefundable } = group;
   const cheapestTitle = oneOfSeveral
     ? t("search.offers.cheapestIn", { currency })
@@ -27,7 +31,6 @@ export function BestOffers({ group, oneOfSeveral, onPick }: BestOffersProps) {
 
   function card(offer: Offer, title: string, tone: "accent" | "success") {
     const more = surcharge(offer, group);
-    const freeUntil = offer === cheapestRefundable && offer.freeCancelUntil;
     return (
       <Card onPress={() => onPick(offer)} style={styles.card}>
         <Row justify="space-between" gap="xxs">
@@ -46,26 +49,20 @@ export function BestOffers({ group, oneOfSeveral, onPick }: BestOffersProps) {
             </Text>
           )}
         </Row>
-        <Column>
-          <Text variant="caption" tone="muted">
-            {`${offer.supplier} · ${offer.roomType} · ${boardText(offer.board)}`}
-          </Text>
-          <Text variant="caption" tone={freeUntil ? "success" : "muted"}>
-            {freeUntil
-              ? t("search.offers.freeUntil", { date: formatShortDate(freeUntil) })
-              : t(offer.refundable ? "search.offers.freeEnded" : "search.offers.nonRefundable")}
-          </Text>
+        <Column gap="xxs">
+          <Text variant="label">{offer.supplier}</Text>
+          <OfferTerms offer={offer} today={today} />
         </Column>
       </Card>
     );
   }
 
   return (
-    <Row wrap align="stretch">
+    <Column gap="sm" style={desk && styles.beside}>
       {card(cheapest, cheapestTitle, "accent")}
       {cheapestRefundable &&
         cheapestRefundable !== cheapest &&
         card(cheapestRefundable, t("search.offers.cheapestRefundable"), "success")}
-    </Row>
+    </Column>
   );
 }

@@ -8,10 +8,10 @@ import { Text } from "@/components/common/Text";
 import { AdvisoryNotice } from "./Advisory";
 import { placeText } from "./stayText";
 
-export function HotelFacts({ hotel }: { hotel: Hotel }) {
+export function HotelFacts({ hotel, fill }: { hotel: Hotel; fill?: boolean }) {
   const { t } = useTranslation();
   return (
-    <Card title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
+    <Card fill={fill} title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
       <Text selectable>{[hotel.address, placeText(hotel)].filter(Boolean).join("\n")}</Text>
       {hotel.amenities.length > 0 && (
         <Row wrap gap="xs" role="group" aria-label={t("search.compare.amenities")}>

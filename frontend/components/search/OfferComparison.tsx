@@ -49,9 +49,9 @@ export function OfferComparison(props: OfferComparisonProps) {
   );
 
   const best = leading && offers.length > 1 && (
-    <BestOffers group={leading} oneOfSeveral={groups.length > 1} onPick={onPick} />
+    <BestOffers group={leading} today={today} oneOfSeveral={groups.length > 1} onPick={onPick} />
   );
-  const charts = leading && <SupplierCharts groups={groups} />;
+  const charts = leading && <SupplierCharts groups={groups} fill={desk} />;
   const table = (
     <Column gap="md">
       {filters}
@@ -70,12 +70,10 @@ export function OfferComparison(props: OfferComparisonProps) {
   if (desk) {
     return (
       <>
-        <Row gap="lg" align="flex-start">
-          <Column fill gap="lg">
-            <HotelFacts hotel={hotel} />
-            {best}
-          </Column>
-          {charts && <Column fill>{charts}</Column>}
+        <Row gap="md" align="stretch">
+          {best}
+          {charts}
+          <HotelFacts hotel={hotel} fill />
         </Row>
         {table}
       </>
@@ -84,8 +82,8 @@ export function OfferComparison(props: OfferComparisonProps) {
   return (
     <>
       {best}
-      {charts}
       {table}
+      {charts}
       <HotelFacts hotel={hotel} />
     </>
   );

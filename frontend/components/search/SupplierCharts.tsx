@@ -7,7 +7,7 @@ import { Column } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
 
 /** One chart per currency, of each supplier's lowest total. */
-export function SupplierCharts({ groups }: { groups: Comparison[] }) {
+export function SupplierCharts({ groups, fill }: { groups: Comparison[]; fill?: boolean }) {
   const { t } = useTranslation();
   const several = groups.length > 1;
 
@@ -24,7 +24,7 @@ export function SupplierCharts({ groups }: { groups: Comparison[] }) {
     });
 
   return (
-    <Card title={t("search.compare.chart")}>
+    <Card fill={fill} title={t("search.compare.chart")}>
       {groups.map((group) => (
         <Column key={group.currency} gap="xs">
           {several && (

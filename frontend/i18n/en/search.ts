@@ -53,7 +53,7 @@ export const search = {
     advisory: "Advisory",
     suppliers: "Suppliers",
     lowest: "Lowest total",
-    also: "or {{price}}",
+    also: "Also {{price}}",
     pricedIn: "In {{currency}}",
   },
   compare: {
