@@ -1,8 +1,9 @@
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
+const NARROWEST_CARD = 220;
+
 export const styles = StyleSheet.create({
-  beside: { width: "29%" },
-  card: { flexGrow: 1, gap: space.xxs, paddingVertical: space.md },
+  card: { flexGrow: 1, flexBasis: NARROWEST_CARD, gap: space.xxs, paddingVertical: space.md },
   figures: { rowGap: 0 },
 });

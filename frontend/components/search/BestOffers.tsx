@@ -7,8 +7,6 @@ import { Card } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { useIsWide } from "@/hooks/useIsWide";
-import { width } from "@/theme/tokens";
 import { styles } from "./BestOffers.styles";
 import { OfferTerms } from "./OfferTerms";
 
@@ -23,7 +21,6 @@ interface BestOffersProps {
 /** The two offers that most clients choose between, and what free cancellation costs. */
 export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersProps) {
   const { t } = useTranslation();
-  const desk = useIsWide(width.desk);
   const { currency, cheapest, cheapestRefundable } = group;
   const cheapestTitle = oneOfSeveral
     ? t("search.offers.cheapestIn", { currency })
@@ -58,11 +55,11 @@ export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersPro
   }
 
   return (
-    <Column gap="sm" style={desk && styles.beside}>
+    <Row wrap align="stretch">
       {card(cheapest, cheapestTitle, "accent")}
       {cheapestRefundable &&
         cheapestRefundable !== cheapest &&
         card(cheapestRefundable, t("search.offers.cheapestRefundable"), "success")}
-    </Column>
+    </Row>
   );
 }

@@ -8,11 +8,11 @@ import { Text } from "@/components/common/Text";
 import { AdvisoryNotice } from "./Advisory";
 import { placeText } from "./stayText";
 
-export function HotelFacts({ hotel, fill }: { hotel: Hotel; fill?: boolean }) {
+export function HotelFacts({ hotel }: { hotel: Hotel }) {
   const { t } = useTranslation();
   return (
-    <Card fill={fill} title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
-      <Text selectable>{[hotel.address, placeText(hotel)].filter(Boolean).join("\n")}</Text>
+    <Card title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
+      <Text selectable>{[hotel.address, placeText(hotel)].filter(Boolean).join(" · ")}</Text>
       {hotel.amenities.length > 0 && (
         <Row wrap gap="xs" role="group" aria-label={t("search.compare.amenities")}>
           {[...new Set(hotel.amenities)].map((amenity) => (

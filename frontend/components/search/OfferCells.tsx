@@ -22,9 +22,16 @@ export function OfferMarks({ offer, group }: OfferRow) {
   if (!foreign && !cheapest && !cheapestRefundable) return null;
   return (
     <Row wrap gap="xs">
-      {cheapest && <Pill tone="accent" label={t("search.offers.cheapest")} />}
+      {cheapest && (
+        <Pill
+          tone="accent"
+          label={t(foreign ? "search.offers.cheapestIn" : "search.offers.cheapest", { currency })}
+        />
+      )}
       {cheapestRefundable && <Pill tone="success" label={t("search.offers.cheapestRefundable")} />}
-      {foreign && <Pill tone="info" label={t("search.results.pricedIn", { currency })} />}
+      {foreign && !cheapest && (
+        <Pill tone="info" label={t("search.results.pricedIn", { currency })} />
+      )}
     </Row>
   );
 }

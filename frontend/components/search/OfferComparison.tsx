@@ -11,6 +11,7 @@ import { BestOffers } from "./BestOffers";
 import { HotelFacts } from "./HotelFacts";
 import { NoAvailability } from "./NoAvailability";
 import { NO_OFFER_FILTER, OfferFilters, type OfferFilter } from "./OfferFilters";
+import { styles } from "./OfferComparison.styles";
 import { OfferList } from "./OfferList";
 import { SupplierCharts } from "./SupplierCharts";
 
@@ -71,9 +72,11 @@ export function OfferComparison(props: OfferComparisonProps) {
     return (
       <>
         <Row gap="md" align="stretch">
-          {best}
+          <Column gap="md" style={styles.summary}>
+            {best}
+            <HotelFacts hotel={hotel} />
+          </Column>
           {charts}
-          <HotelFacts hotel={hotel} fill />
         </Row>
         {table}
       </>

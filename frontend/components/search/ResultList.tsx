@@ -46,6 +46,7 @@ export function ResultList({ stay, sort, onSort, ...list }: ResultListProps) {
           <Text variant="strong">{hotel.name}</Text>
           <Row wrap>
             {place(hotel)}
+            {!desk && <Text variant="small">{suppliers(hotel)}</Text>}
             {!desk && advisory(hotel)}
           </Row>
         </>
@@ -58,7 +59,7 @@ export function ResultList({ stay, sort, onSort, ...list }: ResultListProps) {
       cell: ({ stars }) => <Stars count={stars} />,
     },
     { title: t("search.results.advisory"), minor: true, cell: advisory },
-    { title: t("search.results.suppliers"), width: 88, cell: suppliers },
+    { title: t("search.results.suppliers"), minor: true, cell: suppliers },
     {
       title: t("search.results.lowest"),
       sort: "price",
