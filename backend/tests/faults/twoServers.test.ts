@@ -1,6 +1,5 @@
 import { DAY } from "@staydesk/domain/common/dates";
 import { expect, test } from "vitest";
-import { TRIES_PER_ACCOUNT } from "#core/accounts/throttle";
 import { migrations } from "#infrastructure/database/migrate";
 import { reserve, roomsLeft } from "../support/bookings";
 import { addOffer, setRates } from "../support/catalog";
@@ -38,8 +37,7 @@ test("two servers that start together on an empty database act as one", PROCESS_
   expect((await two.as(colleague).get("/me")).status).toBe(403);
 
   const guess = (at) => at.as().call("POST", "/auth/login", { email: agent.email, password: "no" });
-  for (let tries = 0; tries < TRIES_PER_ACCOUNT; tries++)
-    expect((await guess(one)).status).toBe(401);
+  for (let tries = 0; tries < 5; tries++) expect((await guess(one)).status).toBe(401);
   expect((await guess(two)).status).toBe(429);
 });
 
