@@ -47,6 +47,13 @@ const recordsWithPrefix = (scope: CompanyScope, kind: string, word: string) =>
     .where("word", ">=", indexed(word))
     .where("word", "<", indexed(word) + LAST_CHARACTER);
 
+/**
+ * A folded word holds only letters and digits, so it cannot act as a wildcard. PostgreSQL expects a
+ * bare LIKE to match almost nothing, and would sort the whole table instead of walking an index.
+ */
+export const hasWordBeginning = (column: string, word: string) =>
+  sql<SqlBool>`coalesce((' ' || ${sql.ref(column)}) like ${`% ${word}%`}, false)`;
+
 /** A condition on `table`, which has `id` and `searchText`: each typed word begins a word of it. */
 export async function matchingWords(
   scope: CompanyScope,
@@ -54,16 +61,13 @@ export async function matchingWords(
   typed: string
 ): Promise<Expression<SqlBool>> {
   const words = [...new Set(foldedWords(typed))].sort((a, b) => b.length - a.length);
-  // Folded words hold only letters and digits, so none can act as a LIKE wildcard.
-  const conditions = words.map(
-    (word) => sql`(' ' || ${sql.ref(`${table}.searchText`)}) like ${`% ${word}%`}`
-  );
+  const conditions = words.map((word) => hasWordBeginning(`${table}.searchText`, word));
 
   for (const word of words) {
     const matches = recordsWithPrefix(scope, kind, word);
     const isCommon = await matches.limit(1).offset(FEW_MATCHES).executeTakeFirst();
     if (isCommon) continue;
-    conditions.unshift(sql`${sql.ref(`${table}.id`)} in ${matches}`);
+    conditions.unshift(sql<SqlBool>`${sql.ref(`${table}.id`)} in ${matches}`);
     break;
   }
   return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;

@@ -1,8 +1,7 @@
 import { foldedWords } from "@staydesk/domain/common/text";
 import type { Client } from "@staydesk/domain/requests/schemas";
-import { sql } from "kysely";
 import type { Context } from "../context";
-import { matchingWords } from "../records/wordSearch";
+import { hasWordBeginning, matchingWords } from "../records/wordSearch";
 import { visibleRequests } from "./visibility";
 
 const SUGGESTIONS = 6;
@@ -13,7 +12,7 @@ export async function earlierClients(context: Context, typed: string): Promise<C
   const source = { kind: "request", table: "requests" };
   let query = visibleRequests(context).where(await matchingWords(context.scope, source, typed));
   for (const word of foldedWords(typed)) {
-    query = query.where(sql`' ' || ${sql.ref("clientKey")}`, "like", `% ${word}%`);
+    query = query.where(hasWordBeginning("clientKey", word));
   }
   const requests = await query
     .select(["clientKey", "clientName", "clientContact"])

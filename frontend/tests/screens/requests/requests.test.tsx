@@ -55,6 +55,7 @@ describe("the queue", () => {
   test("a notice opens its request, which reads it", async () => {
     const { server } = await withRequests({ assigneeId: people.agent.id });
     await renderApp({ server, url: "/requests" });
+    expect(await screen.findByLabelText("Requests, 1 new")).toBeOnTheScreen();
     await press("Notices, 1 unread");
     await press(/Ben Colleague assigned you a request/);
 

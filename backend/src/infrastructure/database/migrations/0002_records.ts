@@ -51,8 +51,9 @@ export async function createRecords(schema: Schema) {
     },
     links: { actor_id: "users" },
     indexes: [
-      ["actor_id", "id"],
-      ["action", "id"],
+      ["at", "id"],
+      ["actor_id", "at", "id"],
+      ["action", "at", "id"],
     ],
   });
 }
