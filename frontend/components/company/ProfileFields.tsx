@@ -32,7 +32,12 @@ export function ProfileFields({ control }: { control: Control<Profile> }) {
     <>
       <Card>
         <FormTextField {...field("legalName")} autoComplete="organization" />
-        <FormTextField {...field("taxId")} optional autoCapitalize="characters" autoCorrect={false} />
+        <FormTextField
+          {...field("taxId")}
+          optional
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <Select
           label={field("country").label}
           options={countries}

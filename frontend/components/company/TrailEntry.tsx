@@ -6,7 +6,8 @@ import { formatDateTime } from "@/utils/dates";
 
 const ALARMING = ["access.failed", "access.token_reused"];
 
-export const actorOf = ({ actorName }: TrailEntry) => actorName ?? i18n.t("accounts.trail.operator");
+export const actorOf = ({ actorName }: TrailEntry) =>
+  actorName ?? i18n.t("accounts.trail.operator");
 
 export function WhatHappened({ action, description, subjectName, detail }: TrailEntry) {
   const particulars = [subjectName, detail].filter(Boolean).join(" · ");

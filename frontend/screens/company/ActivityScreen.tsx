@@ -47,7 +47,11 @@ export function ActivityScreen() {
   };
 
   return (
-    <Screen scroll={false} title={t("accounts.trail.title")} subtitle={t("accounts.trail.subtitle")}>
+    <Screen
+      scroll={false}
+      title={t("accounts.trail.title")}
+      subtitle={t("accounts.trail.subtitle")}
+    >
       <PagedList
         label={t("accounts.trail.title")}
         query={trail}

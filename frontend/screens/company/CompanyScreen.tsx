@@ -49,7 +49,11 @@ export function CompanyScreen() {
   const rules = isAdmin && <SignInRulesCard />;
 
   return (
-    <Screen title={t("accounts.company.title")} subtitle={t("accounts.company.subtitle")} pull={latest}>
+    <Screen
+      title={t("accounts.company.title")}
+      subtitle={t("accounts.company.subtitle")}
+      pull={latest}
+    >
       <RefreshFailure query={latest} />
       {twoColumns ? (
         <Row gap="lg" align="flex-start">

@@ -19,7 +19,11 @@ export function UserScreen() {
   const user = useQuery(getUser, { params: useParams("User") });
 
   return (
-    <Screen width="form" title={user.data ? nameOf(user.data) : t("accounts.users.one")} pull={user}>
+    <Screen
+      width="form"
+      title={user.data ? nameOf(user.data) : t("accounts.users.one")}
+      pull={user}
+    >
       <QueryView query={user}>
         {(colleague) => (
           <>

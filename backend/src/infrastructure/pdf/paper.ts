@@ -2,7 +2,13 @@ import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import { fonts, printable } from "./fonts";
 
-const color = { ink: "#111214", muted: "#4b5563", accent: "#086a8a", bar: "#0a7ea4", stars: "#d97706" };
+const color = {
+  ink: "#111214",
+  muted: "#4b5563",
+  accent: "#086a8a",
+  bar: "#0a7ea4",
+  stars: "#d97706",
+};
 const surface = { rule: "#d9dce1", plain: "#f5f6f8", accent: "#e3f1f6" };
 
 interface TextStyle {

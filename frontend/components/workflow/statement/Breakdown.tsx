@@ -57,7 +57,12 @@ export function Breakdown({ by, lines }: BreakdownProps) {
 
   const columns: TableColumn<StatementLine>[] = [
     { title: t(`workflow.statement.columns.${by}`), cell: (line) => line.name, flex: 1.6 },
-    { title: t("workflow.statement.columns.stays"), cell: (line) => line.stays, flex: 0.6, right: true },
+    {
+      title: t("workflow.statement.columns.stays"),
+      cell: (line) => line.stays,
+      flex: 0.6,
+      right: true,
+    },
     ...amounts.map((figure) => ({
       title: t(`workflow.statement.columns.${figure}`),
       cell: (line: StatementLine) => formatAmount(line[figure]),
