@@ -29,6 +29,7 @@ await installChromium();
 
 check("Format", "npx prettier --check --log-level warn .");
 check("Lint", "npm run --silent lint");
+check("Links in the docs", "node scripts/checkLinks.js");
 check("Types", "npm run --silent typecheck");
 check("Domain tests", "npx vitest run", "domain");
 check("Backend tests", "npx vitest run", "backend");
