@@ -9,9 +9,9 @@ const shown = (page, text) =>
 const reservationsOf = async ({ api }) => (await api.get("/reservations")).items;
 const DETAIL_URL = /\/reservations\/[\da-f-]{36}$/;
 
-async function formPath(hotel, agent) {
+async function formPath(hotel, agent, from = "Alpha Beds") {
   const found = await offersAt(hotel, agent);
-  const { id } = found.offers.find(({ supplier }) => supplier === "Alpha Beds");
+  const { id } = found.offers.find(({ supplier }) => supplier === from);
   return `/search/hotels/${found.hotel.id}/offers/${id}?${new URLSearchParams(sampleStay())}`;
 }
 
@@ -66,6 +66,20 @@ test("a raised rate shows Price changed, and books only once accepted", async ({
   await button(page, "Accept new price").click();
   await expect(page).toHaveURL(DETAIL_URL);
   expect(await reservationsOf(agent)).toMatchObject([{ totalPrice: "390.00" }]);
+});
+
+test("Enter confirms only an offer that cancels free @once", async ({ page, agent, hotel }) => {
+  await signIn(page, agent, await formPath(hotel, agent, "Beta Rooms"));
+  page.on("dialog", (leavePrompt) => leavePrompt.accept());
+  await field(page, "Lead guest").fill("Greta Guest");
+  await page.keyboard.press("Enter");
+  await expectAccessible(page);
+
+  await page.goto(await formPath(hotel, agent));
+  await field(page, "Lead guest").fill("Greta Guest");
+  await page.keyboard.press("Enter");
+  await expect(page).toHaveURL(DETAIL_URL);
+  expect(await reservationsOf(agent)).toMatchObject([{ supplier: "Alpha Beds" }]);
 });
 
 test("retrying after a lost reply books once @once", async ({ page, agent, hotel }) => {

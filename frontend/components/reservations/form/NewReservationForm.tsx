@@ -108,8 +108,9 @@ export function NewReservationForm({ params, hotel, offer, client }: NewReservat
           control={form.control}
           party={params}
           autoFocus={isBrowser && desk}
+          // A stray Enter must not book what costs money to undo.
           onSubmit={
-            isBrowser ? () => commit(params.hold && holdable ? "hold" : "confirm") : undefined
+            isBrowser && holdable ? () => commit(params.hold ? "hold" : "confirm") : undefined
           }
         />
         <RecordFields
