@@ -56,7 +56,7 @@ export async function requestPage(
   if (client) query = query.where("clientKey", "=", clientKeyOf(client));
   if (q) {
     const source = { kind: "request", table: "requests" };
-    query = query.where(await matchingWords(context.scope, source, q));
+    query = query.where(await matchingWords(context, source, q));
   }
   const { items, nextCursor } = await fetchPage(withSummary(context, query), orders[sort], page);
   return { items: items.map(summaryView), nextCursor };

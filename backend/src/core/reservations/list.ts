@@ -33,7 +33,7 @@ export async function filteredReservations(context: Context, filters: Reservatio
   if (attention) query = query.where(await needingAttention(context, attention));
   if (q) {
     const source = { kind: "reservation", table: "reservations" };
-    query = query.where(await matchingWords(context.scope, source, q));
+    query = query.where(await matchingWords(context, source, q));
   }
   return query;
 }

@@ -8,6 +8,7 @@ import {
   SqliteDialect,
   type Dialect,
   type Kysely,
+  type RawBuilder,
   type SqlBool,
 } from "kysely";
 import pg from "pg";
@@ -65,6 +66,10 @@ export const isAnyOf = <Tables>(db: Kysely<Tables>, column: string, values: (str
   engineOf(db) === "sqlite"
     ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
     : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+
+/** Marks a condition that few rows meet. SQLite would otherwise scan a whole index to save a sort. */
+export const rarely = <Tables>(db: Kysely<Tables>, condition: RawBuilder<SqlBool>) =>
+  engineOf(db) === "sqlite" ? sql<SqlBool>`unlikely(${condition})` : condition;
 
 /** Makes the migrator use one transaction, so that two starting processes migrate once. */
 class TransactionalDdlAdapter extends SqliteAdapter {
