@@ -42,7 +42,7 @@ describe("the list", () => {
     for (const q of ["lucja coeur", "grossm SOR", "po-2027/114", number.toLowerCase()]) {
       expect(await listed(agent, { q })).toEqual([id]);
     }
-    for (const q of ["ucja", "lucja gwen", "%a_"])
+    for (const q of ["ucja", "lucja gwen", "%ucja", "_ucja"])
       expect(await listed(agent, { q })).not.toContain(id);
   });
 
