@@ -6,13 +6,13 @@ import { Pill } from "@/components/common/Pill";
 import { Stars } from "@/components/common/Stars";
 import { Text } from "@/components/common/Text";
 import { AdvisoryNotice } from "./Advisory";
-import { placeText } from "./stayText";
+import { joined, placeText } from "@/utils/stayText";
 
 export function HotelFacts({ hotel }: { hotel: Hotel }) {
   const { t } = useTranslation();
   return (
     <Card title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
-      <Text selectable>{[hotel.address, placeText(hotel)].filter(Boolean).join(" · ")}</Text>
+      <Text selectable>{joined(hotel.address, placeText(hotel))}</Text>
       {hotel.amenities.length > 0 && (
         <Row wrap gap="xs" role="group" aria-label={t("search.compare.amenities")}>
           {[...new Set(hotel.amenities)].map((amenity) => (

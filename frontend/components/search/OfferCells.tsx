@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/common/Flex";
 import { Pill } from "@/components/common/Pill";
 import { Text } from "@/components/common/Text";
 import { useMe } from "@/hooks/useMe";
-import { boardText } from "./OfferFilters";
+import { boardText } from "@/utils/stayText";
 import type { OfferRow } from "./offerOrder";
 
 const FEW_ROOMS = 3;

@@ -1,8 +1,8 @@
-import { boardNames, boards, type Board } from "@staydesk/domain/catalog/schemas";
+import { boards, type Board } from "@staydesk/domain/catalog/schemas";
 import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/common/Chip";
 import { Select } from "@/components/common/Select";
-import { translateMessage } from "@/i18n/i18n";
+import { boardText } from "@/utils/stayText";
 
 export interface OfferFilter {
   refundable?: boolean;
@@ -12,8 +12,6 @@ export interface OfferFilter {
 export const NO_OFFER_FILTER: OfferFilter = { refundable: undefined, board: undefined };
 
 export const STAR_MINIMUMS = [2, 3, 4, 5];
-
-export const boardText = (board: Board) => translateMessage(boardNames[board]);
 
 interface OfferFiltersProps {
   filter: OfferFilter;

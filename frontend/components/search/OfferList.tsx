@@ -11,7 +11,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
 import { deviceToday } from "@/utils/dates";
 import { OfferMarks, OfferTotal, RoomsLeft, SelectOfferButton } from "./OfferCells";
-import { boardText } from "./OfferFilters";
+import { boardText } from "@/utils/stayText";
 import { orderedRows, type OfferOrder, type OfferRow } from "./offerOrder";
 import { CancellationTerms, OfferTerms } from "./OfferTerms";
 

@@ -1,12 +1,10 @@
-import { cancelsFree } from "@staydesk/domain/catalog/pricing";
 import type { Offer } from "@staydesk/domain/catalog/schemas";
 import type { CalendarDate } from "@staydesk/domain/common/dates";
-import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/common/Flex";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { deviceToday, formatShortDate } from "@/utils/dates";
-import { boardText } from "./OfferFilters";
+import { deviceToday } from "@/utils/dates";
+import { describeCancellation, roomText } from "@/utils/stayText";
 
 interface TermsProps<Terms extends keyof Offer> {
   offer: Pick<Offer, Terms>;
@@ -15,23 +13,14 @@ interface TermsProps<Terms extends keyof Offer> {
 }
 
 export function CancellationTerms({ offer, today = deviceToday() }: TermsProps<"freeCancelUntil">) {
-  const { t } = useTranslation();
-  const date = offer.freeCancelUntil;
-  const free = cancelsFree(offer, today);
-  const words = !date
-    ? t("search.offers.nonRefundable")
-    : free
-      ? t("search.offers.freeUntil", { date: formatShortDate(date) })
-      : t("search.offers.freeEnded");
+  const { icon, tone, text } = describeCancellation(offer, today);
+  // Among many offers, only the free ones need to stand out.
+  const accent = tone === "success" ? tone : undefined;
   return (
     <Row gap="xs" align="flex-start">
-      <Icon
-        name={free ? "checkmark-circle-outline" : "close-circle-outline"}
-        size="sm"
-        tone={free ? "success" : undefined}
-      />
-      <Text variant="small" tone={free ? "success" : "muted"}>
-        {words}
+      <Icon name={icon} size="sm" tone={accent} />
+      <Text variant="small" tone={accent ?? "muted"}>
+        {text}
       </Text>
     </Row>
   );
@@ -41,7 +30,7 @@ export function CancellationTerms({ offer, today = deviceToday() }: TermsProps<"
 export function OfferTerms({ offer, today }: TermsProps<"roomType" | "board" | "freeCancelUntil">) {
   return (
     <Column gap="xxs">
-      <Text variant="small">{`${offer.roomType} · ${boardText(offer.board)}`}</Text>
+      <Text variant="small">{roomText(offer)}</Text>
       <CancellationTerms offer={offer} today={today} />
     </Column>
   );

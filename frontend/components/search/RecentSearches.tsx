@@ -7,7 +7,7 @@ import { Pill } from "@/components/common/Pill";
 import { Text } from "@/components/common/Text";
 import { useOnline } from "@/hooks/useOnline";
 import { useQuery } from "@/hooks/useQuery";
-import { stayText } from "./stayText";
+import { stayText } from "@/utils/stayText";
 
 /** A convenience, so it draws nothing while it loads or if it fails. */
 export function RecentSearches({ onPick }: { onPick: (search: Search) => void }) {

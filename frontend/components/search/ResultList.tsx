@@ -11,7 +11,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
 import { AdvisoryBadge } from "./Advisory";
 import { CurrencyTags, LowestPrice } from "./LowestPrice";
-import { placeText } from "./stayText";
+import { placeText } from "@/utils/stayText";
 
 export type ResultSort = (typeof resultSorts)[number];
 

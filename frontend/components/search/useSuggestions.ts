@@ -1,10 +1,11 @@
+import { countryName } from "@staydesk/domain/accounts/countries";
 import { suggestDestinations, type Search } from "@staydesk/domain/catalog/endpoints";
 import { searchText } from "@staydesk/domain/common/fields";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "@/components/common/Icon";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useQuery } from "@/hooks/useQuery";
-import { placeText } from "./stayText";
+import { joined, placeText } from "@/utils/stayText";
 
 export type Destination = Pick<Search, "destination" | "countryCode" | "hotelId">;
 
@@ -28,12 +29,12 @@ export function useSuggestions(typed: string, wanted: boolean): Suggestion[] {
 
   const cities = data.cities.map<Suggestion>(({ city, countryCode, hotelCount }) => ({
     value: { destination: city, countryCode },
-    detail: `${countryCode} · ${t("search.hotels", { count: hotelCount })}`,
+    detail: joined(countryName(countryCode), t("search.hotels", { count: hotelCount })),
     icon: "location-outline",
   }));
   const hotels = data.hotels.map<Suggestion>((hotel) => ({
     value: { destination: hotel.name, hotelId: hotel.id },
-    detail: `${placeText(hotel)} · ${t("common.stars", { count: hotel.stars })}`,
+    detail: joined(placeText(hotel), t("common.stars", { count: hotel.stars })),
     icon: "bed-outline",
   }));
   const roomForCities = Math.max(MOST_SHOWN / 2, MOST_SHOWN - hotels.length);

@@ -20,6 +20,13 @@ export const common = {
   rooms_other: "{{count}} rooms",
   adults_one: "{{count}} adult",
   adults_other: "{{count}} adults",
+  party_one: "{{count}} room · {{adults}}",
+  party_other: "{{count}} rooms · {{adults}} each",
+  cancellation: {
+    free: "Free cancellation until {{date}}",
+    ended: "Free cancellation ended on {{date}}",
+    never: "Non-refundable",
+  },
   stars_one: "{{count}} star",
   stars_other: "{{count}} stars",
   ago: {

@@ -14,7 +14,6 @@ export const search = {
     anyStars: "Any",
     starsAndUp: "{{count}}+",
   },
-  adultsEach: "{{adults}} each",
   hotels_one: "{{count}} hotel",
   hotels_other: "{{count}} hotels",
   suppliers_one: "{{count}} supplier",
@@ -87,8 +86,5 @@ export const search = {
     moreThanCheapest: "{{price}} more",
     roomsLeft_one: "{{count}} room left",
     roomsLeft_other: "{{count}} rooms left",
-    freeUntil: "Free cancellation until {{date}}",
-    freeEnded: "Free cancellation has ended",
-    nonRefundable: "Non-refundable",
   },
 } as const;

@@ -6,7 +6,7 @@ import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { OfferComparison } from "@/components/search/OfferComparison";
 import { StayDialog } from "@/components/search/StayDialog";
-import { stayText } from "@/components/search/stayText";
+import { stayText } from "@/utils/stayText";
 import { ForClientStrip } from "@/components/workflow/ForClientStrip";
 import { ShortlistToggle } from "@/components/workflow/ShortlistToggle";
 import { useQuery } from "@/hooks/useQuery";

@@ -12,7 +12,7 @@ import { NO_OFFER_FILTER } from "@/components/search/OfferFilters";
 import { ResultControls } from "@/components/search/ResultControls";
 import { ResultList } from "@/components/search/ResultList";
 import { SearchEditor } from "@/components/search/SearchEditor";
-import { stayText } from "@/components/search/stayText";
+import { stayText } from "@/utils/stayText";
 import { ForClientStrip } from "@/components/workflow/ForClientStrip";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";

@@ -10,7 +10,7 @@ import { Stars } from "@/components/common/Stars";
 import { Text } from "@/components/common/Text";
 import { ActionError } from "@/components/connection/ActionError";
 import { CancellationTerms } from "@/components/search/OfferTerms";
-import { stayText } from "@/components/search/stayText";
+import { stayText } from "@/utils/stayText";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { translateMessage } from "@/i18n/i18n";
