@@ -2,6 +2,7 @@ import type { ActivityAction } from "@staydesk/domain/activity";
 import * as endpoints from "@staydesk/domain/reservations/endpoints";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import type { Context } from "#core/context";
+import { Unchanged } from "#core/records/activity";
 import { book } from "#core/reservations/book";
 import { cancel } from "#core/reservations/cancel";
 import { confirmHeld } from "#core/reservations/confirmHold";
@@ -18,10 +19,13 @@ const booked = ({ id }: Reservation) => id;
 
 /** Runs a change, and replies with the reservation as it then stands. */
 const thenDetail =
-  <Body>(change: (context: Context, id: string, body: Body) => Promise<void>) =>
+  <Body extends { version: number }>(
+    change: (context: Context, id: string, body: Body) => Promise<void>
+  ) =>
   async (context: Context, { params, body }: { params: { id: string }; body: Body }) => {
     await change(context, params.id, body);
-    return reservationDetail(context, params.id);
+    const reservation = await reservationDetail(context, params.id);
+    return reservation.version === body.version ? new Unchanged(reservation) : reservation;
   };
 
 export function reservationRoutes(routes: Routes) {
@@ -40,7 +44,11 @@ export function reservationRoutes(routes: Routes) {
 
   routes.change(
     endpoints.createReservation,
-    { ...asMember("reservation.created"), booked },
+    {
+      ...asMember("reservation.created"),
+      activity: ({ body }) => (body.hold ? "reservation.held" : "reservation.created"),
+      booked,
+    },
     async (context, { body }) => reservationDetail(context, await book(context, body))
   );
   routes.change(

@@ -1,4 +1,7 @@
+import type { ActivityAction } from "@staydesk/domain/activity";
+import { requestLabel } from "@staydesk/domain/requests/rules";
 import * as endpoints from "@staydesk/domain/workflow/endpoints";
+import type { Shortlist } from "@staydesk/domain/workflow/shortlist";
 import { attentionCounts } from "#core/reservations/attention";
 import { addOption, editShortlist, removeOption } from "#core/workflow/changeShortlist";
 import { calendarFile } from "#core/workflow/documents/calendarFile";
@@ -10,23 +13,26 @@ import { statementFor } from "#core/workflow/statement";
 import { statementExport } from "#core/workflow/statementExport";
 import type { Routes } from "./http/routes";
 
+const asMember = (activity: ActivityAction) =>
+  ({
+    policy: "member",
+    activity,
+    detail: ({ request }: Shortlist) => requestLabel(request.number),
+  }) as const;
+
 export function workflowRoutes(routes: Routes) {
   routes.read(endpoints.getShortlist, "member", (context, { params }) =>
     checkedShortlist(context, params.id)
   );
-  routes.change(
-    endpoints.addOption,
-    { policy: "member", activity: "request.shortlisted" },
-    (context, { params, body }) => addOption(context, params.id, body)
+  routes.change(endpoints.addOption, asMember("request.shortlisted"), (context, { params, body }) =>
+    addOption(context, params.id, body)
   );
-  routes.change(
-    endpoints.removeOption,
-    { policy: "member", activity: "request.unshortlisted" },
-    (context, { params }) => removeOption(context, params.id, params.optionId)
+  routes.change(endpoints.removeOption, asMember("request.unshortlisted"), (context, { params }) =>
+    removeOption(context, params.id, params.optionId)
   );
   routes.change(
     endpoints.editShortlist,
-    { policy: "member", activity: "request.repriced" },
+    asMember("request.repriced"),
     (context, { params, body }) => editShortlist(context, params.id, body)
   );
 

@@ -11,7 +11,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { authenticate, type SignedInCaller } from "#core/accounts/authenticate";
 import { contextOf, type Context } from "#core/context";
 import type { Platform } from "#core/platform";
-import { recordActivity } from "#core/records/activity";
+import { recordActivity, Unchanged } from "#core/records/activity";
 import { oncePerKey } from "#core/records/idempotency";
 import { policies, type Policy } from "./policies";
 import { routeSchema, successStatus } from "./routeSchema";
@@ -37,11 +37,11 @@ export interface Http {
 export type RouteContext = Context & SignedInCaller;
 
 type Result<E extends Endpoint> = E extends { file: string } ? Download : ReplyOf<E>;
-type Handler<E extends Endpoint, Extra> = (
+type Handler<E extends Endpoint, Extra, Reply = Result<E>> = (
   context: RouteContext,
   input: ParsedInputOf<E>,
   extra: Extra
-) => Promise<Result<E>> | Result<E>;
+) => Promise<Reply> | Reply;
 
 interface ChangeOptions<E extends Endpoint, Prepared> {
   policy: Policy;
@@ -89,7 +89,7 @@ export class Routes {
   change<E extends Endpoint, Prepared = undefined>(
     endpoint: E,
     { policy, activity, detail, booked, prepare }: ChangeOptions<E, Prepared>,
-    handler: Handler<E, Prepared>
+    handler: Handler<E, Prepared, Result<E> | Unchanged<Result<E>>>
   ) {
     this.add(endpoint, policy, async (input, http) => {
       const { headers, params, ip } = http.request;
@@ -99,6 +99,7 @@ export class Routes {
         const context = this.contextOf(http, transaction);
         const change = async () => {
           const reply = await handler(context, input, prepared);
+          if (reply instanceof Unchanged) return reply.reply;
           await recordActivity(context, {
             action: typeof activity === "string" ? activity : activity(input),
             subjectId: idOf(params) ?? idOf(reply),

@@ -13,7 +13,12 @@ export interface ActivityEntry {
   actorId?: string;
 }
 
-/** The trail's only writer. Nothing updates or deletes its rows. */
+/** The reply to a call that found its work already done, and that therefore stays off the trail. */
+export class Unchanged<Reply> {
+  constructor(readonly reply: Reply) {}
+}
+
+/** The trail's only writer. */
 export const recordActivity = ({ scope, user, now }: CompanyContext, entry: ActivityEntry) =>
   scope
     .insert("activity", {

@@ -10,6 +10,7 @@ import { newId } from "#infrastructure/ids";
 import { findHotel, requireCheckInAhead } from "../catalog/hotels";
 import { priceOffers, type PricedOffer } from "../catalog/priceOffers";
 import type { Context } from "../context";
+import { Unchanged } from "../records/activity";
 import { findRequestRow } from "../requests/visibility";
 import { findOffer } from "../reservations/book";
 import { checkedShortlist, checkOptions, emptyShortlist } from "./shortlist";
@@ -40,25 +41,28 @@ export async function addOption(context: Context, requestId: string, wanted: New
     .selectAll()
     .where("requestId", "=", requestId)
     .execute();
-
-  if (!listed.some((option) => isSameOption(option, wanted))) {
-    if (listed.length >= MAX_OPTIONS) throw new Refusal("shortlist_full");
-    const [offer] = await priceOffers(db, { id: wanted.offerId }, wanted);
-    if (!offer) throw new Refusal("unavailable");
-    await scope
-      .insert("shortlistOptions", { id: newId(), requestId, ...wanted, ...termsOf(offer) })
-      .execute();
+  if (listed.some((option) => isSameOption(option, wanted))) {
+    return new Unchanged(await checkedShortlist(context, requestId));
   }
+  if (listed.length >= MAX_OPTIONS) throw new Refusal("shortlist_full");
+
+  const [offer] = await priceOffers(db, { id: wanted.offerId }, wanted);
+  if (!offer) throw new Refusal("unavailable");
+  await scope
+    .insert("shortlistOptions", { id: newId(), requestId, ...wanted, ...termsOf(offer) })
+    .execute();
   return checkedShortlist(context, requestId);
 }
 
 export async function removeOption(context: Context, requestId: string, id: string) {
   await lockShortlist(context, requestId);
-  await context.scope
+  const removed = await context.scope
     .delete("shortlistOptions")
     .where((option) => option.and({ requestId, id }))
-    .execute();
-  return checkedShortlist(context, requestId);
+    .returning("id")
+    .executeTakeFirst();
+  const shortlist = await checkedShortlist(context, requestId);
+  return removed ? shortlist : new Unchanged(shortlist);
 }
 
 async function reprice(context: Context, requestId: string) {

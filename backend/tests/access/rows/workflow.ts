@@ -14,7 +14,10 @@ const inMarch = () => ({ params: { month: "2027-03" } });
 
 export const rows = {
   "GET /requests/:id/shortlist": ["privateRecord", onShortlist()],
-  "POST /requests/:id/shortlist": ["privateRecord", onShortlist(optionOf)],
+  "POST /requests/:id/shortlist": [
+    "privateRecord",
+    onShortlist((world) => ({ ...optionOf(world), rooms: 2 })),
+  ],
   "PATCH /requests/:id/shortlist": [
     "privateRecord",
     onShortlist(() => ({ version: 1, markup: "5" })),
