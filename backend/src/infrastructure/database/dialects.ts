@@ -15,7 +15,7 @@ import pg from "pg";
 import { keepPlans } from "./postgresPlans";
 import { LOCK_WAIT_MS, SharedFileDriver } from "./sqliteDriver";
 
-// All SQL that differs between SQLite and PostgreSQL is in this file.
+// Every query that differs between SQLite and PostgreSQL takes its difference from this file.
 
 export type Engine = "sqlite" | "postgres";
 
@@ -41,6 +41,23 @@ export const ddl = {
     serialTable: sql``,
   },
 };
+
+/** The statements that make a table refuse every update and delete. */
+export function appendOnly(engine: Engine, table: string) {
+  const refusal = `'${table} is append-only'`;
+  if (engine === "sqlite") {
+    return ["update", "delete"].map(
+      (event) => `create trigger ${table}_no_${event} before ${event} on ${table}
+        begin select raise(abort, ${refusal}); end`
+    );
+  }
+  return [
+    `create function ${table}_no_change() returns trigger language plpgsql
+      as $$ begin raise exception ${refusal}; end $$`,
+    `create trigger ${table}_no_change before update or delete or truncate on ${table}
+      execute function ${table}_no_change()`,
+  ];
+}
 
 /**
  * Stamps by which a reader finds the hotels that changed. SQLite has one writer at a time, so a

@@ -1,5 +1,6 @@
 import { Migrator, type Migration } from "kysely";
 import type { Database } from "./database";
+import { engineOf } from "./dialects";
 import { createAccounts } from "./migrations/0001_accounts";
 import { createRecords } from "./migrations/0002_records";
 import { createCatalog } from "./migrations/0003_catalog";
@@ -7,9 +8,13 @@ import { createReservations } from "./migrations/0004_reservations";
 import { createRequests } from "./migrations/0005_requests";
 import { createWorkflow } from "./migrations/0006_workflow";
 import { Schema } from "./schema";
+import { fixStatistics } from "./sqliteStatistics";
 
 const step = (up: (schema: Schema) => Promise<void>): Migration => ({
-  up: (db) => up(new Schema(db)),
+  async up(db) {
+    await up(new Schema(db));
+    if (engineOf(db) === "sqlite") await fixStatistics(db);
+  },
 });
 
 /** A released migration never changes. Add the next one at the end. */

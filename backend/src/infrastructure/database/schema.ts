@@ -1,5 +1,5 @@
-import type { CreateTableBuilder, Kysely } from "kysely";
-import { ddl, engineOf } from "./dialects";
+import { sql, type CreateTableBuilder, type Kysely } from "kysely";
+import { appendOnly, ddl, engineOf } from "./dialects";
 
 /** A trailing `?` allows null. Instants and dates are ISO text, and flags are 0 or 1. */
 type ColumnType = `${"text" | "integer" | "bigint"}${"" | "?"}` | "serial";
@@ -21,7 +21,7 @@ interface CompanyTableDefinition extends TableDefinition {
 
 type Builder = CreateTableBuilder<string, string>;
 
-/** What a migration builds with. `db` is there for anything these two methods do not cover. */
+/** What a migration builds with. `db` is there for anything these methods do not cover. */
 export class Schema {
   constructor(readonly db: Kysely<unknown>) {}
 
@@ -75,6 +75,12 @@ export class Schema {
           table
         )
     );
+  }
+
+  async makeAppendOnly(table: string) {
+    for (const statement of appendOnly(engineOf(this.db), table)) {
+      await sql.raw(statement).execute(this.db);
+    }
   }
 
   index(table: string, columns: string[]) {

@@ -12,6 +12,7 @@ import type {
 import type { CompanyTables, Database, Tables } from "./database";
 
 export type CompanyTable = keyof CompanyTables;
+type ChangeableTable = Exclude<CompanyTable, "activity" | "statusEvents">;
 export type NewRow<Table extends CompanyTable> = Omit<Insertable<Tables[Table]>, "companyId">;
 
 /** For work that has no company yet, or has all of them: sign-in, timed jobs, the operator. */
@@ -42,14 +43,14 @@ export class CompanyScope {
     return this.db.insertInto<string>(table).values(stamped) as never;
   }
 
-  update<Table extends CompanyTable>(
+  update<Table extends ChangeableTable>(
     table: Table
   ): UpdateQueryBuilder<Tables, Table, Table, UpdateResult> {
     const name: string = table;
     return this.db.updateTable(name).where(`${name}.companyId`, "=", this.companyId) as never;
   }
 
-  delete<Table extends CompanyTable>(
+  delete<Table extends ChangeableTable>(
     table: Table
   ): DeleteQueryBuilder<Tables, Table, DeleteResult> {
     const name: string = table;

@@ -56,4 +56,6 @@ export async function createRecords(schema: Schema) {
       ["action", "at", "id"],
     ],
   });
+
+  for (const trail of ["status_events", "activity"]) await schema.makeAppendOnly(trail);
 }
