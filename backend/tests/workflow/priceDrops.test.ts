@@ -1,4 +1,5 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import { checkPrices } from "#core/reservations/priceDrops";
 import { reserve, STAY, startAgency } from "../support/bookings";
 import { addOffer, setRates } from "../support/catalog";
 import { countOf } from "./support";
@@ -79,4 +80,24 @@ test("a drop ends with free cancellation", async () => {
   expect(await drop()).not.toBeNull();
   server.advance(1);
   expect(await drop()).toBeNull();
+});
+
+test("every drop counts at once, however many stays wait for the job", async () => {
+  const { server, agent, hotel, offer } = await startAgency({ offer: { allotment: 60 } });
+  for (let count = 0; count < 45; count++) await reserve(agent, offer);
+  await addOffer(server, hotel, { ...CHEAPER, freeCancelDays: 0 });
+  expect(await countOf(agent, "priceDrops")).toBe(45);
+});
+
+test("a hotel that changes while the job prices its stays is not taken as checked", async () => {
+  const { server, hotel, drop } = await startWatching();
+  const transaction = server.db.transaction.bind(server.db);
+  vi.spyOn(server.db, "transaction").mockReturnValueOnce({
+    async execute(store) {
+      await addOffer(server, hotel, CHEAPER);
+      return transaction().execute(store);
+    },
+  });
+  await checkPrices(server.platform);
+  expect(await drop()).toMatchObject({ saving: "20.00" });
 });

@@ -22,14 +22,14 @@ export async function findHotel(db: Database, id: string): Promise<Hotel> {
 const stampHotel = prepared((db, id: string) =>
   db
     .updateTable("hotels")
-    .set({ version: changeStamps[engineOf(db)].next })
+    .set({ version: changeStamps[engineOf(db)].next, checkedAt: null })
     .where("id", "=", id)
     .returning(["id", "timezone"])
 );
 
 /**
  * Comes before any change to a hotel, its offers or its stock, and after adding a hotel, in the
- * same transaction. It serialises those changes, and tells every server's search about them.
+ * same transaction. It serialises those changes, and tells search and the price check about them.
  */
 export async function lockHotel(db: Database, id: string) {
   const [hotel] = await stampHotel(db, id);

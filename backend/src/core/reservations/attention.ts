@@ -1,10 +1,4 @@
-import {
-  DAY,
-  earliestToday,
-  plusDays,
-  plusTime,
-  type CalendarDate,
-} from "@staydesk/domain/common/dates";
+import { DAY, earliestToday, plusDays, plusTime } from "@staydesk/domain/common/dates";
 import type { AttentionKind, ReservationFilters } from "@staydesk/domain/reservations/inputs";
 import {
   ARRIVAL_DAYS,
@@ -19,37 +13,25 @@ import { visibleReservations, withinScope } from "./visibility";
 
 const row = expressionBuilder<Tables, "reservations">();
 
-/** Taking the ids from the index first lets a newest-first page skip the rows that it won't show. */
-export const checkingInBetween = ({ scope }: Context, from: CalendarDate, to: CalendarDate) =>
-  row(
-    "reservations.id",
-    "in",
-    scope
-      .select("reservations")
-      .select("id")
-      .where(row.between("checkIn", from, to))
-  );
-
 /** A condition on reservations, shared by a card's count and the list that the card opens. */
 export async function needingAttention(
   context: Context,
   kind: AttentionKind
 ): Promise<Expression<SqlBool>> {
   const { now } = context;
-  const isLive = row("dueAt", ">", now);
-  const isBooked = isLive.and("reservations.status", "<>", "pending");
+  const isBooked = row("reservations.status", "not in", ["pending", "cancelled"]);
   const within = (column: "freeCancelEndsAt" | "checkInEndsAt", time: number) =>
     row(column, ">", now).and(column, "<=", plusTime(now, time));
 
   switch (kind) {
     case "holds":
-      return isLive.and("reservations.status", "=", "pending");
+      return row("reservations.status", "=", "pending").and("dueAt", ">", now);
     case "deadlines":
-      return isBooked.and(within("freeCancelEndsAt", DEADLINE_WARNING));
+      return isBooked.and("dueAt", ">", now).and(within("freeCancelEndsAt", DEADLINE_WARNING));
     case "arrivals": {
       // The dates narrow it by index, whatever the zone; the instant then goes by the hotel's day.
       const first = earliestToday(now);
-      const isNear = checkingInBetween(context, first, plusDays(first, ARRIVAL_DAYS + 1));
+      const isNear = row.between("checkIn", first, plusDays(first, ARRIVAL_DAYS + 1));
       return isBooked.and(isNear).and(within("checkInEndsAt", ARRIVAL_DAYS * DAY));
     }
     case "priceDrops":

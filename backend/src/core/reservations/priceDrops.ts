@@ -4,33 +4,33 @@ import { toAmount } from "@staydesk/domain/common/money";
 import { fold } from "@staydesk/domain/common/text";
 import type { PriceDrop } from "@staydesk/domain/reservations/schemas";
 import { expressionBuilder } from "kysely";
+import { chunksOf } from "#infrastructure/chunksOf";
 import type { Database, Tables } from "#infrastructure/database/database";
-import { CompanyScope } from "#infrastructure/database/scope";
+import { isAnyOf } from "#infrastructure/database/dialects";
+import { prepared } from "#infrastructure/database/prepared";
+import { acrossCompanies, CompanyScope } from "#infrastructure/database/scope";
 import type { ReservationRow } from "#infrastructure/database/tables/reservations";
 import { priceOffers } from "../catalog/priceOffers";
 import type { Context } from "../context";
 import type { Platform } from "../platform";
 import { reservationVisibleTo } from "./visibility";
 
-// A job stores each reservation's drop with the hotel version that it saw. Once the hotel has
-// changed, readers ignore what is stored and price the stay themselves, so no drop is ever stale.
+// A job stores each reservation's drop and marks its hotel as checked. Any change to the hotel clears
+// the mark, and readers then price its stays themselves, so no drop is ever stale or missing.
 
-/** How many outdated reservations a count prices itself. The rest join it when the job has run. */
-const PRICED_PER_COUNT = 40;
-const STORED_PER_TRANSACTION = 25;
+/** SQLite holds up the whole process while it reads, so other calls get a turn between steps. */
+const STAYS_PER_STEP = 25;
+const HOTELS_PER_COMMIT = 50;
 
-const row = expressionBuilder<Tables, "reservations" | "hotels">();
+const row = expressionBuilder<Tables, "reservations">();
 
-const isOutdated = row("checkedHotelVersion", "<>", row.ref("hotels.version"));
+const cancelsFreeAt = (now: Instant) => row("freeCancelEndsAt", ">", now).and("dueAt", ">", now);
 
-const withHotels = (scope: CompanyScope) =>
-  scope.select("reservations").innerJoin("hotels", "hotels.id", "reservations.hotelId");
+const uncheckedHotels = prepared((db) =>
+  db.selectFrom("hotels").select(["id", "version"]).where("checkedAt", "is", null).orderBy("id")
+);
 
-const freeToCancel = (scope: CompanyScope, now: Instant) =>
-  withHotels(scope)
-    .select("reservations.id")
-    .where("freeCancelEndsAt", ">", now)
-    .where("dueAt", ">", now);
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 async function findPriceDrop(db: Database, stay: ReservationRow): Promise<PriceDrop | null> {
   const { hotelId, currency, totalPrice, freeCancelUntil: promised } = stay;
@@ -50,68 +50,82 @@ async function findPriceDrop(db: Database, stay: ReservationRow): Promise<PriceD
   return null;
 }
 
+async function findPriceDrops(db: Database, stays: ReservationRow[]) {
+  const drops = [];
+  for (const some of chunksOf(stays, STAYS_PER_STEP)) {
+    drops.push(...(await Promise.all(some.map((stay) => findPriceDrop(db, stay)))));
+    await yieldToRequests();
+  }
+  return drops;
+}
+
 export async function currentPriceDrop(
   { db, now }: Context,
-  stay: ReservationRow & { hotelVersion: number }
+  stay: ReservationRow & { checkedAt: Instant | null }
 ): Promise<PriceDrop | null> {
   if (![stay.freeCancelEndsAt, stay.dueAt].every((end) => end && end > now)) return null;
-  if (stay.checkedHotelVersion !== stay.hotelVersion) return findPriceDrop(db, stay);
+  if (!stay.checkedAt) return findPriceDrop(db, stay);
   return stay.priceDrop && JSON.parse(stay.priceDrop);
 }
 
 /** A condition on reservations: a cheaper offer exists now. */
 export async function havingPriceDrop({ db, scope, user, now }: Context) {
-  const watched = freeToCancel(scope, now).where(reservationVisibleTo(user));
-  const likeliestFirst = watched
-    .where(isOutdated)
-    .orderBy(row("priceDrop", "is", null))
-    .orderBy("freeCancelEndsAt")
-    .limit(PRICED_PER_COUNT);
-  const outdated = await scope
-    .select("reservations")
-    .selectAll()
-    .where("id", "in", likeliestFirst)
-    .execute();
-  const drops = await Promise.all(outdated.map((stay) => findPriceDrop(db, stay)));
-  const justFound = outdated.filter((_, index) => drops[index]).map((stay) => stay.id);
+  const watched = scope.select("reservations").where(cancelsFreeAt(now));
+  const stored = watched.select("id").where("priceDrop", "is not", null);
+  const unchecked = await uncheckedHotels(db);
+  if (unchecked.length === 0) return row("reservations.id", "in", stored);
 
-  const stored = row("priceDrop", "is not", null).and(row.not(isOutdated));
-  const dropped =
-    justFound.length > 0 ? row.or([stored, row("reservations.id", "in", justFound)]) : stored;
-  return row("reservations.id", "in", watched.where(dropped));
+  const isUnchecked = isAnyOf(db, "hotelId", idsOf(unchecked));
+  const stays = await watched
+    .selectAll()
+    .where(isUnchecked)
+    .where(reservationVisibleTo(user))
+    .execute();
+  const drops = await findPriceDrops(db, stays);
+  const justFound = scope
+    .select("reservations")
+    .select("id")
+    .where(isAnyOf(db, "id", idsOf(stays.filter((_, index) => drops[index]))));
+  return row("reservations.id", "in", stored.where(row.not(isUnchecked)).unionAll(justFound));
 }
 
-async function storePriceDrops(db: Database, companyId: string, ids: string[]) {
-  const stays = await withHotels(new CompanyScope(db, companyId))
-    .selectAll("reservations")
-    .select("hotels.version as hotelVersion")
-    .where("reservations.id", "in", ids)
-    .orderBy("reservations.id")
-    .execute();
-  const drops = await Promise.all(stays.map((stay) => findPriceDrop(db, stay)));
-
-  await db.transaction().execute(async (transaction) => {
-    for (const [index, stay] of stays.entries()) {
-      const priceDrop = drops[index] ? JSON.stringify(drops[index]) : null;
-      await new CompanyScope(transaction, companyId)
-        .update("reservations")
-        .set({ priceDrop, checkedHotelVersion: stay.hotelVersion })
-        .where("id", "=", stay.id)
-        .execute();
-    }
-  });
+/** False if the hotel has changed since that version. It stays locked, so it cannot change now. */
+async function markChecked(db: Database, hotel: { id: string; version: number }, now: Instant) {
+  const { numUpdatedRows } = await db
+    .updateTable("hotels")
+    .set({ checkedAt: now })
+    .where("id", "=", hotel.id)
+    .where("version", "=", hotel.version)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 /** Looks again at every reservation that cancels free and whose hotel has changed. */
 export async function checkPrices({ db, clock }: Pick<Platform, "db" | "clock">) {
-  for (const company of await db.selectFrom("companies").select("id").execute()) {
-    const outdated = await freeToCancel(new CompanyScope(db, company.id), clock())
-      .where(isOutdated)
+  for (const hotels of chunksOf(await uncheckedHotels(db), HOTELS_PER_COMMIT)) {
+    const stays = await acrossCompanies(db)
+      .selectFrom("reservations")
+      .selectAll()
+      .where(isAnyOf(db, "hotelId", idsOf(hotels)))
+      .where(cancelsFreeAt(clock()))
       .execute();
-    const ids = outdated.map(({ id }) => id);
-    while (ids.length > 0) {
-      await storePriceDrops(db, company.id, ids.splice(0, STORED_PER_TRANSACTION));
-      await yieldToRequests();
-    }
+    const drops = await findPriceDrops(db, stays);
+
+    await db.transaction().execute(async (transaction) => {
+      const checked = new Set<string>();
+      for (const hotel of hotels) {
+        if (await markChecked(transaction, hotel, clock())) checked.add(hotel.id);
+      }
+      for (const [index, stay] of stays.entries()) {
+        const priceDrop = drops[index] ? JSON.stringify(drops[index]) : null;
+        if (!checked.has(stay.hotelId) || priceDrop === stay.priceDrop) continue;
+        await new CompanyScope(transaction, stay.companyId)
+          .update("reservations")
+          .set({ priceDrop })
+          .where("id", "=", stay.id)
+          .execute();
+      }
+    });
+    await yieldToRequests();
   }
 }

@@ -15,14 +15,13 @@ export const reservationSummaries = (context: Context) =>
         .onRef("users.id", "=", "reservations.ownerId")
     )
     .selectAll("reservations")
-    .select(["hotels.name", "city", "countryCode", "stars", "hotels.version as hotelVersion"])
+    .select(["hotels.name", "city", "countryCode", "stars", "checkedAt"])
     .select("users.fullName as ownerName")
     .$narrowType<{
       name: string;
       city: string;
       countryCode: string;
       stars: number;
-      hotelVersion: number;
       ownerName: string;
     }>();
 

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
+import { chunksOf } from "#infrastructure/chunksOf";
 import type { Database } from "#infrastructure/database/database";
 import { isAnyOf } from "#infrastructure/database/dialects";
-import { chunksOf } from "./chunksOf";
 import type { HotelOffers, OfferKind } from "./listedHotel";
 import { WEEK, type Week } from "./week";
 

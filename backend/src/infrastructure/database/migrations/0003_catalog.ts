@@ -13,10 +13,12 @@ export async function createCatalog(schema: Schema) {
       amenities: "text",
       timezone: "text",
       version: "bigint",
+      checked_at: "text?",
     },
     unique: [["code"]],
     indexes: [["version"]],
   });
+  await schema.index("hotels", ["checked_at", "id"]).where("checked_at", "is", null).execute();
 
   await schema.platformTable("offers", {
     columns: {

@@ -1,4 +1,34 @@
+import { sql, type SqlBool } from "kysely";
 import type { Schema } from "../schema";
+
+const WHO_SEES = ["visibility", "created_by", "owner_id"];
+
+/** The wide ones answer a filter, a card or a statement without a visit to each row. */
+async function indexReservations({ db }: Schema) {
+  const index = (name: string, columns: string[]) =>
+    db.schema.createIndex(`reservations_${name}`).on("reservations").columns(columns);
+  const isSet = (column: string) => sql<SqlBool>`${sql.ref(column)} is not null`;
+
+  const indexes = [
+    // Backwards, so that the newest stays of a range of dates come early and few need sorting.
+    index("by_check_in", ["company_id", "check_in desc", "id desc"])
+      .columns(["status", "check_in_ends_at"])
+      .columns(WHO_SEES),
+    index("by_check_out", ["company_id", "check_out", "id"])
+      .columns(["status", "currency", "created_by", "supplier"])
+      .columns(["total_price", "selling_price", "cancellation_charge"]),
+    index("by_deadline", ["company_id", "free_cancel_ends_at"]).where(isSet("due_at")),
+    index("by_hotel", ["hotel_id", "company_id", "free_cancel_ends_at"]).where(isSet("due_at")),
+    index("with_price_drop", [
+      "company_id",
+      "free_cancel_ends_at",
+      "due_at",
+      "hotel_id",
+      "id",
+    ]).where(isSet("price_drop")),
+  ];
+  for (const it of indexes) await it.execute();
+}
 
 export async function createReservations(schema: Schema) {
   await schema.companyTable("reservations", {
@@ -35,7 +65,7 @@ export async function createReservations(schema: Schema) {
       rebooked_to: "text?",
       due_at: "text?",
       remind_at: "text?",
-      checked_hotel_version: "bigint",
+      checked_hotel_version: "bigint?",
       price_drop: "text?",
       version: "integer",
       created_at: "text",
@@ -49,25 +79,13 @@ export async function createReservations(schema: Schema) {
       rebooked_from: "reservations",
       rebooked_to: "reservations",
     },
-    indexes: [
-      ["status", "id"],
-      ["check_in", "id"],
-      ["check_out", "id"],
-    ],
+    indexes: [["status", "id"]],
   });
   await schema.index("reservations", ["number"]).unique().execute();
   for (const timer of ["due_at", "remind_at"]) {
     await schema.index("reservations", [timer]).where(timer, "is not", null).execute();
   }
-  // It answers the search for price drops alone, without a visit to each row.
-  await schema.db.schema
-    .createIndex("reservations_watched")
-    .on("reservations")
-    .columns(["company_id", "free_cancel_ends_at", "due_at", "status"])
-    .columns(["hotel_id", "checked_hotel_version", "price_drop"])
-    .columns(["visibility", "created_by", "owner_id"])
-    .where("due_at", "is not", null)
-    .execute();
+  await indexReservations(schema);
 
   await schema.companyTable("guests", {
     columns: {

@@ -19,6 +19,8 @@ export interface CatalogPlatformTables {
     timezone: string;
     /** Stamps the last change to the hotel, its offers or its stock. Only `lockHotel` sets it. */
     version: number;
+    /** When its reservations were last checked for price drops. `lockHotel` clears it. */
+    checkedAt: Instant | null;
   };
   offers: {
     /** Four bytes in each of millions of nights, where `id` would take 36. */

@@ -47,9 +47,8 @@ export interface ReservationRow extends CompanyRow {
   dueAt: Instant | null;
   /** When to warn the owner of a hold's expiry or the end of free cancellation. Null once done. */
   remindAt: Instant | null;
-  /** `priceDrop` holds only while the hotel is still at this version. */
-  checkedHotelVersion: number;
-  /** A `PriceDrop` as JSON. */
+  checkedHotelVersion: number | null;
+  /** A `PriceDrop` as JSON. It holds only while the hotel has a `checkedAt`. */
   priceDrop: string | null;
   version: number;
   createdAt: Instant;
