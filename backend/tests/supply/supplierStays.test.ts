@@ -17,7 +17,7 @@ test("a supplier is told of its new, changed and cancelled stays, and of nothing
   );
   const since = server.advance(HOUR);
   await change(amended, { guests: [{ roomIndex: 0, fullName: "Nina New", isLead: true }] });
-  await change(relabelled, { clientReference: "PO-1" });
+  await change(relabelled, { clientReference: "PO-1", notes: "Pays by invoice" });
   await cancel(cancelled);
   await cancel(await reserve(agent, offer, { hold: true }));
   await reserve(agent, offer, { hold: true });

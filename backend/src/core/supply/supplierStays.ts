@@ -8,7 +8,7 @@ import { historyOf } from "../records/history";
 import { guestsOf } from "../reservations/guests";
 
 const PAGE_SIZE = 1000;
-const CHANGES_FOR_SUPPLIERS = ["guests", "notes", "noShow"];
+const CHANGES_FOR_SUPPLIERS = ["guests", "noShow"];
 
 /** What is news to the supplier. A hold that was never confirmed was never sold, so it is none. */
 async function newsOf(scope: CompanyScope, row: Tables["reservations"], since: Instant) {
