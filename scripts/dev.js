@@ -1,7 +1,7 @@
 import { createServer, request as forward } from "node:http";
 import { connect } from "node:net";
 import { pipeline } from "node:stream";
-import { installPackages } from "./lib/packages.js";
+import { installPackages, installSqlite } from "./lib/packages.js";
 import { announce, EXPO_ENV } from "./lib/run.js";
 import { runTogether } from "./lib/together.js";
 
@@ -31,7 +31,8 @@ function proxySocket({ url, headers }, socket, head) {
   pipeline(socket, upstream, socket, () => {});
 }
 
-installPackages();
+await installPackages();
+await installSqlite();
 
 // One origin for the page and the API, as in production: the sign-in cookie depends on it.
 createServer(proxyRequest).on("upgrade", proxySocket).listen(port, HOST);

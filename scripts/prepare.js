@@ -1,6 +1,6 @@
-import { existsSync } from "node:fs";
 import { relative } from "node:path";
 import { buildAll } from "./lib/builds.js";
+import { installGitHooks } from "./lib/packages.js";
 import { inRoot } from "./lib/run.js";
 
 // npm runs this after an install in the checkout, and before it packs the checkout or a git URL.
@@ -8,7 +8,4 @@ const { npm_command, npm_config_local_prefix = "" } = process.env;
 const isInstall = ["install", "ci"].includes(npm_command);
 const isInCheckout = relative(inRoot(), npm_config_local_prefix) === "";
 
-if (!(isInstall && isInCheckout)) await buildAll();
-else if (existsSync(inRoot(".git")) && existsSync(inRoot("node_modules/husky"))) {
-  (await import("husky")).default();
-}
+await (isInstall && isInCheckout ? installGitHooks() : buildAll());

@@ -1,7 +1,7 @@
 import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
-import { installPackages } from "./packages.js";
+import { installPackages, installSqlite } from "./packages.js";
 import { announce, EXPO_ENV, inRoot, readJson, run } from "./run.js";
 import { buildIfStale } from "./staleness.js";
 
@@ -46,7 +46,7 @@ async function precompress(folder) {
 async function exportWebApp() {
   announce("Building the web app (a minute or two the first time)");
   const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1", EXPO_UNSTABLE_TREE_SHAKING: "1" };
-  run("npx expo export --platform web", {
+  await run("npx expo export --platform web", {
     cwd: "frontend",
     env: { ...EXPO_ENV, ...treeShaking, API_URL: undefined },
   });
@@ -55,15 +55,23 @@ async function exportWebApp() {
   await cp(inRoot(EXPORT), inRoot(WEB_APP), { recursive: true });
 }
 
-export async function buildCommand() {
-  installPackages();
+function updateCommand() {
   const sources = ["backend", "domain", "scripts/lib"];
-  await buildIfStale("command", { sources, outputs: [COMMAND] }, bundleCommand);
+  return buildIfStale("command", { sources, outputs: [COMMAND] }, bundleCommand);
+}
+
+function updateWebApp() {
+  const sources = ["frontend", "domain", "scripts/lib"];
+  const outputs = [`${EXPORT}/index.html.br`, `${WEB_APP}/index.html`];
+  return buildIfStale("web", { sources, outputs }, exportWebApp);
+}
+
+export async function buildCommand() {
+  await installPackages();
+  await Promise.all([installSqlite(), updateCommand()]);
 }
 
 export async function buildAll() {
-  await buildCommand();
-  const sources = ["frontend", "domain", "scripts/lib"];
-  const outputs = [`${EXPORT}/index.html.br`, `${WEB_APP}/index.html`];
-  await buildIfStale("web", { sources, outputs }, exportWebApp);
+  await installPackages();
+  await Promise.all([installSqlite(), updateCommand(), updateWebApp()]);
 }
