@@ -5,9 +5,9 @@ import type { Context } from "#core/context";
 import { Unchanged } from "#core/records/activity";
 import { book } from "#core/reservations/book";
 import { cancel } from "#core/reservations/cancel";
-import { confirmHeld } from "#core/reservations/confirmHold";
 import { attemptedReservation, reservationDetail } from "#core/reservations/detail";
 import { edit, setNoShow } from "#core/reservations/edit";
+import { confirmHold } from "#core/reservations/holds";
 import { reservationPage } from "#core/reservations/list";
 import { rebook, rebookOffers } from "#core/reservations/rebook";
 import type { Routes } from "./http/routes";
@@ -62,7 +62,7 @@ export function reservationRoutes(routes: Routes) {
   routes.change(
     endpoints.confirmHold,
     asMember("reservation.hold_confirmed"),
-    thenDetail(confirmHeld)
+    thenDetail(confirmHold)
   );
   routes.change(endpoints.noteNoShow, asMember("reservation.no_show"), thenDetail(setNoShow));
 }

@@ -28,7 +28,7 @@ export const queryNumber = (schema: z.ZodNumber) =>
 
 export const queryFlag = z.union([z.boolean(), z.stringbool()], "Use true or false");
 
-export const id = z.uuid("This is not an id").toLowerCase();
+export const id = z.guid("This is not an id").toLowerCase();
 export const idParams = z.object({ id });
 
 export const version = wholeNumber(1, 2 ** 31 - 1);

@@ -15,7 +15,10 @@ export const noticeSchema = z.object({
   reference: z.string().describe("The request's number or the booking number"),
   title: z.string().describe("The request's subject or the hotel's name"),
   byName: z.string().nullable().describe("Null for the system"),
-  detail: z.string().nullable().describe("reservationChanged: its new status, if it has one"),
+  detail: z
+    .string()
+    .nullable()
+    .describe("reservationChanged: `rebooked`, or its new status if it has one"),
   at: z.string(),
   unread: z.boolean(),
 });

@@ -12,19 +12,25 @@ interface NewStatusEvent {
   changes?: string[];
 }
 
-export const recordStatusEvent = (
+/** Rows per insert, well within both engines' limits on parameters. */
+const BATCH = 1000;
+
+export async function recordStatusEvents(
   { scope, user, now }: CompanyContext,
-  { changes = [], ...event }: NewStatusEvent
-) =>
-  scope
-    .insert("statusEvents", {
-      ...event,
-      id: newId(),
-      byUser: user?.id ?? null,
-      at: now,
-      changes: JSON.stringify(changes),
-    })
-    .execute();
+  events: NewStatusEvent[]
+) {
+  const rows = events.map(({ changes = [], ...event }) => ({
+    ...event,
+    id: newId(),
+    byUser: user?.id ?? null,
+    at: now,
+    changes: JSON.stringify(changes),
+  }));
+  while (rows.length > 0) await scope.insert("statusEvents", ...rows.splice(0, BATCH)).execute();
+}
+
+export const recordStatusEvent = (context: CompanyContext, event: NewStatusEvent) =>
+  recordStatusEvents(context, [event]);
 
 /** Oldest first. */
 export async function historyOf(scope: CompanyScope, entityId: string): Promise<StatusEvent[]> {

@@ -7,10 +7,14 @@ import { notify } from "../notices/notify";
 import { recordStatusEvent } from "../records/history";
 import { findReservationRow } from "./visibility";
 
+export function requireVersion(row: ReservationRow, version: number) {
+  if (row.version !== version) throw new Refusal("version_conflict");
+}
+
 /** The reservation that the user means to change, provided that they saw its latest version. */
 export async function findForChange(context: Context, id: string, version: number) {
   const row = await findReservationRow(context, id);
-  if (row.version !== version) throw new Refusal("version_conflict");
+  requireVersion(row, version);
   return row;
 }
 
@@ -46,6 +50,6 @@ export async function changeReservation(
     kind: "reservationChanged",
     subjectId: row.id,
     occasion: row.version + 1,
-    detail: columns.status,
+    detail: columns.rebookedTo ? "rebooked" : columns.status,
   });
 }

@@ -3,24 +3,26 @@ import { dayIn } from "@staydesk/domain/common/dates";
 import { invalidField, Refusal } from "@staydesk/domain/refusal";
 import { guestListFault, inRoomOrder } from "@staydesk/domain/reservations/guests";
 import type { NoShowNote, ReservationEdit } from "@staydesk/domain/reservations/inputs";
-import { canManage, canNoteNoShow } from "@staydesk/domain/reservations/rules";
+import { canManage, canNoteNoShow, isBooked } from "@staydesk/domain/reservations/rules";
 import type { ReservationChange } from "@staydesk/domain/reservations/schemas";
 import { toFlag } from "#infrastructure/database/tables/columns";
 import { findHotel } from "../catalog/hotels";
 import type { Context } from "../context";
 import { indexWords } from "../records/wordSearch";
-import { changeReservation, findForChange, requireLive } from "./change";
+import { changeReservation, findForChange, requireLive, requireVersion } from "./change";
 import { guestsOf, listColumns, replaceGuests } from "./guests";
 import { quotedSelling } from "./terms";
+import { findReservationRow } from "./visibility";
 
 const isAmendment = (change: ReservationChange) => change === "guests" || change === "notes";
 
 export async function edit(context: Context, id: string, input: ReservationEdit) {
   const { scope, user } = context;
-  const row = await findForChange(context, id, input.version);
+  const row = await findReservationRow(context, id);
   const fault = input.guests && guestListFault(input.guests, row);
   if (fault) throw invalidField("guests", fault);
-  const quoted = input.sellingPrice ? quotedSelling(input.sellingPrice, row.currency) : undefined;
+  const quoted = quotedSelling(input.sellingPrice, row.currency);
+  requireVersion(row, input.version);
   requireLive(row, context);
 
   const before = { ...row, guests: await guestsOf(scope, id) };
@@ -56,6 +58,7 @@ export async function edit(context: Context, id: string, input: ReservationEdit)
 
 export async function setNoShow(context: Context, id: string, { version, noShow }: NoShowNote) {
   const row = await findForChange(context, id, version);
+  if (!isBooked(row.status)) throw new Refusal("invalid_state");
   const { timezone } = await findHotel(context.db, row.hotelId);
   if (!canNoteNoShow(row, dayIn(timezone, context.now))) throw new Refusal("not_started");
   if (row.noShow === toFlag(noShow)) return;

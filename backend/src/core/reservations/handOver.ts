@@ -1,8 +1,5 @@
-import { newId } from "#infrastructure/ids";
 import type { CompanyContext } from "../context";
-
-/** Rows per insert, well within both engines' limits on parameters. */
-const BATCH = 1000;
+import { recordStatusEvents } from "../records/history";
 
 /** Holds, and stays that are not over yet. */
 export async function countUpcomingReservations({ scope, now }: CompanyContext, ownerId: string) {
@@ -17,10 +14,11 @@ export async function countUpcomingReservations({ scope, now }: CompanyContext, 
 
 /** Gives one user's upcoming reservations to another, noting it in each history. Returns how many. */
 export async function handOverReservations(
-  { scope, user, now }: CompanyContext,
+  context: CompanyContext,
   fromUserId: string,
   toUserId: string
 ) {
+  const { scope, now } = context;
   const moved = await scope
     .update("reservations")
     .set((row) => ({ ownerId: toUserId, version: row("version", "+", 1), updatedAt: now }))
@@ -28,18 +26,15 @@ export async function handOverReservations(
     .where("dueAt", ">", now)
     .returning(["id", "status"])
     .execute();
-  const events = moved.map(({ id, status }) => ({
-    id: newId(),
-    entityType: "reservation" as const,
-    entityId: id,
-    fromStatus: status,
-    toStatus: status,
-    byUser: user?.id ?? null,
-    at: now,
-    changes: JSON.stringify(["owner"]),
-  }));
-  for (let first = 0; first < events.length; first += BATCH) {
-    await scope.insert("statusEvents", ...events.slice(first, first + BATCH)).execute();
-  }
+  await recordStatusEvents(
+    context,
+    moved.map(({ id, status }) => ({
+      entityType: "reservation",
+      entityId: id,
+      fromStatus: status,
+      toStatus: status,
+      changes: ["owner"],
+    }))
+  );
   return moved.length;
 }

@@ -8,10 +8,11 @@ import { lockCompany } from "../accounts/lockCompany";
 import { findHotel, lockHotel } from "../catalog/hotels";
 import { hotelOffers } from "../catalog/offers";
 import type { Context } from "../context";
-import { book, findOffer } from "./book";
+import { book } from "./book";
 import { agreedCharge, endAsCancelled } from "./cancel";
-import { findForChange } from "./change";
+import { findForChange, requireLive } from "./change";
 import { guestsOf } from "./guests";
+import { findOffer } from "./terms";
 import { findReservationRow } from "./visibility";
 
 export async function rebookOffers(context: Context, id: string, dates: StayDates) {
@@ -31,11 +32,15 @@ function standingQuote(
   return old.markup === null && isSameStay ? toAmount(old.sellingPrice, old.currency) : undefined;
 }
 
-/** Books the replacement and cancels the old stay in the caller's transaction. A hold stays a hold. */
+/**
+ * Books the replacement and cancels the old stay, in the caller's transaction. A hold is replaced
+ * by a hold: trying other dates must not commit the agency.
+ */
 export async function rebook(context: Context, id: string, input: Rebooking) {
   const { db, scope, now } = context;
   const old = await findForChange(context, id, input.version);
   const offer = await findOffer(db, input.offerId);
+  requireLive(old, context);
   const hold = old.status === "pending";
 
   if (hold) await lockCompany(context);
@@ -47,7 +52,7 @@ export async function rebook(context: Context, id: string, input: Rebooking) {
   const carried = { rooms, adults, visibility, clientReference, notes, hold };
   const sellingPrice = input.sellingPrice ?? standingQuote(old, { ...offer, ...input });
   const guests = await guestsOf(scope, id);
-  const newId = await book(context, { ...input, ...carried, guests, sellingPrice }, old);
-  await endAsCancelled(context, old, charge, newId);
-  return newId;
+  const nextId = await book(context, { ...input, ...carried, guests, sellingPrice }, old);
+  await endAsCancelled(context, old, charge, nextId);
+  return nextId;
 }

@@ -2,11 +2,18 @@ import type { Stay } from "@staydesk/domain/catalog/stay";
 import { endOfDayIn } from "@staydesk/domain/common/dates";
 import { withMarkup, type BasisPoints } from "@staydesk/domain/common/markup";
 import { toAmount, toMinorUnits, type MinorUnits } from "@staydesk/domain/common/money";
-import { invalidField, Refusal } from "@staydesk/domain/refusal";
+import { invalidField, notFound, Refusal } from "@staydesk/domain/refusal";
 import type { ExpectedTerms } from "@staydesk/domain/reservations/inputs";
 import type { Database } from "#infrastructure/database/database";
 import { priceOffers, type PricedOffer } from "../catalog/priceOffers";
 import type { TakenRooms } from "../catalog/stock";
+
+export const findOffer = (db: Database, offerId: string) =>
+  db
+    .selectFrom("offers")
+    .select(["hotelId", "currency"])
+    .where("id", "=", offerId)
+    .executeTakeFirstOrThrow(notFound);
 
 /** Prices the stay afresh, under the hotel's lock, and refuses unless the agent saw just that. */
 export async function priceAsShown(
@@ -40,10 +47,13 @@ export const frozenTerms = ({ rates, total, freeCancelUntil }: PricedOffer, time
   freeCancelEndsAt: freeCancelUntil && endOfDayIn(timezone, freeCancelUntil),
 });
 
-export function quotedSelling(amount: string, currency: string) {
+/** A selling price that the agent named, if they did. It has no markup to follow the net by. */
+export function quotedSelling(amount: string | undefined, currency: string) {
+  if (amount === undefined) return undefined;
   const sellingPrice = toMinorUnits(amount, currency);
-  if (!sellingPrice)
+  if (!sellingPrice) {
     throw invalidField("sellingPrice", "Enter an amount that this currency can have");
+  }
   return { sellingPrice, markup: null };
 }
 

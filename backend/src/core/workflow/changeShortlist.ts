@@ -12,7 +12,7 @@ import { priceOffers, type PricedOffer } from "../catalog/priceOffers";
 import type { Context } from "../context";
 import { Unchanged } from "../records/activity";
 import { findRequestRow } from "../requests/visibility";
-import { findOffer } from "../reservations/book";
+import { findOffer } from "../reservations/terms";
 import { checkedShortlist, checkOptions, emptyShortlist } from "./shortlist";
 
 /** Makes the shortlist if need be. Writing its row serialises the changes to it. */

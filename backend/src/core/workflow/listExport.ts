@@ -1,3 +1,4 @@
+import { countryName } from "@staydesk/domain/accounts/countries";
 import { boardNames } from "@staydesk/domain/catalog/schemas";
 import { nightCount } from "@staydesk/domain/catalog/stay";
 import { toAmount } from "@staydesk/domain/common/money";
@@ -17,7 +18,7 @@ export const stayColumns = {
   "Lead guest": (row) => row.leadGuest,
   Hotel: (row) => row.name,
   City: (row) => row.city,
-  Country: (row) => row.countryCode,
+  Country: (row) => countryName(row.countryCode),
   "Check-in": (row) => row.checkIn,
   "Check-out": (row) => row.checkOut,
   Nights: nightCount,

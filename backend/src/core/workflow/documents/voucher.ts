@@ -25,7 +25,8 @@ export async function voucher(context: Context, id: string) {
     .select("users")
     .select(["fullName", "email", "phone"])
     .where("id", "=", stay.ownerId)
-    .executeTakeFirstOrThrow();
+    .where("status", "=", "active")
+    .executeTakeFirst();
 
   const paper = letterhead(context, "Hotel voucher", `Voucher ${number}`)
     .row({
@@ -64,7 +65,7 @@ export async function voucher(context: Context, id: string) {
     .row({ lines: [["heading", "Guests"]] })
     .rule(7);
   for (let room = 0; room < stay.rooms; room++) paper.row(...roomRow(stay, room)).rule(7);
-  paper.space(14).row(agentContact(owner), {
+  paper.space(14).row(agentContact(owner ?? context.user), {
     lines: [
       ["label", "ON ARRIVAL"],
       ["muted", ARRIVAL_ADVICE],

@@ -1,3 +1,4 @@
+import { countryName } from "@staydesk/domain/accounts/countries";
 import type { Party } from "@staydesk/domain/catalog/stay";
 import type { CalendarDate, Instant } from "@staydesk/domain/common/dates";
 
@@ -8,7 +9,6 @@ const days = new Intl.DateTimeFormat("en-GB", {
   year: "numeric",
   timeZone: "UTC",
 });
-const countries = new Intl.DisplayNames("en", { type: "region" });
 
 /** `Wed 10 Mar 2027`. */
 export const dayText = (date: CalendarDate) => days.format(new Date(date)).replace(",", "");
@@ -23,6 +23,6 @@ export const partyText = ({ rooms, adults }: Party) =>
   `${counted(rooms, "room")}, ${counted(adults, "adult")}${rooms > 1 ? " each" : ""}`;
 
 export const placeText = ({ city, countryCode }: { city: string; countryCode: string }) =>
-  `${city}, ${countries.of(countryCode)}`;
+  `${city}, ${countryName(countryCode)}`;
 
 export const starsText = (stars: number) => "★".repeat(stars);
