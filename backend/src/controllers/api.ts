@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from "@staydesk/domain/common/dates";
 import { getHealth } from "@staydesk/domain/common/health";
 import { Refusal } from "@staydesk/domain/refusal";
 import type { FastifyInstance } from "fastify";
+import { recentSearchesOf } from "#core/catalog/recentSearches";
 import type { Platform } from "#core/platform";
 import { accountRoutes } from "./accounts";
 import { hotelRoutes } from "./hotels";
@@ -23,6 +24,7 @@ export async function api(app: FastifyInstance, { platform }: { platform: Platfo
   app.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");
   });
+  app.addHook("onClose", () => recentSearchesOf(platform).save());
 
   const routes = new Routes(app, platform);
   routes.open(getHealth, async () => {

@@ -50,6 +50,13 @@ describe("the API", () => {
     });
   });
 
+  test("takes any well-formed id, whatever made it", async () => {
+    const { agent } = await startAgency();
+    const statusOf = async (id) => (await agent.get(`/reservations/${id}`)).status;
+    expect(await statusOf("11111111-2222-3333-4444-555555555555")).toBe(404);
+    expect(await statusOf("11111111")).toBe(400);
+  });
+
   test("refuses a body over 64 KiB unread", async () => {
     const { agent } = await startAgency();
     const send = (bytes) => agent.post("/reservations", "{}".padEnd(bytes), JSON_TYPE);

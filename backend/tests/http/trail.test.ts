@@ -37,3 +37,11 @@ describe("the activity trail", () => {
     ]);
   });
 });
+
+test.each(["activity", "statusEvents"])("the database lets nobody rewrite %s", async (table) => {
+  const { server, agent, offer } = await startAgency();
+  await reserve(agent, offer);
+  const backdate = server.db.updateTable(table).set({ at: "2020-01-01T00:00:00.000Z" });
+  await expect(backdate.execute()).rejects.toThrow("append-only");
+  await expect(server.db.deleteFrom(table).execute()).rejects.toThrow("append-only");
+});

@@ -55,6 +55,7 @@ describe("amending", () => {
     const faultsOf = async (body) => Object.keys((await amend(agent, booked, body)).body.fields);
     expect(await faultsOf({ checkOut: "2027-03-13" })).toEqual(["checkOut"]);
     expect(await faultsOf({ guests: leadGuests(2) })).toEqual(["guests"]);
+    expect(await faultsOf({ guests: leadGuests(2), version: 9 })).toEqual(["guests"]);
   });
 
   test("leaves visibility and reference to the owner or an admin, and they are no amendment", async () => {
@@ -152,5 +153,15 @@ describe("a stay", () => {
     expect((await note()).body.code).toBe("not_started");
     server.advance(1);
     expect((await note()).body).toMatchObject({ noShow: true, status: "confirmed" });
+  });
+
+  test("that was cancelled has no no-show", async () => {
+    const { server, agent, offer } = await startAgency();
+    const { id } = await reserve(agent, offer);
+    const note = (version) => agent.post(`/reservations/${id}/no-show`, { version, noShow: true });
+    server.setTime("2027-03-10T20:00Z");
+
+    expect((await cancel(agent, (await note(1)).body)).body.noShow).toBe(false);
+    expect((await note(3)).body.code).toBe("invalid_state");
   });
 });

@@ -12,7 +12,7 @@ describe("confirming", () => {
     const { id, number } = await reserve(agent, offer, { clientReference: " PO-7 " });
     await setRates(server, offer, { rates: ["150", "150"], freeCancelDays: 9 });
 
-    expect(number).toMatch(/^[2-9A-HJ-NP-Z]{8}$/);
+    expect(number).toMatch(/^[2-9B-DF-HJ-NP-TV-XZ]{8}$/);
     expect(await roomsLeft(agent, offer)).toBe(4);
     expect((await agent.get(`/reservations/${id}`)).body).toMatchObject({
       status: "confirmed",
@@ -126,6 +126,12 @@ describe("confirming", () => {
     expect(status).toBe(400);
     expect(Object.keys(body.fields)).toContain(field);
     expect(await roomsLeft(agent, offer)).toBe(5);
+  });
+
+  test("names bad input before a rule refuses", async () => {
+    const { agent, offer } = await startAgency({ offer: { allotment: 0 } });
+    const { body } = await agent.post("/reservations", bookingOf(offer, { sellingPrice: "0" }));
+    expect(body.fields).toHaveProperty("sellingPrice");
   });
 });
 

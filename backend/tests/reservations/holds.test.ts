@@ -65,6 +65,17 @@ describe("a hold", () => {
     expect((await confirm(agent, quoted, "220.00")).body.sellingPrice).toBe("250.00");
   });
 
+  test("takes a new selling price on confirming only from its owner or an admin", async () => {
+    const { agent, colleague, offer } = await startAgency();
+    const { id, version } = await hold(agent, offer);
+    const priced = { version, expectedTotal: "200.00", sellingPrice: "230" };
+
+    expect((await colleague.post(`/reservations/${id}/confirm`, priced)).status).toBe(422);
+    const { body } = await agent.post(`/reservations/${id}/confirm`, priced);
+    expect(body).toMatchObject({ sellingPrice: "230.00", quoted: true });
+    expect(body.history.at(-1).changes).toEqual(["sellingPrice"]);
+  });
+
   test("cannot be amended", async () => {
     const { agent, offer } = await startAgency();
     const { id } = await hold(agent, offer);

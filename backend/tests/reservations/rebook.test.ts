@@ -1,6 +1,8 @@
+import { DAY, HOUR } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
 import { reserve, roomsLeft, startAgency } from "../support/bookings";
 import { addOffer } from "../support/catalog";
+import { noticesOf } from "../support/requests";
 
 const DAY_LATER = { checkIn: "2027-03-11", checkOut: "2027-03-13" };
 
@@ -37,6 +39,7 @@ describe("rebooking", () => {
     });
     expect(await roomsLeft(agent, offer, { checkOut: "2027-03-11" })).toBe(1);
     expect(await roomsLeft(agent, offer, DAY_LATER)).toBe(0);
+    expect(await noticesOf(agent)).toMatchObject([{ subjectId: old.id, detail: "rebooked" }]);
   });
 
   test.each([
@@ -62,6 +65,19 @@ describe("rebooking", () => {
 
     server.setTime("2027-03-11T10:00:00.000Z");
     expect((await rebook(agent, second, { acceptCharge: true })).body.code).toBe("too_late");
+  });
+
+  test("a hold gives a new hold, on an offer that can be held, until it has expired", async () => {
+    const { server, agent, hotel, offer } = await startAgency();
+    const { id: offerId } = await addOffer(server, hotel, { refundable: false });
+    const held = await reserve(agent, offer, { hold: true });
+    server.advance(HOUR);
+    expect((await rebook(agent, held, { offerId })).body.code).toBe("not_holdable");
+
+    const { body: next } = await rebook(agent, held);
+    expect(next).toMatchObject({ status: "pending", holdExpiresAt: "2027-03-02T11:00:00.000Z" });
+    server.advance(DAY);
+    expect((await rebook(agent, next)).body.code).toBe("invalid_state");
   });
 
   test("keeps a quoted price for the same stay, and not for other dates", async () => {

@@ -55,6 +55,7 @@ describe("a voucher", () => {
     for (const shown of [
       stay.number,
       "Hôtel du Test",
+      "Paris, France",
       "Wed 10 Mar 2027",
       "Fri 12 Mar 2027",
       "1 room, 2 adults",
@@ -65,6 +66,14 @@ describe("a voucher", () => {
       expect(text).toContain(shown);
     }
     expect(text).not.toMatch(/200\.00|237\.00|EUR|Haggles|Alpha/);
+  });
+
+  test("gives the owner as the contact, or whoever prints it once the owner has left", async () => {
+    const { admin, agent, offer } = await startAgency();
+    const stay = await reserve(agent, offer);
+    expect(await pdfText(await voucherOf(admin, stay))).toContain("Alex Agent");
+    await admin.patch(`/users/${agent.id}`, { version: 1, status: "deactivated" });
+    expect(await pdfText(await voucherOf(admin, stay))).toContain("Ada Admin");
   });
 
   test("prints Latin, Greek and Cyrillic names, and transliterates the rest", async () => {

@@ -52,7 +52,13 @@ describe("the statement", () => {
       { net: "200.00", byAgent: [{ name: "Alex Agent" }] },
     ]);
     expect(csvRows(await agent.get("/statements/2027-03/export"))).toMatchObject([
-      { Agent: "Alex Agent", Net: "200.00", Margin: "20.00", "Cancellation charge": "0.00" },
+      {
+        Country: "France",
+        Agent: "Alex Agent",
+        Net: "200.00",
+        Margin: "20.00",
+        "Cancellation charge": "0.00",
+      },
       { Status: "cancelled", Net: "0.00", Margin: "0.00", "Cancellation charge": "200.00" },
     ]);
   });

@@ -12,7 +12,7 @@ export const boardNames: Record<Board, string> = {
   AI: "All inclusive",
 };
 
-export const advisorySchema = z.object({ score: z.number(), message: z.string() });
+const advisorySchema = z.object({ score: z.number(), message: z.string() });
 
 export const hotelSummarySchema = z.object({
   id: z.string(),

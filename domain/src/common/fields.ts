@@ -43,8 +43,7 @@ export const currency = z.string().refine(isCurrency, "Choose a currency");
 
 export const searchText = line(100);
 
-export const visibilities = ["own", "company"] as const;
-export const visibility = z.enum(visibilities);
+export const visibility = z.enum(["own", "company"]);
 export type Visibility = z.output<typeof visibility>;
 
 export const idempotencyKey = z

@@ -1,11 +1,7 @@
 import { z } from "zod";
 
-export const requestNoticeKinds = ["assigned", "commented", "followUpDue"] as const;
-export const reservationNoticeKinds = [
-  "reservationChanged",
-  "holdExpiring",
-  "freeCancelEnding",
-] as const;
+const requestNoticeKinds = ["assigned", "commented", "followUpDue"] as const;
+const reservationNoticeKinds = ["reservationChanged", "holdExpiring", "freeCancelEnding"] as const;
 
 export const noticeSchema = z.object({
   id: z.string(),

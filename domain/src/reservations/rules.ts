@@ -1,5 +1,6 @@
 import type { Actor } from "../accounts/schemas";
 import { cancelsFree } from "../catalog/pricing";
+import type { StayDates } from "../catalog/stay";
 import type { CalendarDate } from "../common/dates";
 
 export const reservationStatuses = [
@@ -45,6 +46,15 @@ export function cancellationOutcome(terms: Terms, today: CalendarDate) {
 
 export const canNoteNoShow = ({ status, checkIn }: Terms, today: CalendarDate) =>
   isBooked(status) && today >= checkIn;
+
+type PricedStay = StayDates & { hotelId: string; currency: string };
+
+/** A price quoted to the client survives a rebooking for as long as it is for the same stay. */
+export const keepsQuote = (old: PricedStay & { quoted: boolean }, next: PricedStay) =>
+  old.quoted &&
+  (["hotelId", "currency", "checkIn", "checkOut"] as const).every(
+    (field) => old[field] === next[field]
+  );
 
 /** Visibility, client reference and selling price are for the owner or an admin to change. */
 export const canManage = (actor: Actor, { ownerId }: { ownerId: string }) =>

@@ -52,6 +52,7 @@ export const reservationSchema = reservationSummarySchema.extend({
   hotel: hotelPlaceSchema,
   offerId: z.string(),
   nights: offerTermsSchema.shape.nights,
+  quoted: z.boolean().describe("The selling price was named, and stays when the net changes"),
   notes: z.string(),
   guests: z.array(z.object({ roomIndex: z.number(), fullName: z.string(), isLead: z.boolean() })),
   history: z.array(statusEventSchema),

@@ -13,7 +13,7 @@ const pricedTerms = z.object({
 });
 
 /** An offer for one stay, put before a client. */
-export const optionSchema = offerTermsSchema
+const optionSchema = offerTermsSchema
   .pick({ supplier: true, roomType: true, board: true, currency: true })
   .extend({
     id: z.string(),

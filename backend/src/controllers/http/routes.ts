@@ -23,7 +23,7 @@ declare module "fastify" {
   }
 }
 
-export interface Download {
+interface Download {
   /** Plain ASCII of our own making: it goes into a header. */
   fileName: string;
   content: Buffer | string | Readable;
@@ -34,7 +34,7 @@ export interface Http {
   reply: FastifyReply;
 }
 
-export type RouteContext = Context & SignedInCaller;
+type RouteContext = Context & SignedInCaller;
 
 type Result<E extends Endpoint> = E extends { file: string } ? Download : ReplyOf<E>;
 type Handler<E extends Endpoint, Extra, Reply = Result<E>> = (
@@ -46,7 +46,7 @@ type Handler<E extends Endpoint, Extra, Reply = Result<E>> = (
 interface ChangeOptions<E extends Endpoint, Prepared> {
   policy: Policy;
   /** What the activity trail calls this change. */
-  activity: ActivityAction | ((input: ParsedInputOf<E>) => ActivityAction);
+  activity: ActivityAction | ((input: ParsedInputOf<E>, prepared: Prepared) => ActivityAction);
   /** A few words for the trail, such as a booking number. No secrets and no guest data. */
   detail?(reply: Result<E>, input: ParsedInputOf<E>): string | undefined;
   /** The reservation that this call made. Its idempotency key is then kept for good. */
@@ -101,7 +101,7 @@ export class Routes {
           const reply = await handler(context, input, prepared);
           if (reply instanceof Unchanged) return reply.reply;
           await recordActivity(context, {
-            action: typeof activity === "string" ? activity : activity(input),
+            action: typeof activity === "string" ? activity : activity(input, prepared),
             subjectId: idOf(params) ?? idOf(reply),
             detail: detail?.(reply, input),
             address: ip,

@@ -2,7 +2,7 @@ import type { ActivityAction } from "@staydesk/domain/activity";
 import { newId } from "#infrastructure/ids";
 import type { CompanyContext } from "../context";
 
-export interface ActivityEntry {
+interface ActivityEntry {
   action: ActivityAction;
   subjectId?: string;
   /** A number, role or status. Never a secret, and never a guest's or client's data. */

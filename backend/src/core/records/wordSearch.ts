@@ -1,6 +1,5 @@
 import { foldedWords } from "@staydesk/domain/common/text";
 import { sql, type Expression, type SqlBool } from "kysely";
-import { rarely } from "#infrastructure/database/dialects";
 import type { CompanyScope } from "#infrastructure/database/scope";
 import type { CompanyContext } from "../context";
 
@@ -58,7 +57,7 @@ export const hasWordBeginning = (column: string, word: string) =>
 
 /** A condition on `table`, which has `id` and `searchText`: each typed word begins a word of it. */
 export async function matchingWords(
-  { db, scope }: CompanyContext,
+  { scope }: CompanyContext,
   { kind, table }: { kind: string; table: string },
   typed: string
 ): Promise<Expression<SqlBool>> {
@@ -69,7 +68,7 @@ export async function matchingWords(
     const matches = recordsWithPrefix(scope, kind, word);
     const isCommon = await matches.limit(1).offset(FEW_MATCHES).executeTakeFirst();
     if (isCommon) continue;
-    conditions.unshift(rarely(db, sql`${sql.ref(`${table}.id`)} in ${matches}`));
+    conditions.unshift(sql`${sql.ref(`${table}.id`)} in ${matches}`);
     break;
   }
   return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;

@@ -57,7 +57,6 @@ export async function book(context: Context, booking: NewReservation, replaces?:
     rebookedFrom: replaces?.id ?? null,
     dueAt,
     remindAt: hold ? holdReminder(dueAt) : deadlineReminder(terms),
-    checkedHotelVersion: 0,
     priceDrop: null,
     version: 1,
     createdAt: now,

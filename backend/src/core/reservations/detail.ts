@@ -32,6 +32,7 @@ export async function reservationDetail(context: Context, id: string): Promise<R
     hotel: { ...summary.hotel, address: row.address, timezone: row.timezone },
     offerId: row.offerId,
     nights: nightsView(row.checkIn, JSON.parse(row.nightlyRates), row.currency),
+    quoted: row.markup === null,
     notes: row.notes,
     guests: await guestsOf(context.scope, id),
     history: await historyOf(context.scope, id),

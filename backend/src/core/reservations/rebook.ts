@@ -2,8 +2,7 @@ import type { StayDates } from "@staydesk/domain/catalog/stay";
 import { dayIn } from "@staydesk/domain/common/dates";
 import { toAmount } from "@staydesk/domain/common/money";
 import type { Rebooking } from "@staydesk/domain/reservations/inputs";
-import { hasEnded } from "@staydesk/domain/reservations/rules";
-import type { ReservationRow } from "#infrastructure/database/tables/reservations";
+import { hasEnded, keepsQuote } from "@staydesk/domain/reservations/rules";
 import { lockCompany } from "../accounts/lockCompany";
 import { findHotel, lockHotel } from "../catalog/hotels";
 import { hotelOffers } from "../catalog/offers";
@@ -19,17 +18,6 @@ export async function rebookOffers(context: Context, id: string, dates: StayDate
   const row = await findReservationRow(context, id);
   const own = hasEnded(row.status) ? undefined : row;
   return hotelOffers(context, row.hotelId, { ...row, ...dates }, own);
-}
-
-/** A price quoted to the client stands for as long as it is a price for the same stay. */
-function standingQuote(
-  old: ReservationRow,
-  next: StayDates & { hotelId: string; currency: string }
-) {
-  const isSameStay = (["hotelId", "currency", "checkIn", "checkOut"] as const).every(
-    (field) => old[field] === next[field]
-  );
-  return old.markup === null && isSameStay ? toAmount(old.sellingPrice, old.currency) : undefined;
 }
 
 /**
@@ -50,7 +38,10 @@ export async function rebook(context: Context, id: string, input: Rebooking) {
 
   const { rooms, adults, visibility, clientReference, notes } = old;
   const carried = { rooms, adults, visibility, clientReference, notes, hold };
-  const sellingPrice = input.sellingPrice ?? standingQuote(old, { ...offer, ...input });
+  const standingQuote = keepsQuote({ ...old, quoted: old.markup === null }, { ...offer, ...input })
+    ? toAmount(old.sellingPrice, old.currency)
+    : undefined;
+  const sellingPrice = input.sellingPrice ?? standingQuote;
   const guests = await guestsOf(scope, id);
   const nextId = await book(context, { ...input, ...carried, guests, sellingPrice }, old);
   await endAsCancelled(context, old, charge, nextId);

@@ -4,5 +4,5 @@ import { sendReminders } from "./reminders";
 
 export const workflowJobs: Job[] = [
   { name: "send reminders", everySeconds: 30, run: sendReminders },
-  { name: "check for price drops", everySeconds: 20, run: checkPrices },
+  { name: "check for price drops", everySeconds: 5, run: checkPrices },
 ];

@@ -4,9 +4,8 @@ import { nightCount } from "@staydesk/domain/catalog/stay";
 import { toAmount } from "@staydesk/domain/common/money";
 import type { ReservationFilters } from "@staydesk/domain/reservations/inputs";
 import { csvStream, type CsvColumns } from "#infrastructure/csv";
-import { fetchPage } from "#infrastructure/database/paging";
 import type { Context } from "../context";
-import { filteredReservations, listOrders } from "../reservations/list";
+import { summaryRowPage } from "../reservations/list";
 import type { SummaryRow } from "../reservations/views";
 import { allRows } from "./allRows";
 
@@ -42,9 +41,8 @@ const columns: CsvColumns<SummaryRow> = {
   "Booked on (UTC)": (row) => row.createdAt.slice(0, 10),
 };
 
-export async function listExport(context: Context, filters: ReservationFilters) {
-  const query = await filteredReservations(context, filters);
-  const rows = allRows((page) => fetchPage(query, listOrders[filters.sort], page));
+export function listExport(context: Context, filters: ReservationFilters) {
+  const rows = allRows((page) => summaryRowPage(context, { ...filters, ...page }));
   return {
     fileName: `reservations-${context.now.slice(0, 10)}.csv`,
     content: csvStream(columns, rows),
