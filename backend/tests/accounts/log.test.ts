@@ -48,7 +48,7 @@ test("no name, address or secret reaches the log, and no secret or guest the tra
   const asked = await page.through(provider, { sub: MARKER, email: EMAIL });
   const signedOn = await page.submitCode(asked, twoStep.nextCode());
   await page.exchange(signedOn);
-  provider.stop();
+  provider.goDown();
   await page.submit({ email: EMAIL });
 
   const guest = `Guest ${MARKER}`;

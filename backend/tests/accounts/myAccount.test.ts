@@ -1,6 +1,15 @@
 import { HOUR } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
-import { logIn, NEW_PASSWORD, outcome, PASSWORD, reset, sessionOf, startTeam } from "./support";
+import {
+  logIn,
+  NEW_PASSWORD,
+  outcome,
+  PASSWORD,
+  reset,
+  sessionOf,
+  startTeam,
+  tokenOf,
+} from "./support";
 
 const FIREFOX = "Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0";
 
@@ -57,6 +66,15 @@ describe("a reset link from an admin", () => {
     expect((await reset(server, url)).status).toBe(204);
     expect(outcome(await ana.get("/me"))).toBe("401 token_expired");
     expect((await logIn(server, ana.email, { password: NEW_PASSWORD })).status).toBe(200);
+  });
+
+  test("says whose it is, for as long as it works", async () => {
+    const { server, admin, ana } = await startTeam();
+    const url = await linkFor(admin, ana);
+    const preview = () => server.nobody.post("/auth/password/preview", { token: tokenOf(url) });
+    expect((await preview()).body).toEqual({ email: ana.email });
+    await reset(server, url);
+    expect(outcome(await preview())).toBe("409 link_expired");
   });
 
   test.each([

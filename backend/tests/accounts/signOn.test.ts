@@ -21,7 +21,9 @@ async function startPage() {
 describe("the server's own page", () => {
   test("asks for the address, then the password, and returns a code and the state", async () => {
     const { page, signOn, ana } = await startPage();
-    const first = await page.open(`/api/auth/sso?${new URLSearchParams(REQUEST)}`);
+    const query = new URLSearchParams({ ...REQUEST, email: ana.email });
+    const first = await page.open(`/api/auth/sso?${query}`);
+    expect(first.html).toContain('type="email" value="ana@x.test"');
     expect(first.html).not.toContain('name="password"');
     expect((await page.submit({ email: ana.email })).html).toContain('name="password"');
     const done = await signOn();
@@ -44,6 +46,13 @@ describe("the server's own page", () => {
     expect(html).toContain('value="&#34;&#62;&#60;script&#62;"');
     await changeUser(admin, ana, { status: "deactivated" });
     expect(await signOn()).toMatchObject(RESTRICTED);
+  });
+
+  test("says how long to wait after too many wrong passwords", async () => {
+    const { signOn } = await startPage();
+    for (let tries = 0; tries < 5; tries++) await signOn({ password: "a guess" });
+    const html = expect.stringContaining("Too many attempts. Try again in a minute");
+    expect(await signOn()).toMatchObject({ status: 429, html });
   });
 
   test("asks for the second step too", async () => {
@@ -140,7 +149,7 @@ describe("a company's own provider", () => {
     const other = await addCompany(server);
     expect((await provider.connect(server, other.id)).stderr).toContain("another company");
 
-    provider.stop();
+    provider.goDown();
     expect((await page.submit({ email: ana.email })).html).toContain("did not confirm");
     await staydesk(server, "company", "disconnect", company.id);
     expect((await page.submit({ email: ana.email })).html).toContain('name="password"');

@@ -122,8 +122,16 @@ describe("leaving", () => {
     await changeUser(admin, agent, { status: "deactivated" });
     expect((await readRequest(admin, request)).assigneeId).toBeNull();
     expect(await work()).toEqual({ reservations: 1, requests: 0 });
-    await changeUser(admin, agent, { status: "deactivated", handOverTo: colleague.id });
+    await changeUser(admin, agent, { handOverTo: colleague.id });
     expect(await work()).toEqual({ reservations: 0, requests: 0 });
+  });
+
+  test("for a holiday is a hand-over alone, which leaves the colleague active", async () => {
+    const { admin, agent, colleague, offer } = await startAgency();
+    await reserve(agent, offer);
+    const { body } = await changeUser(admin, agent, { handOverTo: colleague.id });
+    expect(body.status).toBe("active");
+    expect((await admin.get(`/users/${colleague.id}/work`)).body.reservations).toBe(1);
   });
 
   test("changes nothing unless the successor is another active colleague", async () => {

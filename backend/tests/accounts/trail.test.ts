@@ -13,13 +13,27 @@ test("the trail says who did what to whom, with sign-ins and failures, newest fi
       description: "Changed a role",
       actorName: "Ada Admin",
       subjectName: "Ana Agent",
-      detail: "admin",
+      detail: "As an admin",
       address: "127.0.0.1",
     },
     { action: "access.failed", actorId: ana.id, detail: "Wrong password" },
     { action: "access.signed_in", actorId: ana.id, detail: "Invite" },
     { action: "user.joined", actorId: ana.id },
     { action: "user.invited", actorId: admin.id, subjectId: ana.id },
+  ]);
+});
+
+test("it says only what a change of a user really changed", async () => {
+  const { server, admin, agent, ana } = await startTeam();
+  const since = server.advance(HOUR);
+  await changeUser(admin, ana, { role: "agent", status: "active" });
+  await changeUser(admin, ana, { role: "admin", status: "active" });
+  await changeUser(admin, ana, { status: "deactivated" });
+  await changeUser(admin, ana, { status: "deactivated", handOverTo: agent.id });
+  expect(await trailOf(admin, { since })).toEqual([
+    "user.work_handed_over",
+    "user.deactivated",
+    "user.role_changed",
   ]);
 });
 

@@ -1,9 +1,11 @@
 import { plusTime, SECOND } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
 import {
+  accept,
   changeUser,
   codeAt,
   enrol,
+  invite,
   join,
   logIn,
   NEW_PASSWORD,
@@ -55,7 +57,10 @@ describe("the second step", () => {
   });
 
   test("allows a phone's clock to be one step off, and no more", async () => {
-    const { server, secret, withCode } = await startEnrolled();
+    const { server, withCode } = await startEnrolled();
+    // A known secret, since a random one's codes could be equal by chance.
+    const secret = "JBSWY3DPEHPK3PXP";
+    await server.db.updateTable("identities").set({ totpSecret: secret }).execute();
     const now = server.advance(300 * SECOND);
     const offBy = async (steps) =>
       (await withCode(codeAt(secret, plusTime(now, steps * 30 * SECOND)))).status;
@@ -95,6 +100,14 @@ describe("the second step", () => {
     expect((await trailOf(admin))[0]).toBe("user.two_step_cleared");
     expect((await ana.get("/me")).status).toBe(401);
     expect((await logIn(server, ana.email)).status).toBe(200);
+  });
+
+  test("is not cleared for someone invited back, whose link that would void", async () => {
+    const { server, admin, ana } = await startEnrolled();
+    await changeUser(admin, ana, { status: "deactivated" });
+    const { inviteUrl } = await invite(admin, ana.email);
+    expect(outcome(await admin.delete(`/users/${ana.id}/two-step`))).toBe("409 invalid_state");
+    expect(outcome(await accept(server, inviteUrl))).toBe("200");
   });
 });
 

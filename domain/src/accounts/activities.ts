@@ -33,3 +33,6 @@ export const accountActivities = {
   "company.provider_connected": "Connected a single sign-on provider",
   "company.provider_disconnected": "Disconnected the single sign-on provider",
 } as const;
+
+/** The detail of an invite or a change of role. */
+export const roleDetails = { agent: "As an agent", admin: "As an admin" } as const;

@@ -36,6 +36,14 @@ export const forgotPassword = endpoint({
   reply: z.object({ byMail: z.boolean().describe("False if this server sends no mail") }),
 });
 
+export const previewReset = endpoint({
+  method: "POST",
+  path: "/auth/password/preview",
+  summary: "Read whose password a reset link sets, without using it",
+  body: z.object({ token: oneTimeToken }),
+  reply: z.object({ email: z.string() }),
+});
+
 export const resetPassword = endpoint({
   method: "POST",
   path: "/auth/password/reset",

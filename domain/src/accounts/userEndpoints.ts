@@ -46,7 +46,7 @@ export const inviteUser = endpoint({
 export const changeUser = endpoint({
   method: "PATCH",
   path: "/users/:id",
-  summary: "Change a user's role, or deactivate or reactivate them",
+  summary: "Change a user's role, deactivate or reactivate them, or hand over their work",
   params: idParams,
   body: z
     .object({
@@ -55,13 +55,9 @@ export const changeUser = endpoint({
       status: z.enum(["active", "deactivated"], "Choose active or deactivated").optional(),
       handOverTo: id.optional().describe("Takes over upcoming reservations and open requests"),
     })
-    .refine((change) => change.role ?? change.status, {
+    .refine((change) => change.role ?? change.status ?? change.handOverTo, {
       path: ["role"],
-      error: "Give a role or a status",
-    })
-    .refine((change) => !change.handOverTo || change.status === "deactivated", {
-      path: ["handOverTo"],
-      error: "Work is handed over only when deactivating",
+      error: "Give a role, a status or someone to hand over to",
     }),
   reply: changedColleagueSchema,
 });

@@ -3,7 +3,7 @@ import * as endpoints from "@staydesk/domain/accounts/signInEndpoints";
 import { exchangeSignOnCode } from "@staydesk/domain/accounts/signOnEndpoints";
 import { invalidField, Refusal } from "@staydesk/domain/refusal";
 import { meOf } from "#core/accounts/members";
-import { requestReset, resetWithLink } from "#core/accounts/recovery";
+import { openReset, requestReset, resetWithLink } from "#core/accounts/recovery";
 import { joinWithInvite, openInvite } from "#core/accounts/signIn/join";
 import { signInWithPassword } from "#core/accounts/signIn/password";
 import { rotateTokens } from "#core/accounts/signIn/refresh";
@@ -69,6 +69,11 @@ export function linkRoutes(routes: Routes, platform: Platform) {
   routes.open(links.forgotPassword, async ({ body }, { request }) => {
     await requestReset(platform, body.email, request.ip);
     return { byMail: settings.smtpUrl !== undefined };
+  });
+
+  routes.open(links.previewReset, async ({ body }, { request }) => {
+    const { user } = await openReset(platform, body.token, request.ip);
+    return { email: user.email };
   });
 
   routes.open(links.resetPassword, ({ body }, { request }) =>

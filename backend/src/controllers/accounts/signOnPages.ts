@@ -18,12 +18,22 @@ import { submitCode, submitPassword, type NextStep } from "#core/accounts/signOn
 import { returnFromProvider, visitProvider } from "#core/accounts/signOn/provider";
 import type { Platform } from "#core/platform";
 import { serveFonts } from "./signOnFonts";
-import { codePage, deadEndPage, emailPage, passwordPage, PAGE_POLICY } from "./signOnViews";
+import {
+  codePage,
+  deadEndPage,
+  emailPage,
+  passwordPage,
+  PAGE_POLICY,
+  waitText,
+} from "./signOnViews";
 
 // What people type is checked by the handlers, so that a slip gets the form again.
 const firstStepForm = signOnRequestSchema.extend({
   email: z.string(),
   password: z.string().optional(),
+});
+const openingQuery = signOnRequestSchema.extend({
+  email: z.string().optional().describe("Fills the form"),
 });
 const secondStepForm = z.object({ token: oneTimeToken, code: z.string() });
 
@@ -38,8 +48,12 @@ const follow = (reply: FastifyReply, next: NextStep) =>
     : show(reply, codePage(next.secondStep));
 
 function refuse(reply: FastifyReply, refusal: Refusal, page: (fault: string) => string) {
-  if (refusal.details.retryAfter) reply.header("retry-after", refusal.details.retryAfter);
-  return show(reply.code(refusal.status), page(refusal.message));
+  const { retryAfter } = refusal.details;
+  if (retryAfter) reply.header("retry-after", retryAfter);
+  return show(
+    reply.code(refusal.status),
+    page(retryAfter ? waitText(retryAfter) : refusal.message)
+  );
 }
 
 /** Goes on to the next step or, after a refusal, shows the same form with the reason. */
@@ -72,8 +86,8 @@ export async function signOnPages(instance: FastifyInstance, { platform }: { pla
 
   app.get(
     SIGN_ON_PAGE,
-    { schema: { ...described("The single sign-on page"), querystring: signOnRequestSchema } },
-    ({ query }, reply) => show(reply, emailPage(query))
+    { schema: { ...described("The single sign-on page"), querystring: openingQuery } },
+    ({ query: { email: known, ...request } }, reply) => show(reply, emailPage(request, known))
   );
 
   app.post(

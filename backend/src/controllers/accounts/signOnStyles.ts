@@ -16,7 +16,7 @@ body { display: grid; min-height: 100dvh; place-items: center; background: var(-
 main { display: grid; gap: 16px; width: 100%; max-width: 440px; padding: 16px; }
 .brand { display: flex; gap: 12px; align-items: center; font-size: 18px; font-weight: 700; }
 h1 { font-size: 26px; font-weight: 800; line-height: 32px; letter-spacing: -0.6px; }
-header p { color: var(--muted); }
+header p { margin-top: 4px; color: var(--muted); font-size: 13px; line-height: 18px; }
 form { display: grid; gap: 16px; padding: 16px; border: 1px solid var(--border);
   border-radius: 12px; background: var(--card); }
 label { display: grid; gap: 4px; font-size: 13px; font-weight: 600; }

@@ -1,5 +1,9 @@
 import { createHash } from "node:crypto";
-import { SIGN_ON_PAGE, type SignOnRequest } from "@staydesk/domain/accounts/signOnEndpoints";
+import {
+  SIGN_ON_PAGE,
+  signOnReturns,
+  type SignOnRequest,
+} from "@staydesk/domain/accounts/signOnEndpoints";
 import { STYLES } from "./signOnStyles";
 
 const ACTION = `/api${SIGN_ON_PAGE}`;
@@ -33,14 +37,22 @@ const hidden = (values: Record<string, string>) =>
     .map(([name, value]) => `<input type="hidden" name="${name}" value="${escaped(value)}">`)
     .join("");
 
+const BACK = `<a href="/sign-in">Back to sign in</a>`;
+
+export function waitText(seconds: number) {
+  const minutes = Math.ceil(seconds / 60);
+  return `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : "a minute"}`;
+}
+
 export const emailPage = (request: SignOnRequest, email = "", fault?: string) =>
   page(
     "Single sign-on",
-    "Enter your work address to reach your company's sign-in.",
+    "Your address leads to your company's own sign-in, if it has one.",
     `<form method="post" action="${ACTION}">${alert(fault)}${hidden(request)}
 <label>Company e-mail<input name="email" type="email" value="${escaped(email)}" autocomplete="username" autocapitalize="none" required autofocus></label>
 <button>Continue</button>
-</form>`
+</form>
+${request.redirectUri === signOnReturns.web ? BACK : ""}`
   );
 
 export const passwordPage = (request: SignOnRequest, email: string, fault?: string) =>
@@ -52,7 +64,7 @@ export const passwordPage = (request: SignOnRequest, email: string, fault?: stri
 <label>Password<input name="password" type="password" autocomplete="current-password" required autofocus></label>
 <button>Sign in</button>
 </form>
-<a href="${escaped(`${ACTION}?${new URLSearchParams(request)}`)}">Use another address</a>`
+<a href="${escaped(`${ACTION}?${new URLSearchParams(request)}`)}">Use another e-mail</a>`
   );
 
 export const codePage = (token: string, fault?: string) =>
@@ -69,5 +81,5 @@ export const deadEndPage = (fault: string) =>
   page(
     "You are not signed in",
     "On a phone, close this page to return to the app.",
-    `${alert(fault)}<a href="/sign-in">Back to sign in</a>`
+    `${alert(fault)}${BACK}`
   );

@@ -1,5 +1,9 @@
+import { roleDetails } from "@staydesk/domain/accounts/activities";
+import type { User } from "@staydesk/domain/accounts/schemas";
 import * as endpoints from "@staydesk/domain/accounts/userEndpoints";
-import { issueReset } from "#core/accounts/recovery";
+import { deliverLink, type Link } from "#core/accounts/links";
+import { findUserRow } from "#core/accounts/members";
+import { resetLinkFor } from "#core/accounts/recovery";
 import { changeColleague } from "#core/accounts/team/changes";
 import { openWorkOf } from "#core/accounts/team/handOver";
 import { invite, resend, revoke } from "#core/accounts/team/invites";
@@ -9,14 +13,20 @@ import type { Context } from "#core/context";
 import type { Platform } from "#core/platform";
 import type { Routes } from "../http/routes";
 
-const withLink = async (context: Context, changed: { id: string; inviteUrl?: string }) => ({
-  ...(await colleagueDetail(context, changed.id)),
-  inviteUrl: changed.inviteUrl,
-});
-
 const statusActivities = { active: "user.reactivated", deactivated: "user.deactivated" } as const;
 
+/** A hand-over writes an entry of its own. */
+function activityOf({ body }: { body: endpoints.UserChange }, before: User) {
+  if (body.status && body.status !== before.status) return statusActivities[body.status];
+  return body.role && body.role !== before.role ? "user.role_changed" : undefined;
+}
+
 export function userRoutes(routes: Routes, { settings }: Platform) {
+  async function sendInvite(context: Context, link: Link) {
+    const inviteUrl = await deliverLink(context, settings, link);
+    return { ...(await colleagueDetail(context, link.userId)), inviteUrl };
+  }
+
   routes.read(endpoints.listUsers, "member", (context, { query }) => colleaguePage(context, query));
   routes.read(endpoints.getUser, "member", (context, { params }) =>
     colleagueDetail(context, params.id)
@@ -24,13 +34,13 @@ export function userRoutes(routes: Routes, { settings }: Platform) {
 
   routes.change(
     endpoints.inviteUser,
-    { policy: "admin", activity: "user.invited", detail: ({ role }) => role },
-    async (context, { body }) => withLink(context, await invite(context, settings, body))
+    { policy: "admin", activity: "user.invited", detail: ({ role }) => roleDetails[role] },
+    async (context, { body }) => sendInvite(context, await invite(context, body))
   );
   routes.change(
     endpoints.resendInvite,
     { policy: "admin", activity: "user.invite_resent" },
-    async (context, { params }) => withLink(context, await resend(context, settings, params.id))
+    async (context, { params }) => sendInvite(context, await resend(context, params.id))
   );
   routes.change(
     endpoints.revokeInvite,
@@ -48,17 +58,22 @@ export function userRoutes(routes: Routes, { settings }: Platform) {
     endpoints.changeUser,
     {
       policy: "admin",
-      activity: ({ body }) => (body.status ? statusActivities[body.status] : "user.role_changed"),
-      detail: (_reply, { body }) => body.role,
+      activity: activityOf,
+      detail: (_reply, { body }) => body.role && roleDetails[body.role],
+      prepare: (context, { params }) => findUserRow(context, params.id),
     },
-    async (context, { params, body }) =>
-      withLink(context, await changeColleague(context, settings, params.id, body))
+    async (context, { params, body }) => {
+      const link = await changeColleague(context, params.id, body);
+      return link ? sendInvite(context, link) : colleagueDetail(context, params.id);
+    }
   );
 
   routes.change(
     endpoints.issuePasswordReset,
     { policy: "admin", activity: "user.reset_issued" },
-    async (context, { params }) => ({ resetUrl: await issueReset(context, settings, params.id) })
+    async (context, { params }) => ({
+      resetUrl: await deliverLink(context, settings, await resetLinkFor(context, params.id)),
+    })
   );
   routes.change(
     endpoints.clearTwoStep,

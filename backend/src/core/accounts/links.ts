@@ -15,9 +15,6 @@ export interface Link extends UserKey {
   expiresAt: Instant;
 }
 
-/** Where links lead, and whether they go by mail. Without `smtpUrl` the caller is given the link. */
-export type Delivery = Pick<Settings, "publicUrl"> & { smtpUrl?: string };
-
 export const linkExpired = () => new Refusal("link_expired");
 
 const voidTokens = (db: Database, { kind, userId }: Link) =>
@@ -31,15 +28,20 @@ export async function makeLinkUrl(db: Database, publicUrl: string, link: Link) {
   return `${publicUrl}${linkPaths[kind]}#token=${token}`;
 }
 
-/** Queues the link for mailing, or on a server that sends no mail returns its URL. */
-export async function deliverLink({ db, now }: CompanyContext, delivery: Delivery, link: Link) {
-  await db
-    .deleteFrom("outbox")
-    .where("userId", "=", link.userId)
-    .where("kind", "=", link.kind)
-    .execute();
-  if (!delivery.smtpUrl) return makeLinkUrl(db, delivery.publicUrl, link);
+const unqueue = (db: Database, { kind, userId }: Link) =>
+  db.deleteFrom("outbox").where("userId", "=", userId).where("kind", "=", kind).execute();
 
+/** The URL for someone to pass on. No mail that is still waiting may replace it later. */
+export async function revealLink({ db }: CompanyContext, { publicUrl }: Settings, link: Link) {
+  await unqueue(db, link);
+  return makeLinkUrl(db, publicUrl, link);
+}
+
+/** Queues the link for mailing, or on a server that sends no mail returns its URL. */
+export async function deliverLink(context: CompanyContext, settings: Settings, link: Link) {
+  if (!settings.smtpUrl) return revealLink(context, settings, link);
+  const { db, now } = context;
+  await unqueue(db, link);
   await voidTokens(db, link);
   await db
     .insertInto("outbox")

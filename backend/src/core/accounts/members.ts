@@ -36,8 +36,8 @@ export const memberships = (db: Database) =>
 type Membership = Awaited<ReturnType<ReturnType<typeof memberships>["execute"]>>[number];
 
 /** The one rule for getting in and for staying in. */
-export function admit(row: Membership | undefined): Member {
-  if (row?.userStatus !== "active" || row.status !== "active") {
+export function admit(row: Membership): Member {
+  if (row.userStatus !== "active" || row.status !== "active") {
     throw new Refusal("access_restricted");
   }
   const { userId, userStatus, userVersion, userCreatedAt, ...rest } = row;
@@ -59,13 +59,13 @@ export function admit(row: Membership | undefined): Member {
   };
 }
 
-export const admitUser = async (db: Database, { companyId, userId }: UserKey) =>
-  admit(
-    await memberships(db)
-      .where("users.companyId", "=", companyId)
-      .where("users.id", "=", userId)
-      .executeTakeFirst()
-  );
+export const membershipOf = (db: Database, { companyId, userId }: UserKey) =>
+  memberships(db)
+    .where("users.companyId", "=", companyId)
+    .where("users.id", "=", userId)
+    .executeTakeFirstOrThrow(() => new Refusal("access_restricted"));
+
+export const admitUser = async (db: Database, key: UserKey) => admit(await membershipOf(db, key));
 
 export const meOf = ({ settings }: Platform, { user, company, twoStepDue }: Member): Me => ({
   user,
@@ -76,3 +76,11 @@ export const meOf = ({ settings }: Platform, { user, company, twoStepDue }: Memb
 
 export const findUserRow = ({ scope }: CompanyContext, id: string) =>
   scope.select("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
+
+/** Whom an admin may help back in. Not themselves, or their unattended screen would be a way in. */
+export async function findOtherActiveUser(context: CompanyContext, id: string) {
+  if (id === context.user?.id) throw new Refusal("own_account");
+  const user = await findUserRow(context, id);
+  if (user.status !== "active") throw new Refusal("invalid_state");
+  return user;
+}

@@ -1,4 +1,4 @@
-import type { LinkKind } from "@staydesk/domain/accounts/linkEndpoints";
+import { roleDetails } from "@staydesk/domain/accounts/activities";
 import type { CompanyStatus } from "@staydesk/domain/accounts/schemas";
 import type { Invitation } from "@staydesk/domain/accounts/userEndpoints";
 import type { ActivityAction } from "@staydesk/domain/activity";
@@ -8,9 +8,10 @@ import type { Platform } from "../platform";
 import { recordActivity } from "../records/activity";
 import { createCompany, type NewCompany } from "./companies";
 import { changeIdentity, holderOf } from "./identities";
-import { lockCompany } from "./lockCompany";
-import { findUserRow, type UserKey } from "./members";
-import { issueReset } from "./recovery";
+import { revealLink, type Link } from "./links";
+import { inLockedCompany } from "./lockCompany";
+import { findUserRow } from "./members";
+import { resetLinkFor } from "./recovery";
 import { keepAnAdmin } from "./team/changes";
 import { invite } from "./team/invites";
 import { deactivate } from "./team/users";
@@ -19,10 +20,18 @@ import { clearTwoStepOf } from "./twoStep";
 // What the platform's operator does to a company. Each action enters that company's trail.
 
 /** The operator is always shown a link, whether or not it is mailed as well. */
-export interface ShownLink extends UserKey {
-  kind: LinkKind;
+export interface ShownLink extends Link {
   url: string;
 }
+
+const show = async (
+  platform: Platform,
+  context: CompanyContext,
+  link: Link
+): Promise<ShownLink> => ({
+  ...link,
+  url: await revealLink(context, platform.settings, link),
+});
 
 export async function findCompany({ db }: Pick<Platform, "db">, id: string) {
   return db
@@ -39,20 +48,18 @@ export async function asOperator<Result>(
   change: (context: CompanyContext) => Promise<Result>
 ): Promise<Result> {
   await findCompany(platform, companyId);
-  return platform.db.transaction().execute(async (db) => {
-    const context = systemContext(companyId, db, platform.clock());
-    await lockCompany(context);
+  return inLockedCompany(platform, companyId, async (context) => {
     const result = await change(context);
     await recordActivity(context, { action, subjectId: userId });
     return result;
   });
 }
 
-async function inviteByLink(context: CompanyContext, publicUrl: string, invitation: Invitation) {
-  const { id, inviteUrl = "" } = await invite(context, { publicUrl }, invitation);
-  await recordActivity(context, { action: "user.invited", subjectId: id, detail: invitation.role });
-  const { companyId } = context.scope;
-  return { kind: "invite", companyId, userId: id, url: inviteUrl } satisfies ShownLink;
+async function inviteByLink(platform: Platform, context: CompanyContext, who: Invitation) {
+  const link = await invite(context, who);
+  const entry = { subjectId: link.userId, detail: roleDetails[who.role] };
+  await recordActivity(context, { action: "user.invited", ...entry });
+  return show(platform, context, link);
 }
 
 export const onboardCompany = (platform: Platform, profile: NewCompany, adminEmail: string) =>
@@ -60,15 +67,12 @@ export const onboardCompany = (platform: Platform, profile: NewCompany, adminEma
     const { id } = await createCompany({ db, clock: platform.clock }, profile);
     const context = systemContext(id, db, platform.clock());
     await recordActivity(context, { action: "company.created" });
-    return inviteByLink(context, platform.settings.publicUrl, { email: adminEmail, role: "admin" });
+    return inviteByLink(platform, context, { email: adminEmail, role: "admin" });
   });
 
 export async function inviteAsOperator(platform: Platform, companyId: string, who: Invitation) {
   await findCompany(platform, companyId);
-  return platform.db.transaction().execute((db) => {
-    const context = systemContext(companyId, db, platform.clock());
-    return inviteByLink(context, platform.settings.publicUrl, who);
-  });
+  return inLockedCompany(platform, companyId, (context) => inviteByLink(platform, context, who));
 }
 
 export const listCompanies = ({ db }: Platform) =>
@@ -100,15 +104,11 @@ async function activeUserAt({ db }: Platform, email: string) {
   return { companyId: holder.companyId, userId: holder.userId, identityId: holder.id };
 }
 
-export async function resetAsOperator(platform: Platform, email: string): Promise<ShownLink> {
-  const { companyId, userId } = await activeUserAt(platform, email);
-  const { publicUrl } = platform.settings;
-  const url = await asOperator(
-    platform,
-    { companyId, userId, action: "user.reset_issued" },
-    (context) => issueReset(context, { publicUrl }, userId)
+export async function resetAsOperator(platform: Platform, email: string) {
+  const user = await activeUserAt(platform, email);
+  return asOperator(platform, { ...user, action: "user.reset_issued" }, async (context) =>
+    show(platform, context, await resetLinkFor(context, user.userId))
   );
-  return { kind: "reset", companyId, userId, url: url ?? "" };
 }
 
 export async function clearTwoStepAsOperator(platform: Platform, email: string) {

@@ -4,7 +4,7 @@ import type { Tables } from "#infrastructure/database/database";
 import { sendMail, type Mail } from "#infrastructure/mail";
 import type { Platform } from "../platform";
 import { makeLinkUrl } from "./links";
-import { memberships, type UserKey } from "./members";
+import { membershipOf, type UserKey } from "./members";
 
 /** Longer than a try can take, so that no other server picks up a mail that is being sent. */
 const FIRST_RETRY = MINUTE;
@@ -18,6 +18,8 @@ const wording: Record<LinkKind, (company: string, url: string) => Omit<Mail, "to
 Open this link to set up your account. It works once, for 7 days.
 
 ${url}
+
+If you did not expect this mail, ignore it. No account is made until you use the link.
 `,
   }),
   reset: (company, url) => ({
@@ -32,10 +34,7 @@ If you did not expect this mail, ignore it. Your password stays as it is.
 };
 
 export async function mailLink(platform: Platform, kind: LinkKind, to: UserKey, url: string) {
-  const { email, legalName } = await memberships(platform.db)
-    .where("users.companyId", "=", to.companyId)
-    .where("users.id", "=", to.userId)
-    .executeTakeFirstOrThrow();
+  const { email, legalName } = await membershipOf(platform.db, to);
   await sendMail(platform.settings, { to: email, ...wording[kind](legalName, url) });
 }
 

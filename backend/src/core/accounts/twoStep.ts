@@ -5,7 +5,7 @@ import type { Platform } from "../platform";
 import type { SignedInCaller } from "./authenticate";
 import { securityOf } from "./companies";
 import { changeIdentity, identityOf } from "./identities";
-import { findUserRow, keyOf } from "./members";
+import { findOtherActiveUser, keyOf } from "./members";
 import { proveCode } from "./signIn/proofs";
 import {
   dropRecoveryCodes,
@@ -69,9 +69,7 @@ export async function turnOffTwoStep(context: Context, identityId: string) {
 
 /** For someone who lost their phone, which may still be signed in. */
 export async function clearTwoStepOf(context: CompanyContext, userId: string) {
-  if (userId === context.user?.id) throw new Refusal("own_account");
-  const { identitySubject } = await findUserRow(context, userId);
-  if (!identitySubject) throw new Refusal("invalid_state");
-  await removeTwoStep(context, identitySubject);
+  await findOtherActiveUser(context, userId);
+  await removeTwoStep(context, (await identityOf(context, userId)).id);
   await endSignIns(context, userId);
 }

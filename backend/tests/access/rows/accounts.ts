@@ -35,6 +35,7 @@ export const rows = {
   "POST /auth/invites/preview": ["open"],
   "POST /auth/invites/accept": ["open"],
   "POST /auth/password/forgot": ["open"],
+  "POST /auth/password/preview": ["open"],
   "POST /auth/password/reset": ["open"],
   "GET /auth/sso": ["open"],
   "POST /auth/sso": ["open"],

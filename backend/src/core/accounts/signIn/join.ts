@@ -1,12 +1,12 @@
 import type { SignedIn } from "@staydesk/domain/accounts/signInEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
-import { systemContext, type CompanyContext } from "../../context";
+import type { CompanyContext } from "../../context";
 import type { Platform } from "../../platform";
 import { recordActivity } from "../../records/activity";
 import { createIdentity, hashChosenPassword, type Credentials } from "../identities";
 import { linkExpired, openLink } from "../links";
-import { lockCompany } from "../lockCompany";
-import { memberships } from "../members";
+import { inLockedCompany } from "../lockCompany";
+import { membershipOf } from "../members";
 import { spendToken } from "../oneTimeTokens";
 import { providerFor } from "../providers";
 import { endSignIns } from "../signIns";
@@ -15,10 +15,7 @@ import { startSignIn, type Visitor } from "./start";
 
 export async function openInvite(platform: Platform, token: string, address: string) {
   const { companyId, userId } = await openLink(platform, "invite", token, address);
-  const { email, role, legalName, status } = await memberships(platform.db)
-    .where("users.companyId", "=", companyId)
-    .where("users.id", "=", userId)
-    .executeTakeFirstOrThrow(linkExpired);
+  const { email, role, legalName, status } = await membershipOf(platform.db, { companyId, userId });
   if (status !== "active") throw new Refusal("access_restricted");
   const singleSignOn = (await providerFor(platform.db, email))?.companyId === companyId;
   return { companyId, userId, email, role, companyName: legalName, singleSignOn };
@@ -55,11 +52,9 @@ export async function joinWithInvite(
   const ownWords = [invite.email, invite.companyName, fullName];
   const passwordHash = await hashChosenPassword("password", password, ownWords);
 
-  return platform.db.transaction().execute(async (db) => {
-    const context = systemContext(invite.companyId, db, platform.clock());
-    await lockCompany(context);
+  return inLockedCompany(platform, invite.companyId, async (context) => {
     if (!(await spendToken(context, "invite", token))) throw linkExpired();
     await join(context, { ...invite, fullName, address }, { passwordHash });
-    return startSignIn(platform, db, invite, { ...visitor, method: "Invite" });
+    return startSignIn(platform, context.db, invite, { ...visitor, method: "Invite" });
   });
 }

@@ -9,11 +9,11 @@ import {
 } from "#infrastructure/openId";
 import { randomToken } from "#infrastructure/secrets";
 import type { Settings } from "#infrastructure/settings";
-import { systemContext, type CompanyContext } from "../../context";
+import type { CompanyContext } from "../../context";
 import type { Platform } from "../../platform";
 import { recordActivity } from "../../records/activity";
 import { changeIdentity, identityOf } from "../identities";
-import { lockCompany } from "../lockCompany";
+import { inLockedCompany } from "../lockCompany";
 import { admitUser } from "../members";
 import { issueToken, spendToken } from "../oneTimeTokens";
 import { providerFor } from "../providers";
@@ -103,12 +103,10 @@ export async function returnFromProvider(
     providerFailure(platform)
   );
 
-  return platform.db.transaction().execute(async (db) => {
-    const context = systemContext(companyId, db, platform.clock());
-    await lockCompany(context);
+  return inLockedCompany(platform, companyId, async (context) => {
     const userId = await userFor(context, { ...account, issuer: provider.issuer, address });
     if (!userId) throw new Refusal("access_restricted");
-    await admitUser(db, { companyId, userId });
-    return afterFirstStep(platform, db, { companyId, userId }, request);
+    await admitUser(context.db, { companyId, userId });
+    return afterFirstStep(platform, context.db, { companyId, userId }, request);
   });
 }

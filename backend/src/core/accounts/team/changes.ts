@@ -3,7 +3,7 @@ import { Refusal } from "@staydesk/domain/refusal";
 import type { UserRow } from "#infrastructure/database/tables/accounts";
 import type { CompanyContext, Context } from "../../context";
 import { handOverRequests } from "../../requests/handOver";
-import type { Delivery } from "../links";
+import type { Link } from "../links";
 import { lockCompany } from "../lockCompany";
 import { findUserRow } from "../members";
 import { handOverWork } from "./handOver";
@@ -25,7 +25,7 @@ export async function keepAnAdmin({ scope }: CompanyContext, leaving: UserRow) {
 }
 
 /** Someone who never joined, or whose address has since joined elsewhere, is invited afresh. */
-async function reactivate(context: Context, delivery: Delivery, user: UserRow) {
+async function reactivate(context: Context, user: UserRow) {
   const stillTheirs = await context.db
     .updateTable("identities")
     .set({ email: user.email })
@@ -33,17 +33,17 @@ async function reactivate(context: Context, delivery: Delivery, user: UserRow) {
     .where("email", "=", user.email)
     .returning("id")
     .executeTakeFirst();
-  if (!stillTheirs) return (await invite(context, delivery, user)).inviteUrl;
+  if (!stillTheirs) return invite(context, user);
   await updateUser(context, user.id, { status: "active" });
   return undefined;
 }
 
+/** Gives a new invite's link, if reactivating them took one. */
 export async function changeColleague(
   context: Context,
-  delivery: Delivery,
   id: string,
   { version, role, status, handOverTo }: UserChange
-): Promise<{ id: string; inviteUrl?: string }> {
+): Promise<Link | undefined> {
   await lockCompany(context);
   const before = await findUserRow(context, id);
   if (before.version !== version) throw new Refusal("version_conflict");
@@ -61,7 +61,7 @@ export async function changeColleague(
     // Requests that nobody took over go back to the queue, where somebody will see them.
     await handOverRequests(context, id, null);
   }
-  if (after.status !== "active" || before.status === "active") return { id };
+  if (after.status !== "active" || before.status === "active") return undefined;
   if (before.status === "invited") throw new Refusal("invalid_state");
-  return { id, inviteUrl: await reactivate(context, delivery, after) };
+  return reactivate(context, after);
 }

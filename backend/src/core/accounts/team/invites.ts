@@ -4,15 +4,14 @@ import { plusTime } from "@staydesk/domain/common/dates";
 import { Refusal } from "@staydesk/domain/refusal";
 import { newId } from "#infrastructure/ids";
 import type { CompanyContext } from "../../context";
-import { deliverLink, type Delivery } from "../links";
+import type { Link } from "../links";
 import { lockCompany } from "../lockCompany";
 import { findUserRow } from "../members";
 import { deactivate } from "./users";
 
 /** Looks at no other company, so it cannot reveal that the address is in use there. */
-export async function invite(context: CompanyContext, delivery: Delivery, invitation: Invitation) {
+export async function invite(context: CompanyContext, { email, role }: Invitation): Promise<Link> {
   const { scope, now } = context;
-  const { email, role } = invitation;
   const expiresAt = plusTime(now, INVITE_LIFETIME);
   const invited = { role, status: "invited", inviteExpiresAt: expiresAt } as const;
 
@@ -27,9 +26,7 @@ export async function invite(context: CompanyContext, delivery: Delivery, invita
     )
     .returning("id")
     .executeTakeFirstOrThrow(() => new Refusal("already_member"));
-
-  const link = { kind: "invite", companyId: scope.companyId, userId: id, expiresAt } as const;
-  return { id, inviteUrl: await deliverLink(context, delivery, link) };
+  return { kind: "invite", companyId: scope.companyId, userId: id, expiresAt };
 }
 
 async function lockInvited(context: CompanyContext, id: string) {
@@ -39,8 +36,8 @@ async function lockInvited(context: CompanyContext, id: string) {
   return user;
 }
 
-export const resend = async (context: CompanyContext, delivery: Delivery, id: string) =>
-  invite(context, delivery, await lockInvited(context, id));
+export const resend = async (context: CompanyContext, id: string) =>
+  invite(context, await lockInvited(context, id));
 
 export async function revoke(context: CompanyContext, id: string) {
   await lockInvited(context, id);
