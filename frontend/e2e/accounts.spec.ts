@@ -14,9 +14,9 @@ const confirm = (page, name) => press(page.getByRole("dialog"), name);
 const heading = (page, name) => page.getByRole("heading", { name, level: 1 });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
-async function fillSignIn(page, email, password = PASSWORD) {
+async function fillSignIn(page, email) {
   await field(page, "Company e-mail").fill(email);
-  await field(page, "Password").fill(password);
+  await field(page, "Password").fill(PASSWORD);
   await field(page, "Password").press("Enter");
 }
 
@@ -143,9 +143,8 @@ test("two-step sign-in, once required, is set up first and then asked for on the
   await expect(heading(page, "Sign in")).toBeVisible();
 
   await page.goto("/company/users");
-  await press(page, "Use single sign-on");
-  await expect(heading(page, "Single sign-on")).toBeVisible();
   await field(page, "Company e-mail").fill(agent.email);
+  await press(page, "Use single sign-on");
   await press(page, "Continue");
   await field(page, "Password").fill(PASSWORD);
   await expectAccessible(page);
@@ -155,14 +154,44 @@ test("two-step sign-in, once required, is set up first and then asked for on the
   await expect(heading(page, "Users")).toBeVisible();
 });
 
-test("a reset link from an admin sets a new password @once", async ({ company, agent, page }) => {
+test("a reset link from an admin sets a new password and signs in @once", async ({
+  company,
+  agent,
+  page,
+}) => {
   const { resetUrl } = await company.admin.api.post(`/users/${agent.id}/password-reset`, {});
   await page.goto(resetUrl);
+  await expect(field(page, "Company e-mail")).toHaveValue(agent.email);
   await field(page, "New password").fill("passwordpassword");
   await press(page, "Set password");
   await expect(page.getByText("too easy to guess")).toBeVisible();
   await field(page, "New password").fill("harbour violet cinder oak");
   await press(page, "Set password");
-  await fillSignIn(page, agent.email, "harbour violet cinder oak");
   await expect(page).toHaveURL("/search");
+});
+
+test("an invited colleague joins through the company's own provider @once", async ({
+  server,
+  company,
+  page,
+}) => {
+  const { startOpenIdProvider } = await import("../../backend/tests/accounts/openIdProvider");
+  const provider = await startOpenIdProvider(server.url);
+  try {
+    const domain = `${uniqueWord()}.test`;
+    const email = `cy@${domain}`;
+    await server.staydesk(...provider.connectCommand(company.id, domain));
+    provider.vouchFor({ sub: "17", email, name: "Cy Colleague" });
+
+    const { inviteUrl } = await company.admin.api.post("/users", { email, role: "agent" });
+    await page.goto(inviteUrl);
+    await press(page, "Use single sign-on");
+    await press(page, "Continue");
+    await expect(page).toHaveURL("/search");
+    await page.goto("/company/account");
+    await expect(field(page, "Full name")).toHaveValue("Cy Colleague");
+    await expect(page.getByText("have no password here")).toBeVisible();
+  } finally {
+    provider.stop();
+  }
 });

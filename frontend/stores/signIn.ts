@@ -2,12 +2,14 @@ import { meSchema, type Me } from "@staydesk/domain/accounts/schemas";
 import {
   getMe,
   refreshTokens,
+  signIn,
   signOut,
   tokensSchema,
   type SignedIn,
   type Tokens,
 } from "@staydesk/domain/accounts/signInEndpoints";
 import { IDLE_LIMIT } from "@staydesk/domain/accounts/signInLimits";
+import type { Endpoint, InputOf } from "@staydesk/domain/common/endpoint";
 import { hasCode } from "@/api/errors";
 import { clientKind, isBrowser } from "@/services/platform";
 import { startCountingIdleTime } from "./activity";
@@ -25,6 +27,16 @@ import {
   storedTokens,
   useSessionStore,
 } from "./session";
+
+export interface Credentials {
+  email: string;
+  password: string;
+  code?: string;
+}
+
+/** For the ways in. A refusal is about the link or password, so whoever is signed in stays so. */
+export const callAsNobody = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
+  reach((client) => client.call(endpoint, input, {}));
 
 async function enter(me: Me, activeAt: number) {
   await openOfflineCopy(me.user.id);
@@ -47,6 +59,19 @@ export async function beginSession(reply: SignedIn) {
     storedPresence.write({ userId: reply.user.id, activeAt }),
   ]);
   await enter(meSchema.parse(reply), activeAt);
+}
+
+/** Resolves to false if the password is right and the account wants its second step as well. */
+export async function signInWith(credentials: Credentials) {
+  try {
+    await beginSession(
+      await callAsNobody(signIn, { body: { ...credentials, client: clientKind } })
+    );
+    return true;
+  } catch (error) {
+    if (hasCode(error, "code_required")) return false;
+    throw error;
+  }
 }
 
 /** Picks up the last sign-in at launch. It rejects only in a browser that cannot reach the server. */
@@ -79,14 +104,13 @@ async function resumeFromCookie(activeAt: number) {
 
 async function endOnServer({ accessToken, refreshToken }: Tokens) {
   const end = (token: string) =>
-    reach((client, signal) => client.call(signOut, {}, { accessToken: token, signal }));
+    reach((client) => client.call(signOut, {}, { accessToken: token }));
   try {
     await end(accessToken);
   } catch (error) {
     if (!hasCode(error, "token_expired")) throw error;
     const body = { refreshToken, client: clientKind } as const;
-    const fresh = await reach((client, signal) => client.call(refreshTokens, { body }, { signal }));
-    await end(fresh.accessToken);
+    await end((await callAsNobody(refreshTokens, { body })).accessToken);
   }
 }
 

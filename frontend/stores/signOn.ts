@@ -10,7 +10,7 @@ import { newId } from "@/services/ids";
 import { apiUrl, clientKind } from "@/services/platform";
 import { openSignOnPage, signOnStorage } from "@/services/signOnBrowser";
 import { storedValue } from "@/services/storedValue";
-import { callServer } from "./server";
+import { callAsNobody } from "./signIn";
 
 const destinationSchema = z.object({ path: z.string(), userId: z.string().optional() });
 
@@ -30,7 +30,7 @@ async function challengeOf(verifier: string) {
 }
 
 /** Opens the server's sign-in page. On a phone, resolves to the link that it came back with. */
-export async function startSignOn(destination: Destination) {
+export async function startSignOn(email: string, destination: Destination) {
   const state = newId();
   const codeVerifier = [newId(), newId(), newId()].join("-");
   await pendingSignOn.write({ state, codeVerifier, destination });
@@ -38,6 +38,7 @@ export async function startSignOn(destination: Destination) {
     redirectUri: signOnReturns[clientKind],
     state,
     codeChallenge: await challengeOf(codeVerifier),
+    ...(email && { email }),
   });
   return openSignOnPage(`${apiUrl}${SIGN_ON_PAGE}?${query}`);
 }
@@ -48,5 +49,5 @@ export async function finishSignOn({ code, state }: { code?: string; state?: str
   if (!pending || pending.state !== state || !code) throw new Refusal("sign_on_expired");
   await pendingSignOn.remove();
   const body = { code, codeVerifier: pending.codeVerifier, client: clientKind } as const;
-  return { ...pending, signedIn: await callServer(exchangeSignOnCode, { body }) };
+  return { ...pending, signedIn: await callAsNobody(exchangeSignOnCode, { body }) };
 }

@@ -88,6 +88,7 @@ function CodeDialog({ change, perform, onClose }: CodeDialogProps) {
     >
       <FormError error={error} onRetry={submit} />
       <FormTextField
+        autoFocus
         control={control}
         name="code"
         label={t("accounts.secondStep.app.label")}

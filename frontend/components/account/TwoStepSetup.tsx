@@ -9,12 +9,13 @@ import { Linking } from "react-native";
 import { fieldKinds } from "@/components/auth/fieldKinds";
 import { FormError } from "@/components/auth/FormError";
 import { SubmitButton } from "@/components/auth/SubmitButton";
-import { Button } from "@/components/common/Button";
+import { Button, type ButtonProps } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Text } from "@/components/common/Text";
 import { showToast } from "@/components/common/Toast";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useServerForm } from "@/hooks/useServerForm";
 import { isBrowser } from "@/services/platform";
 import { save } from "@/stores/saving";
@@ -50,6 +51,7 @@ export function TwoStepSetup({ hasPassword, onTurnedOn }: TwoStepSetupProps) {
         <FormError error={error} onRetry={submit} />
         {hasPassword && (
           <FormTextField
+            autoFocus
             control={control}
             name="currentPassword"
             label={t("accounts.fields.currentPassword")}
@@ -57,14 +59,24 @@ export function TwoStepSetup({ hasPassword, onTurnedOn }: TwoStepSetupProps) {
             onSubmitEditing={submit}
           />
         )}
-        <SubmitButton label={t("accounts.twoStep.start")} busy={busy} onPress={submit} />
+        <StepButton label={t("accounts.twoStep.start")} busy={busy} onPress={submit} />
       </Column>
     </Card>
   );
 }
 
+function StepButton(button: ButtonProps) {
+  return (
+    <Column align={useIsWide() ? "flex-end" : "stretch"}>
+      <SubmitButton {...button} />
+    </Column>
+  );
+}
+
 function AddToApp({ secret, uri }: TwoStepSecret) {
   const { t } = useTranslation();
+  // A phone cannot scan its own screen.
+  const isHandheld = !useIsWide() || !isBrowser;
   const openApp = () =>
     Linking.openURL(uri).catch(() => showToast(t("accounts.twoStep.noApp"), "warning"));
   return (
@@ -76,7 +88,7 @@ function AddToApp({ secret, uri }: TwoStepSecret) {
       <Secret text={secret.replace(/.{4}(?!$)/g, "$& ")} />
       <Row wrap>
         <CopyButton size="sm" text={secret} label={t("accounts.twoStep.copyKey")} />
-        {!isBrowser && <Button size="sm" label={t("accounts.twoStep.openApp")} onPress={openApp} />}
+        {isHandheld && <Button size="sm" label={t("accounts.twoStep.openApp")} onPress={openApp} />}
       </Row>
     </Card>
   );
@@ -100,7 +112,7 @@ function FirstCode({ onTurnedOn }: Pick<TwoStepSetupProps, "onTurnedOn">) {
         {...fieldKinds.code}
         onSubmitEditing={submit}
       />
-      <SubmitButton label={t("accounts.twoStep.turnOn")} busy={busy} onPress={submit} />
+      <StepButton label={t("accounts.twoStep.turnOn")} busy={busy} onPress={submit} />
     </Card>
   );
 }

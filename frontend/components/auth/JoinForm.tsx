@@ -7,8 +7,7 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { TextField } from "@/components/common/TextField";
 import { useServerForm } from "@/hooks/useServerForm";
 import { clientKind } from "@/services/platform";
-import { callServer } from "@/stores/server";
-import { beginSession } from "@/stores/signIn";
+import { beginSession, callAsNobody } from "@/stores/signIn";
 import { fieldKinds } from "./fieldKinds";
 import { FormError } from "./FormError";
 import { SubmitButton } from "./SubmitButton";
@@ -22,7 +21,7 @@ export function JoinForm({ token, email }: { token: string; email: string }) {
     { fullName: "", password: "" },
     async (values) => {
       const body = { ...values, token, client: clientKind } as const;
-      await beginSession(await callServer(acceptInvite, { body }));
+      await beginSession(await callAsNobody(acceptInvite, { body }));
     }
   );
 
@@ -37,6 +36,7 @@ export function JoinForm({ token, email }: { token: string; email: string }) {
           {...fieldKinds.email}
         />
         <FormTextField
+          autoFocus
           control={control}
           name="fullName"
           label={t("accounts.fields.fullName")}

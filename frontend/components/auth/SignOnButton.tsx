@@ -9,18 +9,19 @@ import { openScreen } from "@/navigation/navigate";
 import { useSessionStore } from "@/stores/session";
 import { startSignOn } from "@/stores/signOn";
 
-async function signOn() {
+async function signOn(email: string) {
   const userId = useSessionStore.getState().me?.user.id;
   const path = pathTo(landingFor(userId ?? "anyone"));
-  const link = await startSignOn({ path, userId });
+  const link = await startSignOn(email, { path, userId });
   // Android may deliver the same link to the navigator instead, or as well.
   if (link) openScreen("SsoCallback", Object.fromEntries(new URL(link).searchParams));
 }
 
-export function SignOnButton() {
+/** `email` is what is known of the address so far, which the page need not ask for again. */
+export function SignOnButton({ email }: { email: string }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { run, busy, error } = useAction<void, void>(signOn);
+  const { run, busy, error } = useAction(signOn);
   return (
     <>
       <ActionError error={error} />
@@ -30,7 +31,7 @@ export function SignOnButton() {
         label={t("accounts.signOn.action")}
         busy={busy}
         disabled={!online}
-        onPress={() => void run()}
+        onPress={() => void run(email)}
       />
     </>
   );

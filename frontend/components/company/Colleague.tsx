@@ -1,10 +1,12 @@
 import type { Colleague } from "@staydesk/domain/accounts/userEndpoints";
+import type { Instant } from "@staydesk/domain/common/dates";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/common/Avatar";
 import { Column, Row } from "@/components/common/Flex";
 import { Pill } from "@/components/common/Pill";
 import { Text } from "@/components/common/Text";
 import { useMe } from "@/hooks/useMe";
+import { useNow } from "@/hooks/useNow";
 import { i18n } from "@/i18n/i18n";
 import { formatAgo } from "@/utils/dates";
 
@@ -14,16 +16,32 @@ export const nameOf = ({ fullName, email }: Colleague) => fullName || email;
 export const lastActiveOf = ({ lastActiveAt }: Colleague) =>
   lastActiveAt ? formatAgo(lastActiveAt) : i18n.t("accounts.users.never");
 
-const tones = { active: "success", invited: "info", deactivated: "neutral" } as const;
+export const twoStepOf = ({ twoStep }: Colleague) =>
+  i18n.t(twoStep ? "accounts.twoStep.on" : "accounts.twoStep.off");
 
-const hasPassed = (instant: string) => Date.parse(instant) <= Date.now();
+/** Was invited, and deactivated before giving a name. */
+export const isRevoked = ({ status, fullName }: Colleague) => status === "deactivated" && !fullName;
 
-export function StatusPill({ status, inviteExpiresAt }: Colleague) {
+const tones = {
+  active: "success",
+  invited: "info",
+  deactivated: "neutral",
+  revoked: "neutral",
+  expired: "warning",
+  unsent: "warning",
+} as const;
+
+function standingOf(colleague: Colleague, now: Instant) {
+  const { status, inviteExpiresAt, mailDelayed } = colleague;
+  if (isRevoked(colleague)) return "revoked";
+  if (inviteExpiresAt && inviteExpiresAt <= now) return "expired";
+  return status === "invited" && mailDelayed ? "unsent" : status;
+}
+
+export function StatusPill(colleague: Colleague) {
   const { t } = useTranslation();
-  if (inviteExpiresAt && hasPassed(inviteExpiresAt)) {
-    return <Pill tone="warning" label={t("accounts.users.expired")} />;
-  }
-  return <Pill tone={tones[status]} label={t(`accounts.users.statuses.${status}`)} />;
+  const standing = standingOf(colleague, useNow());
+  return <Pill tone={tones[standing]} label={t(`accounts.users.statuses.${standing}`)} />;
 }
 
 export function ColleagueName(colleague: Colleague) {

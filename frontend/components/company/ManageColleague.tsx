@@ -2,27 +2,23 @@ import type { Colleague } from "@staydesk/domain/accounts/userEndpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { ListRow } from "@/components/common/ListRow";
-import { showToast } from "@/components/common/Toast";
-import { ActionError } from "@/components/connection/ActionError";
-import { useAction } from "@/hooks/useAction";
 import { useMe } from "@/hooks/useMe";
 import { useOnline } from "@/hooks/useOnline";
 import { openScreen } from "@/navigation/navigate";
-import { refreshMe } from "@/stores/server";
-import { nameOf } from "./Colleague";
+import { ActionDialog } from "./ActionDialog";
 import { actionNames, colleagueActions, type ActionName } from "./colleagueActions";
-import { DeactivateDialog } from "./DeactivateDialog";
-import { LinkDialog, type LinkToPassOn } from "./LinkDialog";
+import { HandOverDialog, type Occasion } from "./HandOverDialog";
 
 export function ManageColleague({ colleague }: { colleague: Colleague }) {
   const { t } = useTranslation();
   const online = useOnline();
   const isSelf = useMe().user.id === colleague.id;
-  const [asked, setAsked] = useState<ActionName | "deactivate">();
-  const close = () => setAsked(undefined);
+  const [action, setAction] = useState<ActionName>();
+  const [occasion, setOccasion] = useState<Occasion>();
   const offered = actionNames.filter((name) => colleagueActions[name].offered(colleague, isSelf));
+  const isActive = colleague.status === "active";
+  const leaving = isSelf ? "resign" : "deactivate";
 
   return (
     <>
@@ -35,9 +31,18 @@ export function ManageColleague({ colleague }: { colleague: Colleague }) {
             title={t(`accounts.users.actions.${name}.title`)}
             detail={t(`accounts.users.actions.${name}.detail`)}
             disabled={!online}
-            onPress={() => setAsked(name)}
+            onPress={() => setAction(name)}
           />
         ))}
+        {isActive && (
+          <ListRow
+            icon="arrow-redo-outline"
+            title={t("accounts.work.handOver.title")}
+            detail={t("accounts.work.handOver.detail")}
+            disabled={!online}
+            onPress={() => setOccasion("handOver")}
+          />
+        )}
         {!!colleague.fullName && (
           <ListRow
             icon="receipt-outline"
@@ -46,62 +51,27 @@ export function ManageColleague({ colleague }: { colleague: Colleague }) {
             onPress={() => openScreen("Activity", { userId: colleague.id })}
           />
         )}
-        {colleague.status === "active" && (
+        {isActive && (
           <ListRow
             icon="person-remove-outline"
             tone="danger"
-            title={t("accounts.users.deactivate.title")}
-            detail={t("accounts.users.deactivate.detail")}
+            title={t(`accounts.work.${leaving}.confirm`)}
+            detail={t(`accounts.work.${leaving}.detail`)}
             disabled={!online}
-            onPress={() => setAsked("deactivate")}
+            onPress={() => setOccasion(leaving)}
           />
         )}
       </Card>
-      {asked === "deactivate" && <DeactivateDialog colleague={colleague} onClose={close} />}
-      {asked && asked !== "deactivate" && (
-        <ActionDialog action={asked} colleague={colleague} onClose={close} />
+      {action && (
+        <ActionDialog action={action} colleague={colleague} onClose={() => setAction(undefined)} />
+      )}
+      {occasion && (
+        <HandOverDialog
+          occasion={occasion}
+          colleague={colleague}
+          onClose={() => setOccasion(undefined)}
+        />
       )}
     </>
-  );
-}
-
-interface ActionDialogProps {
-  action: ActionName;
-  colleague: Colleague;
-  onClose: () => void;
-}
-
-function ActionDialog({ action, colleague, onClose }: ActionDialogProps) {
-  const { t } = useTranslation();
-  const { user } = useMe();
-  const { perform, danger } = colleagueActions[action];
-  const { run, busy, error } = useAction(perform);
-  const [link, setLink] = useState<LinkToPassOn>();
-  const name = nameOf(colleague);
-
-  async function confirm() {
-    const outcome = await run(colleague);
-    if (!outcome.ok) return;
-    const { inviteUrl, resetUrl } = outcome.reply;
-    const url = inviteUrl ?? resetUrl;
-    if (url) return setLink({ kind: inviteUrl ? "invite" : "reset", url, email: colleague.email });
-    showToast(t(`accounts.users.actions.${action}.done`, { name }));
-    onClose();
-    if (colleague.id === user.id) await refreshMe();
-  }
-
-  if (link) return <LinkDialog {...link} onClose={onClose} />;
-  return (
-    <ConfirmDialog
-      danger={danger}
-      title={t(`accounts.users.actions.${action}.title`)}
-      message={t(`accounts.users.actions.${action}.message`, { name })}
-      confirmLabel={t(`accounts.users.actions.${action}.confirm`)}
-      busy={busy}
-      onConfirm={confirm}
-      onClose={onClose}
-    >
-      <ActionError error={error} />
-    </ConfirmDialog>
   );
 }

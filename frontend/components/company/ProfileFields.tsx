@@ -1,16 +1,17 @@
 import type { Profile } from "@staydesk/domain/accounts/companyEndpoints";
 import { countryCodes, countryName } from "@staydesk/domain/accounts/countries";
 import { currencyNames } from "@staydesk/domain/accounts/currencies";
-import { fold } from "@staydesk/domain/common/text";
+import { useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Select } from "@/components/common/Select";
 
-const countries = countryCodes
-  .map((code) => ({ value: code, label: countryName(code), detail: code }))
-  .sort((a, b) => (fold(a.label) < fold(b.label) ? -1 : 1));
+const listCountries = () =>
+  countryCodes
+    .map((code) => ({ value: code, label: countryName(code) }))
+    .sort((a, b) => a.label.localeCompare(b.label, "en"));
 
 const currencies = [...currencyNames].map(([code, name]) => ({
   value: code,
@@ -18,8 +19,14 @@ const currencies = [...currencyNames].map(([code, name]) => ({
   detail: name,
 }));
 
-export function ProfileFields({ control }: { control: Control<Profile> }) {
+interface ProfileFieldsProps {
+  control: Control<Profile>;
+  onSubmit: () => void;
+}
+
+export function ProfileFields({ control, onSubmit }: ProfileFieldsProps) {
   const { t } = useTranslation();
+  const [countries] = useState(listCountries);
   const country = useController({ control, name: "country" });
   const currency = useController({ control, name: "defaultCurrency" });
   const field = (name: keyof Profile) => ({
@@ -31,12 +38,17 @@ export function ProfileFields({ control }: { control: Control<Profile> }) {
   return (
     <>
       <Card>
-        <FormTextField {...field("legalName")} autoComplete="organization" />
+        <FormTextField
+          {...field("legalName")}
+          autoComplete="organization"
+          onSubmitEditing={onSubmit}
+        />
         <FormTextField
           {...field("taxId")}
           optional
           autoCapitalize="characters"
           autoCorrect={false}
+          onSubmitEditing={onSubmit}
         />
         <Select
           label={field("country").label}
@@ -61,6 +73,7 @@ export function ProfileFields({ control }: { control: Control<Profile> }) {
           hint={t("accounts.company.markupHint")}
           inputMode="decimal"
           suffix="%"
+          onSubmitEditing={onSubmit}
         />
       </Card>
     </>

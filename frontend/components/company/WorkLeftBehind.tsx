@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { useQuery } from "@/hooks/useQuery";
-import { DeactivateDialog } from "./DeactivateDialog";
+import { HandOverDialog } from "./HandOverDialog";
 import { describeWork } from "./openWork";
 
 /** Offers the hand-over again, if it was put off when the colleague was deactivated. */
@@ -17,15 +17,21 @@ export function WorkLeftBehind({ colleague }: { colleague: Colleague }) {
       {!!summary && (
         <Notice
           tone="warning"
-          title={t("accounts.users.deactivate.left.notice")}
+          title={t("accounts.work.leftBehind")}
           message={summary}
           action={{
-            label: t("accounts.users.deactivate.left.confirm"),
+            label: t("accounts.work.handOver.confirm"),
             onPress: () => setAsking(true),
           }}
         />
       )}
-      {asking && <DeactivateDialog colleague={colleague} onClose={() => setAsking(false)} />}
+      {asking && (
+        <HandOverDialog
+          occasion="handOver"
+          colleague={colleague}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

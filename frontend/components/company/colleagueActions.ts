@@ -2,13 +2,16 @@ import * as endpoints from "@staydesk/domain/accounts/userEndpoints";
 import type { Colleague, UserChange } from "@staydesk/domain/accounts/userEndpoints";
 import type { IconName } from "@/components/common/Icon";
 import { save } from "@/stores/saving";
+import { isRevoked } from "./Colleague";
 
 interface ColleagueAction {
   icon: IconName;
   danger?: boolean;
   offered(colleague: Colleague, isSelf: boolean): boolean;
   /** A server that sends no mail replies with the link to pass on. */
-  perform(colleague: Colleague): Promise<{ id?: string; inviteUrl?: string; resetUrl?: string }>;
+  perform(
+    colleague: Colleague
+  ): Promise<{ status?: string; inviteUrl?: string; resetUrl?: string }>;
 }
 
 const change =
@@ -24,7 +27,12 @@ const actions = {
   },
   demote: {
     icon: "swap-vertical-outline",
-    offered: ({ role, status }) => role === "admin" && status !== "deactivated",
+    offered: ({ role, status }, isSelf) => role === "admin" && status !== "deactivated" && !isSelf,
+    perform: change({ role: "agent" }),
+  },
+  stepDown: {
+    icon: "swap-vertical-outline",
+    offered: (_colleague, isSelf) => isSelf,
     perform: change({ role: "agent" }),
   },
   resend: {
@@ -50,8 +58,13 @@ const actions = {
   },
   reactivate: {
     icon: "person-add-outline",
-    offered: ({ status }) => status === "deactivated",
+    offered: (colleague) => colleague.status === "deactivated" && !isRevoked(colleague),
     perform: change({ status: "active" }),
+  },
+  inviteAgain: {
+    icon: "mail-outline",
+    offered: isRevoked,
+    perform: ({ email, role }) => save(endpoints.inviteUser, { body: { email, role } }),
   },
 } satisfies Record<string, ColleagueAction>;
 

@@ -6,5 +6,5 @@ import { i18n } from "@/i18n/i18n";
 export const describeWork = (work: ReplyOf<typeof getOpenWork>) =>
   (["reservations", "requests"] as const)
     .filter((kind) => work[kind] > 0)
-    .map((kind) => i18n.t(`accounts.users.deactivate.${kind}`, { count: work[kind] }))
+    .map((kind) => i18n.t(`accounts.work.${kind}`, { count: work[kind] }))
     .join(", ");

@@ -55,7 +55,7 @@ function DeviceRow({ id, name, address, startedAt, current }: Device) {
   return (
     <ListRow
       title={name ?? t("accounts.devices.unknown")}
-      detail={[since, address].filter(Boolean).join("\n")}
+      detail={address ? t("accounts.devices.from", { since, address }) : since}
       trailing={
         current ? (
           <Pill tone="accent" label={t("accounts.devices.current")} />

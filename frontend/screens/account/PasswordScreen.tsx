@@ -34,6 +34,7 @@ export function PasswordScreen() {
       <FormError error={error} onRetry={submit} />
       <Card>
         <FormTextField
+          autoFocus
           control={control}
           name="currentPassword"
           label={t("accounts.fields.currentPassword")}

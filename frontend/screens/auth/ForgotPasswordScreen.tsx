@@ -11,7 +11,7 @@ import { Column } from "@/components/common/Flex";
 import { FormTextField } from "@/components/common/FormTextField";
 import { useServerForm } from "@/hooks/useServerForm";
 import { openScreen, useParams } from "@/navigation/navigate";
-import { callServer } from "@/stores/server";
+import { callAsNobody } from "@/stores/signIn";
 
 export function ForgotPasswordScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function ForgotPasswordScreen() {
     forgotPassword.body,
     { email },
     async (body) => {
-      const { byMail } = await callServer(forgotPassword, { body });
+      const { byMail } = await callAsNobody(forgotPassword, { body });
       setOutcome(byMail ? "mailed" : "noMail");
     }
   );
@@ -40,6 +40,7 @@ export function ForgotPasswordScreen() {
           <Column gap="lg">
             <FormError error={error} onRetry={submit} />
             <FormTextField
+              autoFocus
               control={control}
               name="email"
               label={t("accounts.fields.email")}

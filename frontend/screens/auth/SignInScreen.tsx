@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { AuthScreen } from "@/components/auth/AuthScreen";
-import { PasswordSignInForm } from "@/components/auth/PasswordSignInForm";
-import { SignOnButton } from "@/components/auth/SignOnButton";
+import { SignInForm } from "@/components/auth/SignInForm";
 import { Notice } from "@/components/common/Notice";
-import { Text } from "@/components/common/Text";
 import { refusalText } from "@/i18n/i18n";
 import { useSessionStore } from "@/stores/session";
 
@@ -18,11 +16,7 @@ export function SignInScreen() {
         <Notice tone="danger" title={refusalText("access_restricted")} />
       )}
       {timedOut && <Notice icon="time-outline" message={t(`accounts.signIn.${endReason}`)} />}
-      <PasswordSignInForm email={timedOut ? me?.user.email : undefined} />
-      <SignOnButton />
-      <Text variant="small" tone="muted" align="center">
-        {t("accounts.signIn.closed")}
-      </Text>
+      <SignInForm knownEmail={timedOut ? me?.user.email : undefined} />
     </AuthScreen>
   );
 }

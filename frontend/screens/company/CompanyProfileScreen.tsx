@@ -3,8 +3,9 @@ import {
   getCompany,
   profileSchema,
 } from "@staydesk/domain/accounts/companyEndpoints";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { SubmitButton } from "@/components/auth/SubmitButton";
 import { Notice } from "@/components/common/Notice";
 import { showToast } from "@/components/common/Toast";
@@ -41,6 +42,11 @@ export function CompanyProfileScreen() {
   // A colleague's changes fill the fields that this user has left alone.
   useEffect(() => reset(profileSchema.parse(company), { keepDirtyValues: true }), [reset, company]);
 
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (error) scroller.current?.scrollToEnd();
+  }, [error]);
+
   const title = t("accounts.company.editProfile");
   if (me.user.role !== "admin") {
     return (
@@ -53,9 +59,10 @@ export function CompanyProfileScreen() {
     <Screen
       width="form"
       title={title}
+      scrollRef={scroller}
       footer={<SubmitButton label={t("common.save")} busy={busy} onPress={submit} />}
     >
-      <ProfileFields control={control} />
+      <ProfileFields control={control} onSubmit={submit} />
       {error?.code === "version_conflict" ? (
         <Notice
           tone="warning"

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { DetailRow } from "@/components/common/DetailRow";
 import { Notice } from "@/components/common/Notice";
-import { lastActiveOf, nameOf, StatusPill } from "@/components/company/Colleague";
+import { lastActiveOf, nameOf, StatusPill, twoStepOf } from "@/components/company/Colleague";
 import { ManageColleague } from "@/components/company/ManageColleague";
 import { WorkLeftBehind } from "@/components/company/WorkLeftBehind";
 import { QueryView } from "@/components/connection/QueryView";
@@ -44,7 +44,7 @@ export function UserScreen() {
 
 function Particulars(colleague: Colleague) {
   const { t } = useTranslation();
-  const { email, phone, role, inviteExpiresAt, lastActiveAt, twoStep } = colleague;
+  const { email, phone, role, inviteExpiresAt, lastActiveAt } = colleague;
   return (
     <Card>
       <DetailRow label={t("accounts.users.status")}>
@@ -61,9 +61,7 @@ function Particulars(colleague: Colleague) {
       {!!lastActiveAt && (
         <>
           <DetailRow label={t("accounts.users.lastActive")}>{lastActiveOf(colleague)}</DetailRow>
-          <DetailRow label={t("accounts.twoStep.title")}>
-            {t(twoStep ? "accounts.twoStep.on" : "accounts.twoStep.off")}
-          </DetailRow>
+          <DetailRow label={t("accounts.twoStep.title")}>{twoStepOf(colleague)}</DetailRow>
         </>
       )}
     </Card>

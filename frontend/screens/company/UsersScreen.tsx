@@ -15,6 +15,7 @@ import {
   lastActiveOf,
   nameOf,
   StatusPill,
+  twoStepOf,
 } from "@/components/company/Colleague";
 import { InviteDialog } from "@/components/company/InviteDialog";
 import { QueryView } from "@/components/connection/QueryView";
@@ -46,8 +47,16 @@ export function UsersScreen() {
   const columns: TableColumn<Colleague>[] = [
     { title: t("accounts.users.name"), flex: 3, cell: (user) => <ColleagueName {...user} /> },
     { title: t("accounts.users.role"), cell: ({ role }) => t(`common.roles.${role}`) },
-    { title: t("accounts.users.status"), flex: 1.4, cell: (user) => <StatusPill {...user} /> },
-    ...(isAdmin ? [{ title: t("accounts.users.lastActive"), flex: 1.2, cell: lastActiveOf }] : []),
+    { title: t("accounts.users.status"), flex: 1.6, cell: (user) => <StatusPill {...user} /> },
+  ];
+  const adminColumns: TableColumn<Colleague>[] = [
+    {
+      title: t("accounts.twoStep.title"),
+      flex: 1.4,
+      minor: true,
+      cell: (user) => (user.status === "active" ? twoStepOf(user) : ""),
+    },
+    { title: t("accounts.users.lastActive"), flex: 1.2, minor: true, cell: lastActiveOf },
   ];
   const filters = (
     <>
@@ -90,7 +99,7 @@ export function UsersScreen() {
         query={{ ...users, items: withStatus(status) }}
         header={filters}
         card={(user) => <ColleagueCard {...user} />}
-        table={{ columns }}
+        table={{ columns: isAdmin ? [...columns, ...adminColumns] : columns }}
         onPress={({ id }) => openScreen("User", { id })}
         empty={
           <QueryView query={users}>

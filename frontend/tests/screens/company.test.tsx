@@ -1,4 +1,9 @@
-import { changeCompany, getCompany, getSecurity } from "@staydesk/domain/accounts/companyEndpoints";
+import {
+  changeCompany,
+  changeSecurity,
+  getCompany,
+  getSecurity,
+} from "@staydesk/domain/accounts/companyEndpoints";
 import * as account from "@staydesk/domain/accounts/myAccountEndpoints";
 import * as users from "@staydesk/domain/accounts/userEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
@@ -29,7 +34,7 @@ async function open(url, user = people.admin) {
   server.on(users.getOpenWork, () => ({ reservations: 2, requests: 1 }));
   server.on(account.getMySecurity, () => ({ ...security, recoveryCodesLeft: 0, devices: [] }));
   await renderApp({ server, user, url });
-  return { server, company };
+  return { server, company, team };
 }
 
 test("an agent reads the profile and the team, and is offered no admin's action", async () => {
@@ -79,6 +84,38 @@ test("deactivating counts the work, and hands it to the admin unless told otherw
   expect(server.callsTo(users.changeUser)).toMatchObject([
     { body: { version: 1, status: "deactivated", handOverTo: people.admin.id } },
   ]);
+});
+
+test("work is handed over without deactivating anybody", async () => {
+  const { server } = await open(`/company/users/${people.agent.id}`);
+  server.on(users.changeUser, () => asColleague(people.agent));
+  await press(/Hand over work/);
+  await screen.findByText("2 upcoming reservations, 1 open request");
+  await press("Hand over");
+  const [{ body }] = server.callsTo(users.changeUser);
+  expect(body).toEqual({ version: 1, handOverTo: people.admin.id });
+});
+
+describe("requiring two-step sign-in", () => {
+  const flip = () => press(/Require/, "switch");
+
+  test("first leads an admin who lacks it to set it up", async () => {
+    const { server } = await open("/company");
+    await flip();
+    await press("Set up mine");
+    expect(await screen.findByLabelText("Current password")).toBeOnTheScreen();
+    expect(server.callsTo(changeSecurity)).toEqual([]);
+  });
+
+  test("says how many colleagues it will interrupt", async () => {
+    const { server, team } = await open("/company");
+    byId(team, people.admin.id).twoStep = true;
+    server.on(changeSecurity, ({ body }) => ({ ...body, provider: null }));
+    await flip();
+    expect(await screen.findByText(/^2 colleagues do not have it/)).toBeOnTheScreen();
+    await press("Require it");
+    expect(server.callsTo(changeSecurity)).toMatchObject([{ body: { requireTwoStep: true } }]);
+  });
 });
 
 test("two-step sign-in is set up from a key, and ends with the recovery codes", async () => {

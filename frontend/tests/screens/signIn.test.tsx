@@ -1,5 +1,10 @@
 import { createHash } from "node:crypto";
-import { acceptInvite, previewInvite } from "@staydesk/domain/accounts/linkEndpoints";
+import {
+  acceptInvite,
+  previewInvite,
+  previewReset,
+  resetPassword,
+} from "@staydesk/domain/accounts/linkEndpoints";
 import { signIn } from "@staydesk/domain/accounts/signInEndpoints";
 import { exchangeSignOnCode } from "@staydesk/domain/accounts/signOnEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
@@ -73,6 +78,39 @@ describe("an invite's link", () => {
   });
 });
 
+test("a link into a suspended company does not sign out whoever opens it", async () => {
+  const server = createStandIn();
+  server.on(previewInvite, refusing("access_restricted"));
+  await renderApp({ server, user: people.agent, url: "/invite#token=abc" });
+  expect(await screen.findByText(/Access restricted/)).toBeOnTheScreen();
+  expect(signedInUserId()).toBe(people.agent.id);
+});
+
+describe("a reset link", () => {
+  const url = "/reset#token=abc";
+
+  test("sets the password and signs in with it, after the second step", async () => {
+    const server = createStandIn();
+    server.on(previewReset, () => ({ email: people.agent.email }));
+    server.on(resetPassword, () => {});
+    server.force(refusing("code_required"), { on: signIn, times: 1 });
+    await renderApp({ server, user: null, url });
+    await type("New password", PASSWORD);
+    await press("Set password and sign in");
+    expect(signedInUserId()).toBeUndefined();
+    await type("Code", "123456");
+    await press("Sign in");
+    expect(signedInUserId()).toBe(people.agent.id);
+  });
+
+  test("says that it is dead before a password is typed", async () => {
+    const server = createStandIn();
+    server.on(previewReset, refusing("link_expired"));
+    await renderApp({ server, user: null, url });
+    expect(await screen.findByRole("button", { name: "Get a new link" })).toBeOnTheScreen();
+  });
+});
+
 describe("single sign-on", () => {
   /** Presses the button, and has the system's browser end as `browse` says. */
   async function signOn(browse) {
@@ -83,6 +121,7 @@ describe("single sign-on", () => {
       request = Object.fromEntries(new URLSearchParams(url.split("?")[1]));
       return browse(request);
     });
+    await type("Company e-mail", people.agent.email);
     await press("Use single sign-on");
     return { ...app, request };
   }
@@ -93,6 +132,7 @@ describe("single sign-on", () => {
     const [{ body }, ...others] = server.callsTo(exchangeSignOnCode);
     expect(others).toEqual([]);
     expect(request).toMatchObject({
+      email: people.agent.email,
       redirectUri: "staydesk://sso",
       codeChallenge: createHash("sha256").update(body.codeVerifier).digest("base64url"),
     });

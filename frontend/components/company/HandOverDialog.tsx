@@ -15,51 +15,48 @@ import { useQuery } from "@/hooks/useQuery";
 import { nameOf } from "./Colleague";
 import { describeWork } from "./openWork";
 
-interface DeactivateDialogProps {
+/** A hand-over alone, or as part of deactivating a colleague or oneself. */
+export type Occasion = "handOver" | "deactivate" | "resign";
+
+interface HandOverDialogProps {
+  occasion: Occasion;
   colleague: Colleague;
   onClose: () => void;
 }
 
-/** For someone who is already deactivated, it only hands over the work that they left. */
-export function DeactivateDialog({ colleague, onClose }: DeactivateDialogProps) {
+export function HandOverDialog({ occasion, colleague, onClose }: HandOverDialogProps) {
   const { t } = useTranslation();
   const { id, version } = colleague;
   const { user } = useMe();
-  const [step] = useState(colleague.status === "active" ? ("leaving" as const) : ("left" as const));
   const work = useQuery(getOpenWork, { params: { id } });
   const successors = useEveryUser().items.filter((it) => it.status === "active" && it.id !== id);
   const [successor, setSuccessor] = useState(id === user.id ? undefined : user.id);
   const { run, busy, error } = useMutation(changeUser);
   const name = nameOf(colleague);
+  const isLeaving = occasion !== "handOver";
   const summary = work.data && describeWork(work.data);
+  const handOverTo = summary ? successor : undefined;
 
   async function confirm() {
-    const handOverTo = summary ? successor : undefined;
-    const body = { version, status: "deactivated", handOverTo } as const;
+    const body = { version, status: isLeaving ? "deactivated" : undefined, handOverTo } as const;
     if (!(await run({ params: { id }, body })).ok) return;
-    showToast(t(`accounts.users.deactivate.${step}.done`, { name }));
+    showToast(t(`accounts.work.${occasion}.done`, { name }));
     onClose();
   }
 
-  const options = [
-    ...successors.map((it) => ({ value: it.id, label: it.fullName, detail: it.email })),
-    ...(step === "leaving"
-      ? [
-          {
-            value: undefined,
-            label: t("accounts.users.deactivate.nobody"),
-            detail: t("accounts.users.deactivate.nobodyDetail"),
-          },
-        ]
-      : []),
-  ];
+  const people = successors.map((it) => ({ value: it.id, label: it.fullName, detail: it.email }));
+  const nobody = {
+    value: undefined,
+    label: t("accounts.work.nobody"),
+    detail: t("accounts.work.nobodyDetail"),
+  };
   return (
     <ConfirmDialog
-      danger={step === "leaving"}
-      title={t(`accounts.users.deactivate.${step}.heading`, { name })}
-      message={t(`accounts.users.deactivate.${step}.message`)}
-      confirmLabel={t(`accounts.users.deactivate.${step}.confirm`)}
-      disabled={work.status === "loading"}
+      danger={isLeaving}
+      title={t(`accounts.work.${occasion}.heading`, { name })}
+      message={t(`accounts.work.${occasion}.message`)}
+      confirmLabel={t(`accounts.work.${occasion}.confirm`)}
+      disabled={isLeaving ? work.status === "loading" : !handOverTo}
       busy={busy}
       onConfirm={confirm}
       onClose={onClose}
@@ -68,14 +65,14 @@ export function DeactivateDialog({ colleague, onClose }: DeactivateDialogProps) 
         {() =>
           summary ? (
             <Select
-              label={t("accounts.users.deactivate.handOverTo")}
+              label={t("accounts.work.handOverTo")}
               hint={summary}
-              options={options}
+              options={isLeaving ? [...people, nobody] : people}
               value={successor}
               onChange={setSuccessor}
             />
           ) : (
-            <Text variant="small">{t("accounts.users.deactivate.noWork")}</Text>
+            <Text variant="small">{t("accounts.work.none")}</Text>
           )
         }
       </QueryView>
