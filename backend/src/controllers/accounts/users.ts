@@ -11,15 +11,13 @@ import { colleagueDetail, colleaguePage } from "#core/accounts/team/users";
 import { clearTwoStepOf } from "#core/accounts/twoStep";
 import type { Context } from "#core/context";
 import type { Platform } from "#core/platform";
+import { Unchanged } from "#core/records/activity";
 import type { Routes } from "../http/routes";
 
 const statusActivities = { active: "user.reactivated", deactivated: "user.deactivated" } as const;
 
-/** A hand-over writes an entry of its own. */
-function activityOf({ body }: { body: endpoints.UserChange }, before: User) {
-  if (body.status && body.status !== before.status) return statusActivities[body.status];
-  return body.role && body.role !== before.role ? "user.role_changed" : undefined;
-}
+const activityOf = ({ body: { status } }: { body: endpoints.UserChange }, before: User) =>
+  status && status !== before.status ? statusActivities[status] : "user.role_changed";
 
 export function userRoutes(routes: Routes, { settings }: Platform) {
   async function sendInvite(context: Context, link: Link) {
@@ -64,7 +62,10 @@ export function userRoutes(routes: Routes, { settings }: Platform) {
     },
     async (context, { params, body }) => {
       const link = await changeColleague(context, params.id, body);
-      return link ? sendInvite(context, link) : colleagueDetail(context, params.id);
+      if (link) return sendInvite(context, link);
+      const after = await colleagueDetail(context, params.id);
+      // A hand-over has written an entry of its own.
+      return after.version === body.version ? new Unchanged(after) : after;
     }
   );
 
