@@ -3,7 +3,9 @@ import { getUnreadCount, listNotices, markNoticesRead } from "@staydesk/domain/n
 import * as endpoints from "@staydesk/domain/requests/endpoints";
 import { requestLabel } from "@staydesk/domain/requests/rules";
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
+import type { Context } from "#core/context";
 import { countUnread, markRead, noticePage } from "#core/notices/inbox";
+import { Unchanged } from "#core/records/activity";
 import { earlierClients } from "#core/requests/clients";
 import { postComment } from "#core/requests/comments";
 import { logRequest } from "#core/requests/create";
@@ -22,6 +24,12 @@ const asMember = (activity: ActivityAction) =>
     detail: ({ number }: CrmRequest) => requestLabel(number),
   }) as const;
 
+async function replyAfter(change: Promise<boolean>, context: Context, id: string) {
+  const changed = await change;
+  const request = await changedRequestDetail(context, id);
+  return changed ? request : new Unchanged(request);
+}
+
 export function requestRoutes(routes: Routes) {
   routes.read(endpoints.listRequests, "member", (context, { query }) =>
     requestPage(context, query)
@@ -38,13 +46,8 @@ export function requestRoutes(routes: Routes) {
   routes.change(endpoints.createRequest, asMember("request.created"), async (context, { body }) =>
     requestDetail(context, await logRequest(context, body))
   );
-  routes.change(
-    endpoints.editRequest,
-    asMember("request.changed"),
-    async (context, { params, body }) => {
-      await edit(context, params.id, body);
-      return changedRequestDetail(context, params.id);
-    }
+  routes.change(endpoints.editRequest, asMember("request.changed"), (context, { params, body }) =>
+    replyAfter(edit(context, params.id, body), context, params.id)
   );
   routes.change(
     endpoints.addComment,
@@ -54,18 +57,11 @@ export function requestRoutes(routes: Routes) {
   routes.change(
     endpoints.linkReservation,
     asMember("request.linked"),
-    async (context, { params, body }) => {
-      await link(context, params.id, body.reservationId);
-      return requestDetail(context, params.id);
-    }
+    (context, { params, body }) =>
+      replyAfter(link(context, params.id, body.reservationId), context, params.id)
   );
-  routes.change(
-    endpoints.unlinkReservation,
-    asMember("request.unlinked"),
-    async (context, { params }) => {
-      await unlink(context, params.id, params.reservationId);
-      return requestDetail(context, params.id);
-    }
+  routes.change(endpoints.unlinkReservation, asMember("request.unlinked"), (context, { params }) =>
+    replyAfter(unlink(context, params.id, params.reservationId), context, params.id)
   );
 
   routes.read(listNotices, "member", (context, { query }) => noticePage(context, query));

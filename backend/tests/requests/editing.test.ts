@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { startAgency } from "../support/bookings";
+import { reserve, startAgency } from "../support/bookings";
 import { addCompany, addUser } from "../support/people";
 import {
   changeRequest,
@@ -25,6 +25,13 @@ describe("logging a request", () => {
       version: 1,
       history: [{ fromStatus: null, toStatus: "open", byName: "Alex Agent" }],
     });
+  });
+
+  test("lists it with every field of its own", async () => {
+    const { agent } = await startAgency();
+    const { closesAt, reservations, comments, history, events, ...fields } =
+      await logRequest(agent);
+    expect((await agent.get("/requests")).body.items).toEqual([fields]);
   });
 
   test("happens once per idempotency key", async () => {
@@ -126,4 +133,27 @@ describe("comments", () => {
     expect(await statusFor("x".repeat(4000))).toBe(201);
     expect(await statusFor("x".repeat(4001))).toBe(400);
   });
+});
+
+test("what is sent twice enters the activity trail once", async () => {
+  const { admin, agent, offer } = await startAgency();
+  const reservationId = (await reserve(agent, offer)).id;
+  const request = await logRequest(agent);
+  const path = `/requests/${request.id}`;
+  const comment = { id: randomUUID(), body: "Sent the quote." };
+  for (const send of [
+    () => changeRequest(agent, request, { priority: "high" }),
+    () => agent.post(`${path}/comments`, comment),
+    () => agent.post(`${path}/reservations`, { reservationId }),
+    () => agent.delete(`${path}/reservations/${reservationId}`),
+  ]) {
+    await send();
+    await send();
+  }
+
+  const { items } = (await admin.get("/activity")).body;
+  const trail = items.filter(({ subjectId }) => subjectId === request.id);
+  expect(trail.map(({ action }) => action).reverse()).toEqual(
+    ["created", "changed", "commented", "linked", "unlinked"].map((verb) => `request.${verb}`)
+  );
 });

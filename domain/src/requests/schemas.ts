@@ -8,9 +8,12 @@ import { priorities, requestStatuses } from "./rules";
 /** A row of the queue. */
 export const requestSummarySchema = z.object({
   id: z.string(),
+  companyId: z.string(),
   number: z.number(),
   clientName: z.string(),
+  clientContact: z.string(),
   subject: z.string(),
+  description: z.string(),
   priority: z.enum(priorities),
   status: z.enum(requestStatuses),
   visibility,
@@ -22,6 +25,7 @@ export const requestSummarySchema = z.object({
   unread: z.boolean().describe("The caller has an unread notice about it"),
   createdBy: z.string(),
   version: z.number(),
+  createdAt: z.string(),
   updatedAt: z.string(),
 });
 
@@ -67,10 +71,6 @@ export const linkedReservationSchema = z.object({
 });
 
 export const requestSchema = requestSummarySchema.extend({
-  companyId: z.string(),
-  clientContact: z.string(),
-  description: z.string(),
-  createdAt: z.string(),
   closesAt: z.string().nullable().describe("When a resolved request closes by itself"),
   reservations: z.array(z.union([linkedReservationSchema, privateRecord])),
   comments: z.array(commentSchema),

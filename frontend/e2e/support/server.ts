@@ -48,6 +48,7 @@ export async function startServer(port) {
     DATA_DIR: folder,
     WEB_APP_DIR: join(__dirname, "../../dist"),
     ADVISORY_SOURCE: advisories,
+    SSO_CLIENT_SECRET: "a secret for tests",
     // Lets each test come from an address of its own, so that none is throttled for another.
     TRUST_PROXY: "127.0.0.1",
   };

@@ -7,6 +7,7 @@ import { newId } from "#infrastructure/ids";
 import type { Context } from "../context";
 import { markRead } from "../notices/inbox";
 import { notify } from "../notices/notify";
+import { Unchanged } from "../records/activity";
 import { touchRequest } from "./change";
 import { findRequestRow } from "./visibility";
 
@@ -37,11 +38,7 @@ async function followersOf(scope: CompanyScope, { id, createdBy, assigneeId }: R
 }
 
 /** A closed request takes comments too: one written offline must not be lost to the clock. */
-export async function postComment(
-  context: Context,
-  requestId: string,
-  { id, body }: NewComment
-): Promise<RequestComment> {
+export async function postComment(context: Context, requestId: string, { id, body }: NewComment) {
   const { scope, user, now } = context;
   const request = await findRequestRow(context, requestId);
   const comment = { id, requestId, authorId: user.id, body };
@@ -57,7 +54,8 @@ export async function postComment(
     const followers = await followersOf(scope, request);
     await notify(context, followers, { kind: "commented", subjectId: requestId, occasion: id });
   }
-  return commentsOf(scope, requestId)
+  const stored: RequestComment = await commentsOf(scope, requestId)
     .where((row) => row.and({ "requestComments.id": id, authorId: user.id, body }))
     .executeTakeFirstOrThrow(() => new Refusal("idempotency_mismatch"));
+  return isNew ? stored : new Unchanged(stored);
 }

@@ -41,8 +41,7 @@ async function detailAmong(
 ): Promise<CrmRequest> {
   const { scope } = context;
   const row = await withSummary(context, requests)
-    .select(["clientContact", "description", "resolvedAt", "requests.createdAt"])
-    .select("requests.reservationId as mainLink")
+    .select(["resolvedAt", "requests.reservationId as mainLink"])
     .where("requests.id", "=", id)
     .executeTakeFirstOrThrow(notFound);
   const [reservations, comments, history, events] = await Promise.all([
@@ -51,13 +50,8 @@ async function detailAmong(
     historyOf(scope, id),
     eventsOf(context, id),
   ]);
-  const { clientContact, description, createdAt } = row;
   return {
     ...summaryView(row),
-    companyId: scope.companyId,
-    clientContact,
-    description,
-    createdAt,
     closesAt: closingTime(row),
     reservations,
     comments,

@@ -40,6 +40,7 @@ async function recordChanges(context: Context, id: string, changes: Changes) {
   if (Object.keys(wording).length > 0) await recordRequestEvent(context, id, { kind: "edited" });
 }
 
+/** Says whether anything changed. */
 export async function edit(context: Context, id: string, input: RequestEdit) {
   const { version, reservationId, ...fields } = input;
   await lockCompany(context);
@@ -48,7 +49,7 @@ export async function edit(context: Context, id: string, input: RequestEdit) {
 
   const relinked = reservationId !== undefined && (await setMainLink(context, row, reservationId));
   const changes = changesTo(row, fields);
-  if (!relinked && Object.keys(changes).length === 0) return;
+  if (!relinked && Object.keys(changes).length === 0) return false;
 
   const assignee = changes.assigneeId ? await findAssignee(context, changes.assigneeId) : null;
   requireAllowed(context, row, changes);
@@ -56,4 +57,5 @@ export async function edit(context: Context, id: string, input: RequestEdit) {
   if (changes.assigneeId !== undefined) await announceAssignment(context, after, assignee);
   await recordChanges(context, id, changes);
   await markRead(context, id);
+  return true;
 }

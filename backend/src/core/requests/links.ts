@@ -24,29 +24,18 @@ async function addLink(
     .executeTakeFirst();
   if (added) await recordRequestEvent(context, requestId, { kind: "linked", reservationId });
   if (main === null || main === replaces) await setMain(context, requestId, reservationId);
+  return added !== undefined;
 }
 
-/** Links two records, both of which the user must be able to see. */
+/** Links two records, both of which the user must be able to see. Says whether that is new. */
 export async function link(context: Context, requestId: string, reservationId: string) {
   await findRequestRow(context, requestId);
   await findReservationRow(context, reservationId);
-  await addLink(context, requestId, reservationId);
+  return addLink(context, requestId, reservationId);
 }
 
-export async function unlink(context: Context, requestId: string, reservationId: string) {
-  const { scope } = context;
-  await findRequestRow(context, requestId);
-  await findReservationRow(context, reservationId);
-  const { reservationId: main } = await touchRequest(context, requestId);
-  const removed = await scope
-    .delete("requestLinks")
-    .where((row) => row.and({ requestId, reservationId }))
-    .returning("requestId")
-    .executeTakeFirst();
-  if (removed) await recordRequestEvent(context, requestId, { kind: "unlinked", reservationId });
-  if (main !== reservationId) return;
-
-  const latest = await scope
+async function promoteLatestLink(context: Context, requestId: string) {
+  const latest = await context.scope
     .select("requestLinks")
     .select("reservationId")
     .where("requestId", "=", requestId)
@@ -54,6 +43,22 @@ export async function unlink(context: Context, requestId: string, reservationId:
     .limit(1)
     .executeTakeFirst();
   await setMain(context, requestId, latest?.reservationId ?? null);
+}
+
+/** Says whether there was such a link. */
+export async function unlink(context: Context, requestId: string, reservationId: string) {
+  await findRequestRow(context, requestId);
+  await findReservationRow(context, reservationId);
+  const { reservationId: main } = await touchRequest(context, requestId);
+  const removed = await context.scope
+    .delete("requestLinks")
+    .where((row) => row.and({ requestId, reservationId }))
+    .returning("requestId")
+    .executeTakeFirst();
+  if (!removed) return false;
+  await recordRequestEvent(context, requestId, { kind: "unlinked", reservationId });
+  if (main === reservationId) await promoteLatestLink(context, requestId);
+  return true;
 }
 
 /** Null unlinks the main reservation. Says whether anything changed. */
@@ -69,8 +74,7 @@ export async function setMainLink(context: Context, request: RequestRow, next: s
     .select("id")
     .where("id", "=", main)
     .executeTakeFirst();
-  if (shown) await unlink(context, id, shown.id);
-  return shown !== undefined;
+  return shown !== undefined && unlink(context, id, shown.id);
 }
 
 /** After a rebooking, every request of the old reservation also has the new one. */

@@ -13,7 +13,8 @@ export const withSummary = (context: Context, requests: ReturnType<typeof visibl
     )
     .select(["requests.id", "number", "clientName", "subject", "priority", "requests.status"])
     .select(["visibility", "assigneeId", "fullName as assigneeName", "followUpAt", "overdue"])
-    .select(["urgency", "createdBy", "requests.version", "updatedAt"])
+    .select(["requests.companyId", "clientContact", "description", "urgency", "createdBy"])
+    .select(["requests.version", "requests.createdAt", "updatedAt"])
     .select((row) => [
       visibleReservations(context)
         .select("reservations.id")
