@@ -51,7 +51,7 @@ test("one thread runs from request to voucher to month end, with the client type
     await field(page, "Percentage").fill("10");
     await page.keyboard.press("Enter");
     await expect(button(page, "Markup 10%")).toBeVisible();
-    const quote = await download(page, "Share quote");
+    const quote = await download(page, "Download quote");
     expect(quote).toMatchObject({
       name: "quote-1001.pdf",
       content: expect.stringMatching(/^%PDF/),
@@ -94,7 +94,7 @@ test("one thread runs from request to voucher to month end, with the client type
     await expect(page.getByLabel(`Gamma Stays: EUR ${totalPrice}`)).toBeVisible();
     await expectAccessible(page);
 
-    const [, ...rows] = (await download(page, "Export")).content.trim().split("\r\n");
+    const [, ...rows] = (await download(page, "Export CSV")).content.trim().split("\r\n");
     expect(rows).toEqual([
       expect.stringMatching(
         `^${number},.*${CLIENT}.*,${totalPrice},${sellingPrice},${margin},0.00$`

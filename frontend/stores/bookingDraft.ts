@@ -7,20 +7,26 @@ export type BookingDraft = Pick<
   "guests" | "clientReference" | "notes" | "visibility"
 >;
 
-type Trip = Stay & { requestId?: string };
+type Trip = Stay & { hotelId: string; requestId?: string };
 
-/** What was typed for an offer that the agent then left for another. It holds names, so it stays in memory. */
-let kept: { trip: string; draft: BookingDraft } | undefined;
+/** Guests and details on their way to the next offer. They hold names, so they stay in memory. */
+let kept: { trip: Trip; draft: BookingDraft } | undefined;
 
-const tripKey = ({ checkIn, checkOut, rooms, adults, requestId }: Trip) =>
-  [checkIn, checkOut, rooms, adults, requestId].join();
-
-export function keepDraft(trip: Trip, draft: BookingDraft) {
-  kept = { trip: tripKey(trip), draft };
+/** The agent may try another hotel or other dates. Both at once is somebody else's trip. */
+function isSameTrip(a: Trip, b: Trip) {
+  const same = (...fields: (keyof Trip)[]) => fields.every((field) => a[field] === b[field]);
+  return same("rooms", "adults", "requestId") && (same("hotelId") || same("checkIn", "checkOut"));
 }
 
-/** Other dates, another party or another request are somebody else's trip. */
-export const draftFor = (trip: Trip) => (kept?.trip === tripKey(trip) ? kept.draft : undefined);
+export function keepDraft(
+  trip: Trip,
+  { guests, clientReference, notes, visibility }: BookingDraft
+) {
+  kept = { trip, draft: { guests, clientReference, notes, visibility } };
+}
+
+export const draftFor = (trip: Trip) =>
+  kept && isSameTrip(kept.trip, trip) ? kept.draft : undefined;
 
 export function dropDraft() {
   kept = undefined;

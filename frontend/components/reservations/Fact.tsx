@@ -6,16 +6,16 @@ import type { Tone } from "@/theme/palettes";
 interface FactProps {
   icon: IconName;
   tone?: Tone;
-  children: string;
+  text: string;
 }
 
-export function Fact({ icon, tone, children }: FactProps) {
+export function Fact({ icon, tone, text }: FactProps) {
   return (
     <Row align="flex-start">
       <Icon name={icon} size="sm" tone={tone} />
       <Column fill>
         <Text selectable variant="small" tone={tone}>
-          {children}
+          {text}
         </Text>
       </Column>
     </Row>

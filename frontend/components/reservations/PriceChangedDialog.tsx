@@ -1,5 +1,4 @@
 import type { CalendarDate } from "@staydesk/domain/common/dates";
-import { formatMoney, toAmount, unitsOf } from "@staydesk/domain/common/money";
 import { useTranslation } from "react-i18next";
 import { Divider } from "@/components/common/Card";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
@@ -13,21 +12,21 @@ import type { PriceChange } from "@/hooks/usePriceCheck";
 import { refusalText } from "@/i18n/i18n";
 import { formatDate } from "@/utils/dates";
 import { MoneyRow } from "./MoneyRow";
+import { priceMove } from "./priceMove";
 
 interface PriceChangedDialogProps {
   change: PriceChange;
   currency: string;
   busy: boolean;
-  /** A selling price that was quoted to the client, and so does not follow the net total. */
-  quoted?: string;
+  /** The selling price was quoted to the client, and so does not follow the net total. */
+  quoted?: boolean;
 }
 
 export function PriceChangedDialog({ change, currency, busy, quoted }: PriceChangedDialogProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const { before, after } = change;
-  const rise = unitsOf(after.total, currency) - unitsOf(before.total, currency);
-  const difference = formatMoney(toAmount(Math.abs(rise), currency), currency);
+  const move = priceMove(before.total, after.total, currency);
   const deadline = (date: CalendarDate | null) =>
     date ? formatDate(date) : t("reservations.none");
 
@@ -35,32 +34,32 @@ export function PriceChangedDialog({ change, currency, busy, quoted }: PriceChan
     <ConfirmDialog
       title={refusalText("price_changed")}
       message={t("reservations.priceChange.message")}
-      cancelLabel={t("reservations.priceChange.decline")}
-      confirmLabel={t("reservations.priceChange.accept")}
+      cancelLabel={t("reservations.notNow")}
+      confirmLabel={t("reservations.priceChange.accept", { context: move ? undefined : "terms" })}
       onClose={change.decline}
       onConfirm={change.accept}
       busy={busy}
       disabled={!online}
     >
       <Column gap="sm">
-        <MoneyRow
-          label={t("reservations.priceChange.before")}
-          amount={before.total}
-          currency={currency}
-          tone="muted"
-        />
-        {rise !== 0 && (
-          <DetailRow label={t("reservations.priceChange.difference")}>
-            <Text tabular variant="strong" tone={rise > 0 ? "danger" : "success"}>
-              {t(rise > 0 ? "reservations.priceChange.more" : "reservations.priceChange.less", {
-                difference,
-              })}
-            </Text>
-          </DetailRow>
+        {move && (
+          <>
+            <MoneyRow
+              label={t("reservations.priceChange.before")}
+              amount={before.total}
+              currency={currency}
+              tone="muted"
+            />
+            <DetailRow label={t("reservations.priceChange.difference")}>
+              <Text tabular variant="strong" tone={move.direction === "up" ? "danger" : "success"}>
+                {t(`reservations.priceMove.${move.direction}`, move)}
+              </Text>
+            </DetailRow>
+            <Divider />
+          </>
         )}
-        <Divider />
         <MoneyRow
-          label={t("reservations.priceChange.after")}
+          label={t(move ? "reservations.priceChange.after" : "reservations.field.net")}
           amount={after.total}
           currency={currency}
           variant="subheading"
@@ -76,12 +75,8 @@ export function PriceChangedDialog({ change, currency, busy, quoted }: PriceChan
           })}
         />
       )}
-      {!!quoted && (
-        <Notice
-          message={t("reservations.priceChange.quoteStays", {
-            price: formatMoney(quoted, currency),
-          })}
-        />
+      {quoted && move && (
+        <Notice message={t(`reservations.priceChange.quoteStays.${move.direction}`)} />
       )}
       <OfflineHint />
     </ConfirmDialog>

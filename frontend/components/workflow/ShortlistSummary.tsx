@@ -9,6 +9,7 @@ import { Text } from "@/components/common/Text";
 import { useQuery } from "@/hooks/useQuery";
 import { openScreen } from "@/navigation/navigate";
 import { formatDateRange } from "@/utils/dates";
+import { joined } from "@/utils/stayText";
 import { OptionStatePill } from "./shortlist/OptionStatePill";
 
 interface ShortlistSummaryProps {
@@ -39,7 +40,7 @@ export function ShortlistSummary({ requestId, closed }: ShortlistSummaryProps) {
         <ListRow
           key={option.id}
           title={option.hotel.name}
-          detail={`${formatDateRange(option.checkIn, option.checkOut)} · ${option.roomType}`}
+          detail={joined(formatDateRange(option.checkIn, option.checkOut), option.roomType)}
           trailing={
             <Column gap="xxs" align="flex-end">
               <Text variant="label" tabular>

@@ -2,7 +2,7 @@ import { getReservation } from "@staydesk/domain/reservations/endpoints";
 import { useTranslation } from "react-i18next";
 import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
-import { AmendForm } from "@/components/reservations/form/AmendForm";
+import { AmendForm } from "@/components/reservations/amend/AmendForm";
 import { useQuery } from "@/hooks/useQuery";
 import { useParams } from "@/navigation/navigate";
 

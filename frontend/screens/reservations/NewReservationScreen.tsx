@@ -1,10 +1,10 @@
 import { getOffers } from "@staydesk/domain/catalog/endpoints";
 import type { Offer } from "@staydesk/domain/catalog/schemas";
-import { getRequest } from "@staydesk/domain/requests/endpoints";
+import { getShortlist } from "@staydesk/domain/workflow/endpoints";
+import { isSameOption } from "@staydesk/domain/workflow/shortlist";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
-import { SkeletonRows } from "@/components/common/Skeleton";
 import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { NewReservationForm } from "@/components/reservations/form/NewReservationForm";
@@ -18,8 +18,8 @@ function BookOffer({ params }: { params: Params<"NewReservation"> }) {
   const stay = { checkIn, checkOut, rooms, adults };
   const { t } = useTranslation();
   const offers = useQuery(getOffers, { params: { id: hotelId }, query: stay });
-  const request = useQuery(
-    getRequest,
+  const shortlist = useQuery(
+    getShortlist,
     { params: { id: requestId ?? "" } },
     { enabled: !!requestId }
   );
@@ -29,19 +29,19 @@ function BookOffer({ params }: { params: Params<"NewReservation"> }) {
   const [offer, setOffer] = useState<Offer>();
   if (onSale && onSale !== offer) setOffer(onSale);
 
-  const awaitsClient = requestId !== undefined && request.status === "loading";
-  if (offers.data && offer && !awaitsClient) {
+  if (offers.data && offer && (shortlist.data || !requestId)) {
     return (
       <NewReservationForm
         params={params}
         hotel={offers.data.hotel}
         offer={offer}
-        client={request.data?.clientName}
+        client={shortlist.data?.request.clientName}
+        quote={shortlist.data?.options.find((option) => isSameOption(option, params))?.sellingPrice}
       />
     );
   }
 
-  const soldOut = (
+  const soldOut = () => (
     <EmptyState
       icon="bed-outline"
       title={refusalText("unavailable")}
@@ -54,7 +54,7 @@ function BookOffer({ params }: { params: Params<"NewReservation"> }) {
   );
   return (
     <Screen title={t("reservations.create.title")}>
-      <QueryView query={offers}>{() => (offer ? <SkeletonRows /> : soldOut)}</QueryView>
+      {offer ? <QueryView query={shortlist} /> : <QueryView query={offers}>{soldOut}</QueryView>}
     </Screen>
   );
 }

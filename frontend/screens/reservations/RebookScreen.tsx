@@ -5,11 +5,11 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { RebookView } from "@/components/reservations/rebook/RebookView";
-import { joined } from "@/components/reservations/stayText";
 import { useCancellationTerms } from "@/hooks/useCancellationTerms";
 import { useQuery } from "@/hooks/useQuery";
 import { refusalText } from "@/i18n/i18n";
 import { replaceScreen, useParams } from "@/navigation/navigate";
+import { joined } from "@/utils/stayText";
 
 /** Rebooking works only where Cancel would. */
 function RebookIfPossible({ reservation }: { reservation: Reservation }) {

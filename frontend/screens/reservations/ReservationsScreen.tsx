@@ -87,16 +87,12 @@ export function ReservationsScreen() {
         header={header}
         empty={list.data ? empty : <QueryView query={list} />}
         card={(row) => <ReservationCard row={row} showDeadline={showDeadline} />}
-        table={
-          desk
-            ? {
-                columns: reservationColumns(t, showDeadline),
-                sort,
-                descending: sort === "newest",
-                onSort: (order) => setFilters({ sort: order }),
-              }
-            : undefined
-        }
+        table={{
+          columns: reservationColumns(t, { desk, showDeadline }),
+          sort,
+          descending: sort === "newest",
+          onSort: (order) => setFilters({ sort: order }),
+        }}
         onPress={({ id }) => openScreen("Reservation", { id })}
       />
     </Screen>

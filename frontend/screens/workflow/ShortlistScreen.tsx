@@ -14,6 +14,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
 import { useQuery } from "@/hooks/useQuery";
 import { openScreen, useParams } from "@/navigation/navigate";
+import { isBrowser } from "@/services/platform";
 import { formatTime } from "@/utils/dates";
 
 export function ShortlistScreen() {
@@ -29,8 +30,8 @@ export function ShortlistScreen() {
   const shareButton = data?.options.some((option) => option.current) && (
     <Button
       weight="filled"
-      icon="share-outline"
-      label={t("workflow.shortlist.share")}
+      icon={isBrowser ? "download-outline" : "share-outline"}
+      label={t(isBrowser ? "workflow.shortlist.download" : "workflow.shortlist.share")}
       busy={quoting.busy}
       disabled={!online}
       onPress={share}

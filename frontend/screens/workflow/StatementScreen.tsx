@@ -39,7 +39,7 @@ export function StatementScreen() {
         <Button
           size="sm"
           icon="download-outline"
-          label={t("workflow.statement.export")}
+          label={t("reservations.list.export")}
           busy={exporting.busy}
           disabled={!online || !shown}
           onPress={download}

@@ -1,7 +1,7 @@
 import { notFound } from "@staydesk/domain/refusal";
 import { createReservation, findAttempt } from "@staydesk/domain/reservations/endpoints";
 import { act, renderHook } from "@testing-library/react-native";
-import { useBooking } from "@/hooks/useBooking";
+import { useAction } from "@/hooks/useAction";
 import { book, useBookingAttemptStore } from "@/stores/bookingAttempt";
 import { signOutByHand } from "@/stores/signIn";
 import { sampleBooking } from "../support/standIn/reservations";
@@ -22,7 +22,7 @@ async function confirmAnd(forcedReply) {
 }
 
 test("a double tap books once", async () => {
-  const { result } = renderHook(useBooking);
+  const { result } = renderHook(() => useAction(book));
   const tap = () => result.current.run({ body: sampleBooking() });
   await act(() => Promise.all([tap(), tap()]));
 

@@ -1,11 +1,13 @@
 import { Button, type ButtonProps } from "@/components/common/Button";
 import { Row } from "@/components/common/Flex";
 import { useIsWide } from "@/hooks/useIsWide";
+import { width } from "@/theme/tokens";
 import { styles } from "./ActionBar.styles";
 
-/** Buttons that share a phone's width, and keep their own size and icons on a wider screen. */
+/** Buttons that share the width of a phone or a tablet, and keep their own size on a desk. */
 export function ActionBar({ buttons }: { buttons: (ButtonProps | false)[] }) {
   const wide = useIsWide();
+  const desk = useIsWide(width.desk);
   return (
     <Row wrap justify="flex-end">
       {buttons.map(
@@ -14,7 +16,8 @@ export function ActionBar({ buttons }: { buttons: (ButtonProps | false)[] }) {
             <Button
               key={button.label}
               {...button}
-              {...(!wide && { icon: undefined, style: styles.stretched })}
+              icon={wide ? button.icon : undefined}
+              style={!desk && styles.stretched}
             />
           )
       )}

@@ -11,8 +11,8 @@ import { useCancellationTerms } from "@/hooks/useCancellationTerms";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { formatDateRange } from "@/utils/dates";
+import { joined } from "@/utils/stayText";
 import { ChargeConsent } from "../ChargeConsent";
-import { joined } from "../stayText";
 
 interface CancelDialogProps {
   reservation: Reservation;
@@ -40,7 +40,7 @@ export function CancelDialog({ reservation, onClose }: CancelDialogProps) {
     <ConfirmDialog
       danger
       title={t("reservations.cancel.title", { context })}
-      message={joined(leadGuest, hotel.name, formatDateRange(checkIn, checkOut))}
+      message={`${leadGuest}\n${joined(hotel.name, formatDateRange(checkIn, checkOut))}`}
       cancelLabel={possible ? t("reservations.cancel.keep", { context }) : t("common.done")}
       confirmLabel={t("reservations.cancel.confirm", { context })}
       onClose={onClose}

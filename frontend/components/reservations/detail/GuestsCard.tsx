@@ -5,7 +5,7 @@ import { Avatar } from "@/components/common/Avatar";
 import { Card } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
-import { joined } from "../stayText";
+import { joined } from "@/utils/stayText";
 
 export function GuestsCard({ reservation: { guests, rooms } }: { reservation: Reservation }) {
   const { t } = useTranslation();

@@ -57,6 +57,7 @@ export function PriceCard({ reservation }: { reservation: Reservation }) {
           amount={totalPrice}
           currency={currency}
           variant="subheading"
+          tone={status === "cancelled" ? "muted" : undefined}
         />
         <MoneyRow
           label={t("reservations.field.sellingPrice")}

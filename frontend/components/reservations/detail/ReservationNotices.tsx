@@ -6,7 +6,7 @@ import { useNow } from "@/hooks/useNow";
 import { useOnline } from "@/hooks/useOnline";
 import { openScreen } from "@/navigation/navigate";
 import { formatDateTime } from "@/utils/dates";
-import { timeLeftText } from "../stayText";
+import { timeLeftText } from "../timeLeft";
 
 function HoldCountdown({ until }: { until: string }) {
   const { t } = useTranslation();
@@ -18,6 +18,24 @@ function HoldCountdown({ until }: { until: string }) {
       icon="hourglass-outline"
       title={t("reservations.hold.title", { time: timeLeftText(until, now) })}
       message={t("reservations.hold.message", { time: formatDateTime(until) })}
+    />
+  );
+}
+
+/** How a cancelled reservation ended, and what that cost. */
+function Ending({ reservation }: { reservation: Reservation }) {
+  const { cancellationCharge, currency, history, rebookedTo } = reservation;
+  const { t } = useTranslation();
+  if (cancellationCharge && unitsOf(cancellationCharge, currency) > 0) {
+    const charge = formatMoney(cancellationCharge, currency);
+    return <Notice tone="warning" title={t("reservations.detail.cancelledCharged", { charge })} />;
+  }
+  if (rebookedTo) return null;
+  const expired = history.some(({ toStatus, byUser }) => toStatus === "cancelled" && !byUser);
+  return (
+    <Notice
+      tone="neutral"
+      title={t(`reservations.detail.${expired ? "holdExpired" : "cancelledFree"}`)}
     />
   );
 }
@@ -51,7 +69,6 @@ export function ReservationNotices({ reservation }: { reservation: Reservation }
   const { id, status, currency, holdExpiresAt, priceDrop, rebookedTo, rebookedFrom } = reservation;
   const { t } = useTranslation();
   const online = useOnline();
-  const charge = reservation.cancellationCharge ?? "0";
 
   return (
     <>
@@ -74,17 +91,7 @@ export function ReservationNotices({ reservation }: { reservation: Reservation }
           }}
         />
       )}
-      {status === "cancelled" &&
-        (unitsOf(charge, currency) > 0 ? (
-          <Notice
-            tone="warning"
-            title={t("reservations.detail.cancelledCharged", {
-              charge: formatMoney(charge, currency),
-            })}
-          />
-        ) : (
-          <Notice tone="neutral" title={t("reservations.detail.cancelledFree")} />
-        ))}
+      {status === "cancelled" && <Ending reservation={reservation} />}
       {rebookedTo && <RebookingLink relation="rebookedTo" link={rebookedTo} />}
       {rebookedFrom && <RebookingLink relation="rebookedFrom" link={rebookedFrom} />}
     </>

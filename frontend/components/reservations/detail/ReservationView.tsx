@@ -12,10 +12,10 @@ import type { Query } from "@/hooks/useQuery";
 import { refusalText } from "@/i18n/i18n";
 import { width } from "@/theme/tokens";
 import { formatDateRange } from "@/utils/dates";
+import { joined } from "@/utils/stayText";
 import { Fact } from "../Fact";
 import { Panes } from "../Panes";
 import { PriceChangedDialog } from "../PriceChangedDialog";
-import { joined } from "../stayText";
 import { ActionBar } from "./ActionBar";
 import { CancelDialog } from "./CancelDialog";
 import { GuestsCard } from "./GuestsCard";
@@ -26,6 +26,7 @@ import { ReservationNotices } from "./ReservationNotices";
 import { StatusLine } from "./StatusLine";
 import { StayCard } from "./StayCard";
 import { useReservationActions } from "./useReservationActions";
+import { useReservationCalls } from "./useReservationCalls";
 
 interface ReservationViewProps {
   reservation: Reservation;
@@ -37,18 +38,19 @@ export function ReservationView({ reservation, query }: ReservationViewProps) {
   const wide = useIsWide();
   const desk = useIsWide(width.desk);
   const [cancelling, setCancelling] = useState(false);
-  const actions = useReservationActions(reservation, () => setCancelling(true));
+  const calls = useReservationCalls(reservation);
+  const actions = useReservationActions(reservation, calls, () => setCancelling(true));
   const hasButtons = actions.buttons.some(Boolean);
 
   const price = <PriceCard reservation={reservation} />;
   const buttons = <ActionBar buttons={actions.buttons} />;
-  const obstacles = hasButtons && (
+  const obstacles = (
     <>
-      <ActionError {...actions.failure} />
+      <ActionError {...calls.failure} />
       {actions.tooLateToCancel && (
-        <Fact icon="information-circle-outline">{refusalText("too_late")}</Fact>
+        <Fact icon="information-circle-outline" text={refusalText("too_late")} />
       )}
-      <OfflineHint />
+      {hasButtons && <OfflineHint />}
     </>
   );
 
@@ -70,39 +72,40 @@ export function ReservationView({ reservation, query }: ReservationViewProps) {
     >
       <RefreshFailure query={query} />
       <Column gap="md">
-        {wide ? (
+        {desk ? (
           <Row wrap justify="space-between">
             <StatusLine reservation={reservation} />
             {buttons}
           </Row>
         ) : (
-          <StatusLine reservation={reservation} />
+          <StatusLine withTotal reservation={reservation} />
         )}
+        {wide && !desk && hasButtons && buttons}
         {wide && obstacles}
         <ReservationNotices reservation={reservation} />
         <Panes
           aside={
             <>
               {desk && price}
+              <LinkedRequestsCard reservation={reservation} />
               <HistoryCard history={reservation.history} />
             </>
           }
         >
           <StayCard reservation={reservation} />
-          {!desk && price}
           <GuestsCard reservation={reservation} />
+          {!desk && price}
           <RecordCard reservation={reservation} />
-          <LinkedRequestsCard reservation={reservation} />
         </Panes>
       </Column>
       {cancelling && (
         <CancelDialog reservation={reservation} onClose={() => setCancelling(false)} />
       )}
-      {actions.priceChange && (
+      {calls.priceChange && (
         <PriceChangedDialog
-          change={actions.priceChange}
+          change={calls.priceChange}
           currency={currency}
-          busy={actions.confirming}
+          busy={calls.isBusy("confirm")}
         />
       )}
     </Screen>

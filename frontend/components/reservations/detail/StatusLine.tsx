@@ -1,3 +1,4 @@
+import { formatMoney } from "@staydesk/domain/common/money";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/common/Flex";
@@ -8,13 +9,17 @@ import { showToast } from "@/components/common/Toast";
 import { copyText } from "@/services/clipboard";
 import { ReservationStatusPill } from "../ReservationStatusPill";
 
-/** The two things that a caller asks for first: the booking number, and whether it stands. */
-export function StatusLine({
-  reservation: { number, status, noShow },
-}: {
+interface StatusLineProps {
   reservation: Reservation;
-}) {
+  /** For a screen whose price card is out of sight. */
+  withTotal?: boolean;
+}
+
+/** What a caller asks for first: the booking number, and whether it stands. */
+export function StatusLine({ reservation, withTotal }: StatusLineProps) {
+  const { number, status, noShow, totalPrice, currency } = reservation;
   const { t } = useTranslation();
+  const total = formatMoney(totalPrice, currency);
 
   async function copy() {
     await copyText(number);
@@ -38,10 +43,17 @@ export function StatusLine({
           onPress={copy}
         />
       </Row>
-      <Row gap="xs">
-        {noShow && <Pill tone="danger" label={t("reservations.noShow")} />}
-        <ReservationStatusPill status={status} />
-      </Row>
+      <Column gap="xxs" align="flex-end">
+        <Row gap="xs">
+          {noShow && <Pill tone="danger" label={t("reservations.noShow")} />}
+          <ReservationStatusPill status={status} />
+        </Row>
+        {withTotal && status !== "cancelled" && (
+          <Text variant="label" tabular>
+            {t("reservations.detail.netTotal", { total })}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
 }

@@ -1,71 +1,69 @@
-import { dayIn } from "@staydesk/domain/common/dates";
-import { confirmHold, noteNoShow } from "@staydesk/domain/reservations/endpoints";
 import { canBecome, canManage, canNoteNoShow, isBooked } from "@staydesk/domain/reservations/rules";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
-import { getCalendarFile, getVoucher } from "@staydesk/domain/workflow/endpoints";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/common/Button";
 import type { MenuItem } from "@/components/common/Menu";
 import { showToast } from "@/components/common/Toast";
 import { useCancellationTerms } from "@/hooks/useCancellationTerms";
-import { useDownload } from "@/hooks/useDownload";
+import { useHotelToday } from "@/hooks/useHotelToday";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useMe } from "@/hooks/useMe";
-import { useMutation } from "@/hooks/useMutation";
 import { useNow } from "@/hooks/useNow";
 import { useOnline } from "@/hooks/useOnline";
-import { usePriceCheck } from "@/hooks/usePriceCheck";
+import { useShortcuts } from "@/hooks/useShortcuts";
+import { i18n } from "@/i18n/i18n";
 import { openScreen } from "@/navigation/navigate";
-import { haptics } from "@/services/haptics";
+import { keepDraft } from "@/stores/bookingDraft";
+import { width } from "@/theme/tokens";
+import type { ReservationCalls } from "./useReservationCalls";
+
+/** Opens the hotel's offers for the same stay, and takes the guests and the request along. */
+function bookAgain(reservation: Reservation) {
+  const { hotelId, checkIn, checkOut, rooms, adults, requests } = reservation;
+  const [requestId] = requests.flatMap((linked) => ("id" in linked ? linked.id : []));
+  const trip = { hotelId, checkIn, checkOut, rooms, adults, requestId };
+  keepDraft(trip, reservation);
+  showToast(i18n.t("reservations.detail.pickAgain"), "info");
+  openScreen("Compare", trip);
+}
 
 /** What can be done with a reservation now: the usual things as buttons, and the rest as a menu. */
-export function useReservationActions(reservation: Reservation, onCancel: () => void) {
-  const { id, version, status, noShow, hotel, holdExpiresAt, totalPrice, freeCancelUntil } =
-    reservation;
-  const params = { id };
+export function useReservationActions(
+  reservation: Reservation,
+  calls: ReservationCalls,
+  onCancel: () => void
+) {
+  const { id, status, noShow, checkIn, holdExpiresAt, rebookedTo } = reservation;
   const { t } = useTranslation();
   const { user } = useMe();
-  const now = useNow();
+  const desk = useIsWide(width.desk);
   const disabled = !useOnline();
+  const now = useNow();
+  const today = useHotelToday(reservation.hotel);
   const cancellation = useCancellationTerms(reservation);
-  const voucher = useDownload(getVoucher);
-  const calendar = useDownload(getCalendarFile);
-  const noShowNote = useMutation(noteNoShow);
-  const confirmation = useMutation(confirmHold);
+  const isHold = status === "pending";
+  const lapsed = isHold && (holdExpiresAt ?? now) <= now;
 
-  const price = usePriceCheck({ total: totalPrice, freeCancelUntil }, async (expected) => {
-    const outcome = await confirmation.run({ params, body: { version, ...expected } });
-    if (outcome.ok) {
-      haptics.success();
-      showToast(t("reservations.create.confirmed"));
-    }
-    return outcome;
-  });
-
-  const attempts = {
-    voucher: { action: voucher, start: () => voucher.run({ params }) },
-    calendar: { action: calendar, start: () => calendar.run({ params }) },
-    noShow: {
-      action: noShowNote,
-      start: () => noShowNote.run({ params, body: { version, noShow: !noShow } }),
-    },
-    confirm: { action: confirmation, start: () => price.submit() },
-  };
-  const [lastTried, setLastTried] = useState<keyof typeof attempts>("voucher");
-  const attempt = (name: keyof typeof attempts) => ({
-    disabled,
-    onPress() {
-      setLastTried(name);
-      void attempts[name].start();
-    },
-  });
   const amend = {
-    disabled,
+    label: t(isHold ? "reservations.detail.editHold" : "reservations.detail.amend"),
     icon: "create-outline",
-    onPress: () => openScreen("AmendReservation", params),
+    disabled,
+    onPress: () => openScreen("AmendReservation", { id }),
+  } as const;
+  const rebook = {
+    label: t("reservations.detail.rebook"),
+    icon: "swap-horizontal",
+    disabled: disabled || lapsed,
+    onPress: () => openScreen("Rebook", { id }),
+  } as const;
+  const voucher = {
+    label: t("reservations.detail.voucher"),
+    icon: "document-text-outline",
+    disabled,
+    busy: calls.isBusy("voucher"),
+    onPress: () => calls.start("voucher"),
   } as const;
 
-  const isHold = status === "pending";
   const buttons: (ButtonProps | false)[] = [
     cancellation.outcome !== "ended" && {
       label: t(isHold ? "reservations.hold.release" : "reservations.detail.cancel"),
@@ -74,53 +72,47 @@ export function useReservationActions(reservation: Reservation, onCancel: () => 
       disabled: disabled || !cancellation.possible,
       onPress: onCancel,
     },
-    canBecome(status, "amended") && { ...amend, label: t("reservations.detail.amend") },
-    isBooked(status) && {
-      ...attempt("voucher"),
-      label: t("reservations.detail.voucher"),
-      icon: "document-text-outline",
-      busy: voucher.busy,
-    },
+    cancellation.possible && desk && rebook,
+    canBecome(status, "amended") && amend,
+    isBooked(status) && voucher,
     isHold && {
-      ...attempt("confirm"),
       label: t("reservations.create.confirm"),
       weight: "filled",
-      busy: confirmation.busy,
-      disabled: disabled || (holdExpiresAt ?? now) <= now,
+      disabled: disabled || lapsed,
+      busy: calls.isBusy("confirm"),
+      onPress: () => calls.start("confirm"),
     },
+    status === "cancelled" &&
+      !rebookedTo &&
+      checkIn >= today && {
+        label: t("reservations.detail.bookAgain"),
+        icon: "refresh",
+        disabled,
+        onPress: () => bookAgain(reservation),
+      },
   ];
   const menu: (MenuItem | false)[] = [
-    cancellation.possible && {
-      label: t("reservations.detail.rebook"),
-      detail: t("reservations.detail.rebookHint"),
-      icon: "swap-horizontal",
-      disabled,
-      onPress: () => openScreen("Rebook", params),
-    },
-    isHold &&
-      canManage(user, reservation) && { ...amend, label: t("reservations.detail.editHold") },
+    cancellation.possible && !desk && { ...rebook, detail: t("reservations.detail.rebookHint") },
+    isHold && canManage(user, reservation) && amend,
     isBooked(status) && {
-      ...attempt("calendar"),
       label: t("reservations.detail.calendar"),
       icon: "calendar-outline",
+      disabled,
+      onPress: () => calls.start("calendar"),
     },
-    canNoteNoShow(reservation, dayIn(hotel.timezone, now)) && {
-      ...attempt("noShow"),
+    canNoteNoShow(reservation, today) && {
       label: t(noShow ? "reservations.detail.undoNoShow" : "reservations.detail.noteNoShow"),
       icon: "person-remove-outline",
+      disabled,
+      onPress: () => calls.start("noShow"),
     },
   ];
 
-  const { action, start } = attempts[lastTried];
-  return {
-    buttons,
-    menu,
-    tooLateToCancel: cancellation.outcome === "too_late",
-    failure: {
-      error: action.error?.code === "price_changed" ? undefined : action.error,
-      onRetry: start,
-    },
-    priceChange: price.change,
-    confirming: confirmation.busy,
-  };
+  useShortcuts(
+    Object.entries({ a: amend, b: rebook, v: voucher })
+      .filter(([, action]) => buttons.includes(action) && !action.disabled)
+      .map(([key, { label, onPress }]) => ({ keys: [key], label, run: onPress }))
+  );
+
+  return { buttons, menu, tooLateToCancel: cancellation.outcome === "too_late" };
 }

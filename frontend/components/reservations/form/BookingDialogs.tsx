@@ -3,28 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { refusalText } from "@/i18n/i18n";
 import { openScreen } from "@/navigation/navigate";
-
-interface UnavailableDialogProps {
-  onOtherOffers: () => void;
-  onClose: () => void;
-}
-
-export function UnavailableDialog({ onOtherOffers, onClose }: UnavailableDialogProps) {
-  const { t } = useTranslation();
-  return (
-    <ConfirmDialog
-      title={refusalText("unavailable")}
-      message={t("reservations.unavailable.message")}
-      cancelLabel={t("reservations.priceChange.decline")}
-      confirmLabel={t("reservations.unavailable.others")}
-      onClose={onClose}
-      onConfirm={() => {
-        onClose();
-        onOtherOffers();
-      }}
-    />
-  );
-}
+import { PriceChangedDialog } from "../PriceChangedDialog";
+import type { NewReservationFlow } from "./useNewReservation";
 
 interface EarlierBookingDialogProps {
   reservation: Reservation;
@@ -32,7 +12,7 @@ interface EarlierBookingDialogProps {
 }
 
 /** A Confirm whose reply was lost had booked after all, and it was not what the form now says. */
-export function EarlierBookingDialog({ reservation, onClose }: EarlierBookingDialogProps) {
+function EarlierBookingDialog({ reservation, onClose }: EarlierBookingDialogProps) {
   const { t } = useTranslation();
   const { id, number, hotel, leadGuest } = reservation;
   return (
@@ -44,11 +24,43 @@ export function EarlierBookingDialog({ reservation, onClose }: EarlierBookingDia
         guest: leadGuest,
       })}
       cancelLabel={t("reservations.create.earlier.stay")}
-      confirmLabel={t("reservations.create.earlier.view")}
+      confirmLabel={t("reservations.openNumbered", { number })}
       onClose={onClose}
       onConfirm={() => {
         onClose();
         openScreen("Reservation", { id });
+      }}
+    />
+  );
+}
+
+/** The answers to Confirm that need a decision from the agent. */
+export function BookingDialogs({ flow, currency }: { flow: NewReservationFlow; currency: string }) {
+  const { t } = useTranslation();
+  const { form, price, booking, earlier } = flow;
+
+  if (price.change) {
+    return (
+      <PriceChangedDialog
+        change={price.change}
+        currency={currency}
+        busy={booking.busy}
+        quoted={form.getValues("sellingPrice") !== undefined}
+      />
+    );
+  }
+  if (earlier) return <EarlierBookingDialog reservation={earlier} onClose={flow.dismissEarlier} />;
+  return (
+    <ConfirmDialog
+      open={booking.error?.code === "unavailable"}
+      title={refusalText("unavailable")}
+      message={t("reservations.unavailable.message")}
+      cancelLabel={t("reservations.notNow")}
+      confirmLabel={t("reservations.unavailable.others")}
+      onClose={booking.reset}
+      onConfirm={() => {
+        booking.reset();
+        flow.showOtherOffers();
       }}
     />
   );

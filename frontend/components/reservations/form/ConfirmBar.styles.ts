@@ -1,7 +1,3 @@
 import { StyleSheet } from "react-native";
 
-export const styles = StyleSheet.create({
-  total: { flexGrow: 1 },
-  buttons: { flexGrow: 1 },
-  grow: { flexGrow: 1 },
-});
+export const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } });

@@ -1,69 +1,44 @@
 import { cancelsFree } from "@staydesk/domain/catalog/pricing";
-import type { Hotel, Offer } from "@staydesk/domain/catalog/schemas";
-import { dayIn, HOUR } from "@staydesk/domain/common/dates";
+import type { Hotel } from "@staydesk/domain/catalog/schemas";
+import { HOUR } from "@staydesk/domain/common/dates";
 import { HOLD_LENGTH } from "@staydesk/domain/reservations/holds";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Divider } from "@/components/common/Card";
-import { Column } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import { Text } from "@/components/common/Text";
-import { ActionError } from "@/components/connection/ActionError";
 import { LeaveGuard } from "@/components/layout/LeaveGuard";
 import { Screen } from "@/components/layout/Screen";
+import { useHotelToday } from "@/hooks/useHotelToday";
 import { useIsWide } from "@/hooks/useIsWide";
-import { useNow } from "@/hooks/useNow";
-import type { Params } from "@/navigation/routes";
 import { isBrowser } from "@/services/platform";
 import { width } from "@/theme/tokens";
+import { OfferSummary } from "../OfferSummary";
 import { Panes } from "../Panes";
-import { PriceChangedDialog } from "../PriceChangedDialog";
-import { EarlierBookingDialog, UnavailableDialog } from "./BookingDialogs";
+import { BookingDialogs } from "./BookingDialogs";
 import { ConfirmBar } from "./ConfirmBar";
 import { GuestFields } from "./GuestFields";
-import { MarkedUpPrice } from "./MarkedUpPrice";
-import { OfferSummary } from "./OfferSummary";
 import { RecordFields } from "./RecordFields";
-import { useNewReservation } from "./useNewReservation";
+import { SellingPriceFact } from "./SellingPriceFact";
+import { useNewReservation, type PickedOffer } from "./useNewReservation";
 
-interface NewReservationFormProps {
-  params: Params<"NewReservation">;
-  hotel: Hotel;
-  /** As last loaded. Its terms when the form opens are the ones that the agent picked. */
-  offer: Offer;
-  /** The client of the request that this is booked for. */
-  client?: string;
-}
-
-export function NewReservationForm({ params, hotel, offer, client }: NewReservationFormProps) {
+export function NewReservationForm({ hotel, ...picked }: PickedOffer & { hotel: Hotel }) {
+  const { params, offer, client, quote } = picked;
   const { t } = useTranslation();
   const desk = useIsWide(width.desk);
-  const today = dayIn(hotel.timezone, useNow());
-  const { form, price, booking, commitment, commit, showOtherOffers, ...flow } = useNewReservation(
-    params,
-    offer,
-    client
-  );
-  const { currency, total } = offer;
-  const holdable = cancelsFree(offer, today);
-  const isQuoted = params.sellingPrice !== undefined;
-  const refusal = booking.error?.code;
+  const flow = useNewReservation(picked);
+  const mainButton = useRef<View>(null);
+  const holdable = cancelsFree(offer, useHotelToday(hotel));
+  const main = holdable && params.hold ? "hold" : "confirm";
+
+  // A stray Enter must not book what costs money to undo, so it only moves to the button.
+  const pressEnter = () => (holdable ? flow.commit(main) : mainButton.current?.focus());
+  const onSubmit = isBrowser ? pressEnter : undefined;
 
   const confirmBar = (
-    <Column gap="sm">
-      {refusal !== "price_changed" && refusal !== "unavailable" && (
-        <ActionError error={booking.error} onRetry={() => commit(commitment)} />
-      )}
-      <ConfirmBar
-        total={total}
-        currency={currency}
-        pickedAt={price.agreed.total === total ? undefined : price.agreed.total}
-        holdable={holdable}
-        holdFirst={params.hold ?? false}
-        busyWith={booking.busy ? commitment : undefined}
-        onCommit={commit}
-      />
-    </Column>
+    <ConfirmBar flow={flow} offer={offer} main={main} holdable={holdable} mainRef={mainButton} />
   );
   const holdHint = holdable && (
     <Text variant="caption" tone="muted">
@@ -75,17 +50,16 @@ export function NewReservationForm({ params, hotel, offer, client }: NewReservat
       hotel={hotel}
       offer={offer}
       stay={params}
-      today={today}
+      fact={<SellingPriceFact offer={offer} quote={quote} />}
       action={
         <Button
           weight="bare"
           size="sm"
           label={t("reservations.create.changeOffer")}
-          onPress={showOtherOffers}
+          onPress={flow.showOtherOffers}
         />
       }
     >
-      {!isQuoted && <MarkedUpPrice total={total} currency={currency} />}
       {desk && (
         <>
           <Divider />
@@ -99,42 +73,28 @@ export function NewReservationForm({ params, hotel, offer, client }: NewReservat
   return (
     <Screen
       title={t("reservations.create.title")}
-      subtitle={client && t("reservations.create.forClient", { client })}
+      subtitle={client && t("workflow.forClient", { client })}
       footer={!desk && confirmBar}
     >
       <Panes asideFirst aside={summary}>
         {flow.hasDraft && <Notice message={t("reservations.create.guestsKept")} />}
         <GuestFields
-          control={form.control}
+          form={flow.form}
           party={params}
+          client={client}
           autoFocus={isBrowser && desk}
-          // A stray Enter must not book what costs money to undo.
-          onSubmit={
-            isBrowser && holdable ? () => commit(params.hold ? "hold" : "confirm") : undefined
-          }
+          onSubmit={onSubmit}
         />
         <RecordFields
-          control={form.control}
-          currency={currency}
-          show={{ clientReference: true, notes: true, visibility: true, sellingPrice: isQuoted }}
+          control={flow.form.control}
+          net={offer}
+          show={{ clientReference: true, notes: true, visibility: true, sellingPrice: !!quote }}
+          onSubmit={onSubmit}
         />
         {!desk && holdHint}
       </Panes>
-      {price.change && (
-        <PriceChangedDialog
-          change={price.change}
-          currency={currency}
-          busy={booking.busy}
-          quoted={form.getValues("sellingPrice")}
-        />
-      )}
-      {refusal === "unavailable" && (
-        <UnavailableDialog onOtherOffers={showOtherOffers} onClose={booking.reset} />
-      )}
-      {flow.earlier && (
-        <EarlierBookingDialog reservation={flow.earlier} onClose={flow.dismissEarlier} />
-      )}
-      <LeaveGuard when={form.formState.isDirty} />
+      <BookingDialogs flow={flow} currency={offer.currency} />
+      <LeaveGuard when={flow.hasTyping} />
     </Screen>
   );
 }

@@ -1,20 +1,52 @@
-import { useController } from "react-hook-form";
+import type { Offer } from "@staydesk/domain/catalog/schemas";
+import { formatMoney, toAmount, toMinorUnits, unitsOf } from "@staydesk/domain/common/money";
+import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Segmented } from "@/components/common/Segmented";
-import type { ReservationControl, ReservationForm } from "./reservationForm";
+import { typedAmount, type ReservationForm } from "./reservationForm";
 
-interface RecordFieldsProps {
-  control: ReservationControl;
-  currency: string;
+interface FieldProps {
+  control: Control<ReservationForm>;
+  /** What the agency pays. */
+  net: Pick<Offer, "total" | "currency">;
+  /** Enter, in a field of one line. */
+  onSubmit?: () => void;
+}
+
+function SellingPriceField({ control, net: { total, currency }, onSubmit }: FieldProps) {
+  const { t } = useTranslation();
+  const typed = typedAmount.safeParse(useWatch({ control, name: "sellingPrice" }));
+  const selling = typed.success ? toMinorUnits(typed.data, currency) : undefined;
+  const margin =
+    selling === undefined ? "" : toAmount(selling - unitsOf(total, currency), currency);
+  return (
+    <FormTextField
+      control={control}
+      name="sellingPrice"
+      label={t("reservations.field.sellingPrice")}
+      hint={t("reservations.form.sellingPriceHint", {
+        context: margin ? "withMargin" : undefined,
+        margin: formatMoney(margin, currency),
+      })}
+      suffix={currency}
+      inputMode="decimal"
+      autoComplete="off"
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
+
+interface RecordFieldsProps extends FieldProps {
   show: Record<Exclude<keyof ReservationForm, "guests">, boolean>;
 }
 
 const VISIBILITIES = ["company", "own"] as const;
 
 /** What the agency keeps about a reservation, as opposed to what the hotel is told. */
-export function RecordFields({ control, currency, show }: RecordFieldsProps) {
+export function RecordFields({ show, ...field }: RecordFieldsProps) {
+  const { control, onSubmit } = field;
   const { t } = useTranslation();
   const { field: visibility } = useController({ control, name: "visibility" });
   return (
@@ -28,8 +60,10 @@ export function RecordFields({ control, currency, show }: RecordFieldsProps) {
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
+          onSubmitEditing={onSubmit}
         />
       )}
+      {show.sellingPrice && <SellingPriceField {...field} />}
       {show.notes && (
         <FormTextField
           optional
@@ -38,17 +72,6 @@ export function RecordFields({ control, currency, show }: RecordFieldsProps) {
           name="notes"
           label={t("reservations.field.notes")}
           hint={t("reservations.form.notesHint")}
-        />
-      )}
-      {show.sellingPrice && (
-        <FormTextField
-          control={control}
-          name="sellingPrice"
-          label={t("reservations.field.sellingPrice")}
-          hint={t("reservations.form.sellingPriceHint")}
-          suffix={currency}
-          inputMode="decimal"
-          autoComplete="off"
         />
       )}
       {show.visibility && (

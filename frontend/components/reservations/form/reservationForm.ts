@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { amount, visibility } from "@staydesk/domain/common/fields";
 import { guestName, guestSchema, inRoomOrder } from "@staydesk/domain/reservations/guests";
 import { clientReference, reservationNotes } from "@staydesk/domain/reservations/inputs";
-import type { Control } from "react-hook-form";
 import { z } from "zod";
 
 const orBlank = (schema: z.ZodType<string, string>) =>
@@ -14,6 +13,13 @@ const guestRow = z.discriminatedUnion("isLead", [
   guestSchema.extend({ isLead: z.literal(false), fullName: orBlank(guestName) }),
 ]);
 
+/** Many phones' decimal keypads have a comma and no point. */
+export const typedAmount = z
+  .string()
+  .trim()
+  .transform((text) => text.replace(/,(?=\d{1,2}$)/, "."))
+  .pipe(amount);
+
 const formSchema = z.object({
   guests: z
     .array(guestSchema.extend({ fullName: z.string() }).pipe(guestRow))
@@ -21,18 +27,11 @@ const formSchema = z.object({
   clientReference,
   notes: reservationNotes,
   visibility,
-  // Many phones' decimal keypads have a comma and no point.
-  sellingPrice: z
-    .string()
-    .trim()
-    .transform((text) => text.replace(/,(?=\d{1,2}$)/, "."))
-    .pipe(amount)
-    .optional(),
+  sellingPrice: typedAmount.optional(),
 });
 
 /** What New Reservation and Amend both ask for. */
 export type ReservationForm = z.output<typeof formSchema>;
-export type ReservationControl = Control<ReservationForm>;
 
 export const formOptions = { resolver: zodResolver(formSchema), mode: "onChange" } as const;
 

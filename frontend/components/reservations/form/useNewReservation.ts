@@ -1,55 +1,68 @@
 import type { Offer } from "@staydesk/domain/catalog/schemas";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/common/Toast";
-import { useBooking } from "@/hooks/useBooking";
+import { useAction } from "@/hooks/useAction";
 import { usePriceCheck } from "@/hooks/usePriceCheck";
 import { replaceScreen } from "@/navigation/navigate";
 import type { Params } from "@/navigation/routes";
 import { haptics } from "@/services/haptics";
+import { book } from "@/stores/bookingAttempt";
 import { draftFor, dropDraft, keepDraft } from "@/stores/bookingDraft";
 import { showFieldErrors } from "@/utils/showFieldErrors";
-import type { Commitment } from "./ConfirmBar";
 import { blankForm, formOptions, type ReservationForm } from "./reservationForm";
 
+export type Commitment = "confirm" | "hold";
+
+export interface PickedOffer {
+  params: Params<"NewReservation">;
+  /** As last loaded. Its terms when the form opens are the ones that the agent picked. */
+  offer: Offer;
+  /** The client of the request that this is booked for. */
+  client?: string;
+  /** The selling price that the offer has on that request's shortlist. */
+  quote?: string;
+}
+
 /** The form of a new reservation, and everything that can come of submitting it. */
-export function useNewReservation(
-  params: Params<"NewReservation">,
-  picked: Offer,
-  client?: string
-) {
-  const { hotelId, offerId, checkIn, checkOut, rooms, adults, requestId, sellingPrice } = params;
+export function useNewReservation({ params, offer, client, quote }: PickedOffer) {
+  const { hotelId, offerId, checkIn, checkOut, rooms, adults, requestId } = params;
   const stay = { checkIn, checkOut, rooms, adults };
   const { t } = useTranslation();
-  const booking = useBooking();
-  const [draft] = useState(() => draftFor(params));
+  const booking = useAction(book);
   const [commitment, setCommitment] = useState<Commitment>("confirm");
   const [earlier, setEarlier] = useState<Reservation>();
+
+  const [draft] = useState(() => draftFor(params));
+  useEffect(dropDraft, []);
   const form = useForm<ReservationForm>({
     ...formOptions,
-    defaultValues: { ...(draft ?? blankForm(rooms, client)), sellingPrice },
+    defaultValues: { ...(draft ?? blankForm(rooms, client)), sellingPrice: quote },
   });
+  const hasTyping = form.formState.isDirty || draft !== undefined;
+
+  // The form may have opened on a cached shortlist.
+  useEffect(() => {
+    if (form.getFieldState("sellingPrice").isDirty && quote) return;
+    form.setValue("sellingPrice", quote);
+  }, [form, quote]);
 
   function finish({ id, status }: Reservation) {
-    dropDraft();
     haptics.success();
-    showToast(
-      t(status === "pending" ? "reservations.create.held" : "reservations.create.confirmed")
-    );
+    showToast(t(`reservations.create.done.${status === "pending" ? "hold" : "confirm"}`));
     replaceScreen("Reservation", { id });
   }
 
   const price = usePriceCheck(
-    picked,
+    offer,
     async (expected, asked: ReservationForm & { hold: boolean }) => {
       const outcome = await booking.run({
         body: { offerId, requestId, ...stay, ...expected, ...asked },
       });
-      if (!outcome.ok) showFieldErrors(form, outcome.error);
-      else if (outcome.reply.earlier) setEarlier(outcome.reply.reservation);
-      else finish(outcome.reply.reservation);
+      if (outcome.ok) (outcome.reply.earlier ? setEarlier : finish)(outcome.reply.reservation);
+      else if (showFieldErrors(form, outcome.error)) booking.reset();
       return outcome;
     }
   );
@@ -60,8 +73,7 @@ export function useNewReservation(
   }
 
   function showOtherOffers() {
-    const { guests, clientReference, notes, visibility } = form.getValues();
-    if (form.formState.isDirty) keepDraft(params, { guests, clientReference, notes, visibility });
+    if (hasTyping) keepDraft(params, form.getValues());
     replaceScreen("Compare", { hotelId, requestId, ...stay });
   }
 
@@ -73,7 +85,10 @@ export function useNewReservation(
     commit,
     showOtherOffers,
     hasDraft: draft !== undefined,
+    hasTyping,
     earlier,
     dismissEarlier: () => setEarlier(undefined),
   };
 }
+
+export type NewReservationFlow = ReturnType<typeof useNewReservation>;

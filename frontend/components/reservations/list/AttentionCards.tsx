@@ -6,7 +6,7 @@ import type { IconName } from "@/components/common/Icon";
 import { SummaryCard } from "@/components/common/SummaryCard";
 import { useQuery } from "@/hooks/useQuery";
 import type { Tone } from "@/theme/palettes";
-import type { FilterProps } from "./filters";
+import { NO_FILTERS, type FilterProps } from "./filters";
 
 const LOOKS: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
   holds: { icon: "hourglass-outline", tone: "warning" },
@@ -23,8 +23,15 @@ export function AttentionCards({ filters: { scope, attention }, onChange }: Filt
     { query: { scope } },
     { keepPrevious: true }
   );
-  if (!counts || !attentionKinds.some((kind) => counts[kind] > 0 || kind === attention))
-    return null;
+  if (!counts || (!attention && attentionKinds.every((kind) => counts[kind] === 0))) return null;
+
+  // Other filters go, so that the list holds as many rows as the card says, the soonest first.
+  const toggle = (kind: AttentionKind) =>
+    onChange(
+      kind === attention
+        ? { attention: undefined, sort: undefined }
+        : { ...NO_FILTERS, scope, attention: kind, sort: "checkIn" }
+    );
 
   return (
     <Row wrap align="stretch" role="group" aria-label={t("reservations.attention.label")}>
@@ -36,7 +43,7 @@ export function AttentionCards({ filters: { scope, attention }, onChange }: Filt
           figure={counts[kind]}
           caption={t(`reservations.attention.${kind}`)}
           selected={kind === attention}
-          onPress={() => onChange({ attention: kind === attention ? undefined : kind })}
+          onPress={() => toggle(kind)}
         />
       ))}
     </Row>

@@ -1,18 +1,12 @@
 import { formatMoney } from "@staydesk/domain/common/money";
-import type { ReservationSummary } from "@staydesk/domain/reservations/schemas";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
 import { formatDateRange } from "@/utils/dates";
+import { joined, nightsText } from "@/utils/stayText";
 import { ReservationStatusPill } from "../ReservationStatusPill";
-import { joined, nightsText } from "../stayText";
-import { RowFlag } from "./RowFlag";
+import { RowFlag, type RowProps } from "./RowFlag";
 
-interface ReservationCardProps {
-  row: ReservationSummary;
-  showDeadline: boolean;
-}
-
-export function ReservationCard({ row, showDeadline }: ReservationCardProps) {
+export function ReservationCard({ row, showDeadline }: RowProps) {
   const { leadGuest, status, hotel, checkIn, checkOut, totalPrice, currency } = row;
   return (
     <Column gap="xs">

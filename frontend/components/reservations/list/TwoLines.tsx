@@ -4,7 +4,7 @@ import { styles } from "./TwoLines.styles";
 
 interface TwoLinesProps extends Pick<TextProps, "variant" | "tone" | "align" | "tabular"> {
   main: string;
-  detail: string;
+  detail: string | false;
 }
 
 /** A table cell: a value, and a muted line about it. */
@@ -14,9 +14,11 @@ export function TwoLines({ main, detail, ...look }: TwoLinesProps) {
       <Text numberOfLines={2} {...look}>
         {main}
       </Text>
-      <Text variant="caption" tone="muted" align={look.align} numberOfLines={1}>
-        {detail}
-      </Text>
+      {detail && (
+        <Text variant="caption" tone="muted" align={look.align} numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,24 +1,33 @@
 import type { Offer } from "@staydesk/domain/catalog/schemas";
 import type { StayDates } from "@staydesk/domain/catalog/stay";
-import { formatMoney, toAmount, unitsOf } from "@staydesk/domain/common/money";
+import type { CalendarDate } from "@staydesk/domain/common/dates";
+import { formatMoney } from "@staydesk/domain/common/money";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { useTranslation } from "react-i18next";
 import { Divider } from "@/components/common/Card";
 import { DetailRow } from "@/components/common/DetailRow";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
-import { formatDateRange, formatShortDate } from "@/utils/dates";
-import { MoneyRow } from "../MoneyRow";
-import { roomText } from "../stayText";
+import { useHotelToday } from "@/hooks/useHotelToday";
+import { formatDateRange } from "@/utils/dates";
+import { boardText, describeCancellation } from "@/utils/stayText";
+import { priceMove } from "../priceMove";
 import { useStyles } from "./RebookComparison.styles";
 
 type PricedStay = StayDates &
   Pick<Offer, "roomType" | "board" | "supplier" | "freeCancelUntil" | "total" | "currency">;
 
-function Side({ side, stay }: { side: "before" | "after"; stay: PricedStay }) {
+interface SideProps {
+  side: "before" | "after";
+  stay: PricedStay;
+  today: CalendarDate;
+}
+
+function Side({ side, stay, today }: SideProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { checkIn, checkOut, supplier, freeCancelUntil, total, currency } = stay;
+  const { checkIn, checkOut, roomType, board, supplier, total, currency } = stay;
+  const terms = describeCancellation(stay, today);
   return (
     <Column fill gap="sm" justify="space-between" style={styles[side]}>
       <Column gap="xxs">
@@ -26,12 +35,11 @@ function Side({ side, stay }: { side: "before" | "after"; stay: PricedStay }) {
           {t(`reservations.rebook.${side}`)}
         </Text>
         <Text variant="strong">{formatDateRange(checkIn, checkOut)}</Text>
-        <Text variant="small">{roomText(stay)}</Text>
+        <Text variant="small">{roomType}</Text>
+        <Text variant="small">{boardText(board)}</Text>
         <Text variant="small">{supplier}</Text>
-        <Text variant="small">
-          {freeCancelUntil
-            ? t("reservations.freeUntil", { date: formatShortDate(freeCancelUntil) })
-            : t("reservations.nonRefundable")}
+        <Text variant="small" tone={terms.tone}>
+          {terms.text}
         </Text>
       </Column>
       <Text variant="strong" tabular>
@@ -52,31 +60,31 @@ interface RebookComparisonProps {
 export function RebookComparison({ reservation, replacement, charged }: RebookComparisonProps) {
   const { t } = useTranslation();
   const { totalPrice, currency } = reservation;
-  const refund = charged ? 0 : unitsOf(totalPrice, currency);
+  const today = useHotelToday(reservation.hotel);
+  const refund = charged ? "0" : totalPrice;
   // Two currencies are never set against each other.
-  const extra =
-    replacement.currency === currency ? unitsOf(replacement.total, currency) - refund : undefined;
+  const comparable = replacement.currency === currency;
+  const move = comparable ? priceMove(refund, replacement.total, currency) : undefined;
+  const saves = move?.direction === "down";
 
   return (
     <>
       <Row align="stretch">
-        <Side side="before" stay={{ ...reservation, total: totalPrice }} />
-        <Side side="after" stay={replacement} />
+        <Side side="before" stay={{ ...reservation, total: totalPrice }} today={today} />
+        <Side side="after" stay={replacement} today={today} />
       </Row>
       <Column gap="sm">
         <DetailRow label={t("reservations.field.charge")}>
           {charged ? formatMoney(totalPrice, currency) : t("reservations.none")}
         </DetailRow>
-        {extra !== undefined && (
+        {comparable && (
           <>
             <Divider />
-            <MoneyRow
-              variant="subheading"
-              tone={extra < 0 ? "success" : undefined}
-              label={t(extra < 0 ? "reservations.rebook.saving" : "reservations.rebook.extraCost")}
-              amount={toAmount(Math.abs(extra), currency)}
-              currency={currency}
-            />
+            <DetailRow label={t(`reservations.rebook.${saves ? "saving" : "extraCost"}`)}>
+              <Text variant="subheading" tabular tone={saves ? "success" : undefined}>
+                {move?.difference ?? t("reservations.none")}
+              </Text>
+            </DetailRow>
           </>
         )}
       </Column>

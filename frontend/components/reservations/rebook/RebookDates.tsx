@@ -11,7 +11,7 @@ import { DateField } from "@/components/common/DateField";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
 import { formatDay } from "@/utils/dates";
-import { nightsText } from "../stayText";
+import { nightsText } from "@/utils/stayText";
 
 interface RebookDatesProps {
   dates: StayDates;

@@ -27,12 +27,13 @@ interface RebookDialogProps {
 }
 
 export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialogProps) {
-  const { id, version } = reservation;
+  const { id, version, status } = reservation;
   const { t } = useTranslation();
   const online = useOnline();
   const rebook = useMutation(rebookReservation);
   const { charged } = useCancellationTerms(reservation, rebook.error);
   const [acceptCharge, setAcceptCharge] = useState(false);
+  const [context] = useState(status === "pending" ? ("hold" as const) : undefined);
 
   const price = usePriceCheck(offer, async (expected) => {
     const body = { version, acceptCharge, offerId: offer.id, ...dates, ...expected };
@@ -58,9 +59,9 @@ export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialo
   return (
     <ConfirmDialog
       roomy
-      title={t("reservations.rebook.review")}
+      title={t("reservations.rebook.review", { context })}
       cancelLabel={t("reservations.rebook.keep")}
-      confirmLabel={t("reservations.rebook.confirm")}
+      confirmLabel={t("reservations.rebook.confirm", { context })}
       onClose={onClose}
       onConfirm={submit}
       busy={rebook.busy}

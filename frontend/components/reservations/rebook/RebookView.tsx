@@ -1,5 +1,6 @@
+import { cancelsFree } from "@staydesk/domain/catalog/pricing";
 import { checkOutFault } from "@staydesk/domain/catalog/stay";
-import { dayIn } from "@staydesk/domain/common/dates";
+import { formatMoney } from "@staydesk/domain/common/money";
 import { getRebookOffers } from "@staydesk/domain/reservations/endpoints";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { useTranslation } from "react-i18next";
@@ -7,21 +8,22 @@ import { Divider } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Notice } from "@/components/common/Notice";
 import { QueryView } from "@/components/connection/QueryView";
-import { OfferList } from "@/components/search/OfferList";
-import { useNow } from "@/hooks/useNow";
+import { useCancellationTerms } from "@/hooks/useCancellationTerms";
+import { useHotelToday } from "@/hooks/useHotelToday";
 import { useQuery } from "@/hooks/useQuery";
 import { refusalText } from "@/i18n/i18n";
 import { useParams, useSetParams } from "@/navigation/navigate";
-import { OfferSummary } from "../form/OfferSummary";
 import { MoneyRow } from "../MoneyRow";
+import { OfferSummary } from "../OfferSummary";
 import { Panes } from "../Panes";
 import { RebookDates } from "./RebookDates";
 import { RebookDialog } from "./RebookDialog";
+import { RebookOffers } from "./RebookOffers";
 
 export function RebookView({ reservation }: { reservation: Reservation }) {
-  const { id, hotel, totalPrice, currency } = reservation;
+  const { id, status, hotel, totalPrice, currency } = reservation;
   const { t } = useTranslation();
-  const today = dayIn(hotel.timezone, useNow());
+  const today = useHotelToday(hotel);
   const {
     offerId,
     checkIn = reservation.checkIn,
@@ -31,11 +33,14 @@ export function RebookView({ reservation }: { reservation: Reservation }) {
   const dates = { checkIn, checkOut };
   const enabled = !checkOutFault(dates);
   const query = useQuery(getRebookOffers, { params: { id }, query: dates }, { enabled });
-  const picked = query.data?.offers.find((offer) => offer.id === offerId);
+  const { charged } = useCancellationTerms(reservation);
+  const isHold = status === "pending";
+  const offers = query.data?.offers.filter((offer) => !isHold || cancelsFree(offer, today));
+  const picked = offers?.find((offer) => offer.id === offerId);
   const unpick = () => setParams({ offerId: undefined });
 
   const current = (
-    <OfferSummary hotel={hotel} offer={reservation} stay={reservation} today={today}>
+    <OfferSummary hotel={hotel} offer={reservation} stay={reservation}>
       <Divider />
       <MoneyRow
         label={t("reservations.rebook.currentTotal")}
@@ -45,6 +50,22 @@ export function RebookView({ reservation }: { reservation: Reservation }) {
       />
     </OfferSummary>
   );
+  const choices = offers?.length ? (
+    <RebookOffers
+      offers={offers}
+      reservation={reservation}
+      dates={dates}
+      today={today}
+      charged={charged}
+      onPick={(offer) => setParams({ offerId: offer.id })}
+    />
+  ) : (
+    <EmptyState
+      icon="calendar-outline"
+      title={t("reservations.rebook.noOffers")}
+      message={t("reservations.rebook.noOffersHelp")}
+    />
+  );
 
   return (
     <Panes aside={current}>
@@ -53,7 +74,15 @@ export function RebookView({ reservation }: { reservation: Reservation }) {
         today={today}
         onChange={(changed) => setParams({ ...changed, offerId: undefined })}
       />
-      {query.data && offerId && !picked && (
+      {isHold && <Notice tone="neutral" message={t("reservations.rebook.staysHold")} />}
+      {charged && (
+        <Notice
+          tone="warning"
+          title={t("reservations.cancel.costs", { charge: formatMoney(totalPrice, currency) })}
+          message={t("reservations.rebook.onTop")}
+        />
+      )}
+      {offers && offerId && !picked && (
         <Notice
           tone="warning"
           title={refusalText("unavailable")}
@@ -61,26 +90,7 @@ export function RebookView({ reservation }: { reservation: Reservation }) {
           onDismiss={unpick}
         />
       )}
-      {enabled && (
-        <QueryView query={query}>
-          {({ offers }) =>
-            offers.length > 0 ? (
-              <OfferList
-                compact
-                today={today}
-                offers={offers}
-                onPick={(offer) => setParams({ offerId: offer.id })}
-              />
-            ) : (
-              <EmptyState
-                icon="calendar-outline"
-                title={t("reservations.rebook.noOffers")}
-                message={t("reservations.rebook.noOffersHelp")}
-              />
-            )
-          }
-        </QueryView>
-      )}
+      {enabled && <QueryView query={query}>{() => choices}</QueryView>}
       {picked && (
         <RebookDialog
           key={picked.id}

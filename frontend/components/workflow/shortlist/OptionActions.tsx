@@ -18,13 +18,12 @@ export interface OptionProps {
 export function OptionActions({ shortlist, option, position }: OptionProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { hotel, offerId, checkIn, checkOut, rooms, adults, sellingPrice } = option;
-  const { reservation, current } = option;
+  const { hotel, offerId, checkIn, checkOut, rooms, adults, reservation, current } = option;
 
   if (reservation) {
     return (
       <Button
-        label={t("workflow.option.openReservation", { number: reservation.number })}
+        label={t("reservations.openNumbered", { number: reservation.number })}
         onPress={() => openScreen("Reservation", { id: reservation.id })}
       />
     );
@@ -40,7 +39,7 @@ export function OptionActions({ shortlist, option, position }: OptionProps) {
   }
 
   const stay = { hotelId: hotel.id, offerId, checkIn, checkOut, rooms, adults };
-  const booking = { ...stay, requestId: shortlist.request.id, sellingPrice };
+  const booking = { ...stay, requestId: shortlist.request.id };
   return (
     <Row>
       {cancelsFree(current, dayIn(hotel.timezone, shortlist.checkedAt)) && (

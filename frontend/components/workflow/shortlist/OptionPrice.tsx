@@ -3,6 +3,7 @@ import { optionState, type Option } from "@staydesk/domain/workflow/shortlist";
 import { useTranslation } from "react-i18next";
 import { Column } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
+import { priceMove } from "@/components/reservations/priceMove";
 
 /** The selling price, what it earns at today's net price, and what has changed since it was set. */
 export function OptionPrice({ option }: { option: Option }) {
@@ -11,20 +12,18 @@ export function OptionPrice({ option }: { option: Option }) {
   const state = optionState(option);
   const now = state === "changed" && current ? current : priced;
   const margin = amountDifference(sellingPrice, now.total, currency);
-  const change = amountDifference(now.total, priced.total, currency);
-  const amount = formatMoney(change.replace("-", ""), currency);
-
-  const notes = [
-    Number(change) > 0 && t("workflow.option.netRose", { amount }),
-    Number(change) < 0 && t("workflow.option.netFell", { amount }),
-    now.freeCancelUntil !== priced.freeCancelUntil && t("workflow.option.termsChanged"),
-  ].filter(Boolean);
+  const move = priceMove(priced.total, now.total, currency);
 
   return (
     <Column gap="xxs">
-      {notes.length > 0 && (
+      {move && (
+        <Text variant="label" tone={move.direction === "up" ? "warning" : "success"}>
+          {t(`workflow.option.net.${move.direction}`, move)}
+        </Text>
+      )}
+      {now.freeCancelUntil !== priced.freeCancelUntil && (
         <Text variant="label" tone="warning">
-          {notes.join("\n")}
+          {t("workflow.option.termsChanged")}
         </Text>
       )}
       <Text variant="heading" tabular tone={state === "gone" ? "muted" : undefined}>

@@ -8,6 +8,7 @@ import { IconTile } from "@/components/common/IconTile";
 import { SummaryCard } from "@/components/common/SummaryCard";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
+import { useMe } from "@/hooks/useMe";
 import { width } from "@/theme/tokens";
 import { Breakdown } from "./Breakdown";
 import { styles } from "./CurrencyFigures.styles";
@@ -80,15 +81,15 @@ function Totals({ statement }: { statement: CurrencyStatement }) {
 
 export function CurrencyFigures({ statement }: { statement: CurrencyStatement }) {
   const { currency, byAgent, bySupplier } = statement;
-  const severalAgents = byAgent.length > 1;
+  const isCompanyWide = useMe().user.role === "admin";
   return (
     <>
       <Totals statement={statement} />
       <Row wrap gap="md" align="stretch">
-        {severalAgents && <Chart figure="margin" lines={byAgent} currency={currency} />}
+        {byAgent.length > 1 && <Chart figure="margin" lines={byAgent} currency={currency} />}
         <Chart figure="net" lines={bySupplier} currency={currency} />
       </Row>
-      <Breakdown by="agent" lines={byAgent} />
+      {isCompanyWide && <Breakdown by="agent" lines={byAgent} />}
       <Breakdown by="supplier" lines={bySupplier} />
     </>
   );

@@ -34,10 +34,10 @@ test("the statement shows one currency at a time, exports, and steps through mon
   expect(screen.getByLabelText("Alpha Beds: JPY 30,000")).toBeOnTheScreen();
   expect(screen.queryByText(/206.45/)).toBeNull();
 
-  await press("Export");
+  await press("Export CSV");
   expect(server.callsTo(exportStatement)).toMatchObject([{ params: { month: "2027-03" } }]);
 
   await press("Next month");
   expect(screen.getByText("No stays check out in April 2027")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Export" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Export CSV" })).toBeDisabled();
 });

@@ -37,7 +37,7 @@ test("an empty shortlist leads to a search for its request", async () => {
 });
 
 test("a markup sets the selling price, which the quote and a hold then carry", async () => {
-  const { requestId } = await openShortlist([offers.flexible, offers.cheapest]);
+  const { server, requestId } = await openShortlist([offers.flexible, offers.cheapest]);
   await press("Markup 0%");
   await type("Percentage", "101");
   expect(button("Save")).toBeDisabled();
@@ -51,10 +51,10 @@ test("a markup sets the selling price, which the quote and a hold then carry", a
 
   expect(screen.queryByRole("button", { name: "Hold option 2" })).toBeNull();
   await press("Hold option 1");
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
-    name: "NewReservation",
-    params: { requestId, offerId: offers.flexible.id, sellingPrice: "405.00", hold: true },
-  });
+  await press("Hold");
+  expect(server.world.reservations).toMatchObject([
+    { requestId, status: "pending", totalPrice: "360.00", sellingPrice: "405.00" },
+  ]);
 });
 
 test("what changed or went is marked, and a price moves only when the agent says so", async () => {
@@ -69,6 +69,7 @@ test("what changed or went is marked, and a price moves only when the agent says
 
   await press("Update prices");
   await press("Remove option 2");
+  await press("Remove");
   expect(screen.getByText("EUR 390.00")).toBeOnTheScreen();
   expect(screen.queryByText(/Net up|No longer available/)).toBeNull();
 });

@@ -8,7 +8,7 @@ import { showToast } from "@/components/common/Toast";
 import { useMutation } from "@/hooks/useMutation";
 import { finishScreen } from "@/navigation/navigate";
 import { showFieldErrors } from "@/utils/showFieldErrors";
-import { formOptions, type ReservationForm } from "./reservationForm";
+import { formOptions, type ReservationForm } from "../form/reservationForm";
 
 const formOf = ({
   guests,

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { Text } from "@/components/common/Text";
 import { refusalText } from "@/i18n/i18n";
-import type { ReservationForm } from "./reservationForm";
+import type { ReservationForm } from "../form/reservationForm";
 
 interface UnsavedChangesProps {
   changes: Partial<ReservationForm>;

@@ -9,22 +9,27 @@ import { ActionError } from "@/components/connection/ActionError";
 import { OfflineHint } from "@/components/connection/OfflineHint";
 import { LeaveGuard } from "@/components/layout/LeaveGuard";
 import { Screen } from "@/components/layout/Screen";
+import { useCancellationTerms } from "@/hooks/useCancellationTerms";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useMe } from "@/hooks/useMe";
 import { useOnline } from "@/hooks/useOnline";
 import { refusalText } from "@/i18n/i18n";
+import { openScreen, replaceScreen } from "@/navigation/navigate";
 import { isBrowser } from "@/services/platform";
+import { width } from "@/theme/tokens";
 import { formatDateRange } from "@/utils/dates";
-import { joined } from "../stayText";
-import { GuestFields } from "./GuestFields";
-import { RecordFields } from "./RecordFields";
+import { joined } from "@/utils/stayText";
+import { GuestFields } from "../form/GuestFields";
+import { RecordFields } from "../form/RecordFields";
 import { UnsavedChanges } from "./UnsavedChanges";
 import { useAmendment } from "./useAmendment";
 
 export function AmendForm({ reservation }: { reservation: Reservation }) {
-  const { number, hotel, checkIn, checkOut, status, currency } = reservation;
+  const { id, number, hotel, checkIn, checkOut, status, totalPrice, currency } = reservation;
   const { t } = useTranslation();
   const { user } = useMe();
   const online = useOnline();
+  const desk = useIsWide(width.desk);
   const scroller = useRef<ScrollView>(null);
   const { form, save, busy, error, unsaved, restore } = useAmendment(reservation, () =>
     scroller.current?.scrollTo({ y: 0 })
@@ -32,6 +37,9 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
   const amendable = canBecome(status, "amended");
   const manageable = !hasEnded(status) && canManage(user, reservation);
   const editable = amendable || manageable;
+  const rebookable = useCancellationTerms(reservation).possible;
+  const hasTyping = form.formState.isDirty || unsaved !== undefined;
+  const onSubmit = isBrowser ? save : undefined;
 
   const footer = (
     <>
@@ -57,17 +65,30 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
       footer={editable && footer}
     >
       {unsaved && <UnsavedChanges changes={unsaved} onRestore={editable ? restore : undefined} />}
+      {rebookable && (
+        <Notice
+          tone="neutral"
+          icon="swap-horizontal"
+          message={t("reservations.amend.rebookInstead")}
+          action={{
+            label: t("reservations.detail.rebook"),
+            onPress: () => (hasTyping ? openScreen : replaceScreen)("Rebook", { id }),
+          }}
+        />
+      )}
       {amendable && (
         <GuestFields
-          control={form.control}
+          form={form}
           party={reservation}
-          onSubmit={isBrowser ? save : undefined}
+          autoFocus={isBrowser && desk}
+          onSubmit={onSubmit}
         />
       )}
       {editable ? (
         <RecordFields
           control={form.control}
-          currency={currency}
+          net={{ total: totalPrice, currency }}
+          onSubmit={onSubmit}
           show={{
             notes: amendable,
             clientReference: manageable,
@@ -78,7 +99,7 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
       ) : (
         <Notice title={t(`reservations.status.${status}`)} message={refusalText("invalid_state")} />
       )}
-      <LeaveGuard when={form.formState.isDirty || unsaved !== undefined} />
+      <LeaveGuard when={hasTyping} />
     </Screen>
   );
 }
