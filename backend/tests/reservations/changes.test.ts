@@ -25,6 +25,7 @@ describe("amending", () => {
       byName: "Cora Colleague",
       changes: ["guests", "notes"],
     });
+    expect((await amend(agent, body, { notes: "Two cots" })).body.version).toBe(3);
   });
 
   test("lets one of two saves from the same version win", async () => {
@@ -69,6 +70,13 @@ describe("amending", () => {
     expect((await colleague.get(`/reservations/${booked.id}`)).status).toBe(404);
   });
 
+  test("a selling price makes it a quoted one", async () => {
+    const { agent, offer } = await startAgency();
+    const booked = await reserve(agent, offer);
+    const { body } = await amend(agent, booked, { sellingPrice: "231.5" });
+    expect([booked.quoted, body.quoted, body.sellingPrice]).toEqual([false, true, "231.50"]);
+  });
+
   test("with nothing new changes nothing", async () => {
     const { agent, offer } = await startAgency();
     const booked = await reserve(agent, offer);
@@ -89,7 +97,9 @@ describe("cancelling", () => {
     });
     expect((await cancel(agent, booked)).body.code).toBe("version_conflict");
     expect((await cancel(agent, cancelled)).body.code).toBe("invalid_state");
-    expect((await amend(agent, cancelled, { notes: "x" })).body.code).toBe("invalid_state");
+    for (const change of [{ notes: "x" }, { clientReference: "x" }]) {
+      expect((await amend(agent, cancelled, change)).body.code).toBe("invalid_state");
+    }
     expect(await roomsLeft(agent, offer)).toBe(5);
   });
 

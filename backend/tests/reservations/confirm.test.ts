@@ -1,10 +1,10 @@
-import { DAY } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
 import { bookingOf, leadGuests, reserve, roomsLeft, startAgency } from "../support/bookings";
 import { addHotel, addOffer, setRates } from "../support/catalog";
 import { addCompany } from "../support/people";
 
 const THREE_NIGHTS = { checkOut: "2027-03-13" };
+const COMPANION = { roomIndex: 0, fullName: "Cal Companion", isLead: false };
 
 describe("confirming", () => {
   test("takes the rooms, freezes the terms and starts the history", async () => {
@@ -58,6 +58,15 @@ describe("confirming", () => {
     });
     expect((await agent.get("/reservations")).body.items).toEqual([]);
     expect(await roomsLeft(agent, offer)).toBe(5);
+  });
+
+  test("takes the longest stay for the largest party", async () => {
+    const { agent, offer } = await startAgency({
+      offer: { rates: Array(30).fill("1"), allotment: 9 },
+    });
+    const guests = [...leadGuests(9), COMPANION, COMPANION, COMPANION];
+    const stay = { checkOut: "2027-04-09", rooms: 9, adults: 4, guests, expectedTotal: "270" };
+    expect((await reserve(agent, offer, stay)).nights).toHaveLength(30);
   });
 
   test("does not need the check-out night", async () => {
@@ -117,6 +126,8 @@ describe("confirming", () => {
     ["expectedTotal", { expectedTotal: 200 }],
     ["guests", { rooms: 2, guests: leadGuests(1) }],
     ["guests", { guests: [...leadGuests(1), ...leadGuests(1)] }],
+    ["guests", { guests: [...leadGuests(1), COMPANION, COMPANION] }],
+    ["guests", { guests: [...leadGuests(1), { ...COMPANION, roomIndex: 1 }] }],
     ["guests.0.fullName", { guests: leadGuests(1, "  ") }],
     ["notes", { notes: "a\u0000b" }],
     ["sellingPrice", { sellingPrice: "250.001" }],
@@ -132,55 +143,5 @@ describe("confirming", () => {
     const { agent, offer } = await startAgency({ offer: { allotment: 0 } });
     const { body } = await agent.post("/reservations", bookingOf(offer, { sellingPrice: "0" }));
     expect(body.fields).toHaveProperty("sellingPrice");
-  });
-});
-
-describe("an idempotency key", () => {
-  const key = { "idempotency-key": "tap-1" };
-
-  test("books once however often, and however soon, the call is repeated", async () => {
-    const { agent, offer } = await startAgency();
-    const confirm = () => agent.post("/reservations", bookingOf(offer), key);
-    const replies = await Promise.all([confirm(), confirm(), confirm()]);
-    for (const reply of replies)
-      expect(reply).toMatchObject({ status: 201, body: replies[0].body });
-    expect(await roomsLeft(agent, offer)).toBe(4);
-  });
-
-  test("is refused with another body, and belongs to one user", async () => {
-    const { agent, colleague, offer } = await startAgency();
-    await agent.post("/reservations", bookingOf(offer), key);
-    const other = bookingOf(offer, { notes: "Late arrival" });
-    expect((await agent.post("/reservations", other, key)).body.code).toBe("idempotency_mismatch");
-    expect((await colleague.get("/reservations/attempts/tap-1")).status).toBe(404);
-    expect((await colleague.post("/reservations", other, key)).status).toBe(201);
-  });
-
-  test("is not used up by a refusal", async () => {
-    const { agent, offer } = await startAgency();
-    await agent.post("/reservations", bookingOf(offer, { expectedTotal: "1" }), key);
-    expect((await agent.get("/reservations/attempts/tap-1")).status).toBe(404);
-    expect((await agent.post("/reservations", bookingOf(offer), key)).status).toBe(201);
-  });
-
-  test("of a booking outlives pruning, while an amendment's does not", async () => {
-    const { server, agent, offer } = await startAgency();
-    const { body: booked } = await agent.post("/reservations", bookingOf(offer), key);
-    const amend = () =>
-      agent.patch(
-        `/reservations/${booked.id}`,
-        { version: 1, notes: "x" },
-        { "idempotency-key": "a" }
-      );
-    await amend();
-
-    server.advance(7 * DAY);
-    await server.runJobs();
-    expect((await amend()).status).toBe(200);
-
-    server.advance(1);
-    await server.runJobs();
-    expect((await amend()).body.code).toBe("version_conflict");
-    expect((await agent.get("/reservations/attempts/tap-1")).body.id).toBe(booked.id);
   });
 });

@@ -72,6 +72,14 @@ describe("the list", () => {
     expect(idsOf(paged)).toEqual(await listed(agent, { sort }));
   });
 
+  test("gives 50 at a time, or up to 200", async () => {
+    const { agent, offer } = await startAgency({ offer: { allotment: 51 } });
+    await Promise.all(Array.from({ length: 51 }, () => reserve(agent, offer)));
+    expect(await listed(agent)).toHaveLength(50);
+    expect(await listed(agent, { limit: 200 })).toHaveLength(51);
+    expect((await agent.get("/reservations", { limit: 201 })).body.fields).toHaveProperty("limit");
+  });
+
   test("refuses a cursor that it did not make", async () => {
     const { agent } = await startAgency();
     const { status, body } = await agent.get("/reservations", { cursor: "WzFd" });

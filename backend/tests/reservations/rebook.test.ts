@@ -1,7 +1,8 @@
 import { DAY, HOUR } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
 import { reserve, roomsLeft, startAgency } from "../support/bookings";
-import { addOffer } from "../support/catalog";
+import { namesOf } from "../catalog/support";
+import { addHotel, addOffer } from "../support/catalog";
 import { noticesOf } from "../support/requests";
 
 const DAY_LATER = { checkIn: "2027-03-11", checkOut: "2027-03-13" };
@@ -54,6 +55,33 @@ describe("rebooking", () => {
       { id: old.id, version: 1 },
     ]);
     expect(await roomsLeft(agent, offer)).toBe(4);
+  });
+
+  test("at another hotel puts the old room back in search, and drops a quoted price", async () => {
+    const { server, agent, hotel, offer } = await startAgency({ offer: { allotment: 1 } });
+    const other = await addOffer(server, await addHotel(server, { name: "Other" }), {
+      allotment: 1,
+    });
+    const old = await reserve(agent, offer, { sellingPrice: "250" });
+    expect(await namesOf(agent)).toEqual(["Other"]);
+
+    const { checkIn, checkOut } = old;
+    const { body } = await rebook(agent, old, { offerId: other.id, checkIn, checkOut });
+    expect(body.sellingPrice).toBe("200.00");
+    expect(await namesOf(agent)).toEqual([hotel.name]);
+    const preview = await agent.get(`/reservations/${old.id}/offers`, { checkIn, checkOut });
+    expect(preview.body.offers).toMatchObject([{ roomsLeft: 1 }]);
+  });
+
+  test("keeps a private reservation private, and never names it to a colleague", async () => {
+    const { agent, colleague, offer } = await startAgency();
+    const old = await reserve(agent, offer, { visibility: "own" });
+    const { body: next } = await rebook(agent, old);
+    expect(next.visibility).toBe("own");
+
+    await agent.patch(`/reservations/${next.id}`, { version: 1, visibility: "company" });
+    const { body } = await colleague.get(`/reservations/${next.id}`);
+    expect(body.rebookedFrom).toEqual({ private: true });
   });
 
   test("works only where Cancel would", async () => {

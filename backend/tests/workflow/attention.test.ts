@@ -1,4 +1,4 @@
-import { HOUR } from "@staydesk/domain/common/dates";
+import { DAY, HOUR } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
 import { contextOf } from "#core/context";
 import { countUpcomingReservations, handOverReservations } from "#core/reservations/handOver";
@@ -96,6 +96,38 @@ describe("the owner is told", () => {
     expect(await kindsOf(agent)).toEqual(["reservationChanged"]);
     expect(await kindsOf(colleague)).toEqual([]);
   });
+
+  test("in a notice that only they can mark as read", async () => {
+    const { agent, colleague, offer } = await startAgency();
+    await cancel(colleague, await reserve(agent, offer));
+    await colleague.post("/notices/read", {});
+    expect((await agent.get("/notices/count")).body.unread).toBe(1);
+    await agent.post("/notices/read", {});
+    expect((await agent.get("/notices/count")).body.unread).toBe(0);
+  });
+
+  test("in a notice that is kept for 90 days", async () => {
+    const { server, agent, colleague, offer } = await startAgency();
+    await cancel(colleague, await reserve(agent, offer));
+    server.advance(90 * DAY);
+    await server.runJobs();
+    expect(await kindsOf(agent)).toHaveLength(1);
+    server.advance(1);
+    await server.runJobs();
+    expect(await kindsOf(agent)).toEqual([]);
+  });
+
+  test("only while they may still see the reservation", async () => {
+    const { server, company, admin, agent, colleague, offer } = await startAgency();
+    const { id } = await reserve(agent, offer, { visibility: "own" });
+    const context = contextOf({ user: admin, company }, server.db, server.platform.clock());
+    await handOverReservations(context, agent.id, colleague.id);
+    await admin.patch(`/reservations/${id}`, { version: 2, notes: "Late arrival" });
+    expect(await kindsOf(colleague)).toEqual(["reservationChanged"]);
+
+    await handOverReservations(context, colleague.id, agent.id);
+    expect(await kindsOf(colleague)).toEqual([]);
+  });
 });
 
 test("a hand-over moves what is upcoming, with its reminders, and credits stay", async () => {
@@ -109,6 +141,9 @@ test("a hand-over moves what is upcoming, with its reminders, and credits stay",
   const { body } = await colleague.get(`/reservations/${id}`);
   expect(body).toMatchObject({ createdBy: agent.id, ownerId: colleague.id, version: 2 });
   expect(body.history.at(-1)).toMatchObject({ byUser: admin.id, changes: ["owner"] });
+  expect((await agent.get(`/reservations/${id}`)).status).toBe(200);
+  expect((await agent.get("/statements/2027-03")).body.currencies).toMatchObject([{ stays: 1 }]);
+  expect((await colleague.get("/statements/2027-03")).body.currencies).toEqual([]);
 
   server.setTime("2027-03-09T00:00Z");
   await server.runJobs();

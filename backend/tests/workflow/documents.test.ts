@@ -30,6 +30,14 @@ describe("a quote", () => {
     expect(text).not.toMatch(/200\.00|100\.00|20,?000|10,?000|85\.51|42\.755|Alpha|\bnet\b|%/i);
   });
 
+  test("promises no free cancellation once its last day is over", async () => {
+    const { agent, offer, request, add } = await startQuoting({ offer: { freeCancelDays: 10 } });
+    await add(offer);
+    expect(await pdfText(await agent.get(`/requests/${request.id}/quote`))).toContain(
+      "Non-refundable"
+    );
+  });
+
   test("leaves out what has gone, and is refused when nothing is left", async () => {
     const { server, agent, offer, request, add } = await startQuoting();
     const other = await addOffer(server, await addHotel(server, { name: "Sold Out Inn" }));

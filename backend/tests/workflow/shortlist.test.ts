@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { bookingOf, reserve, roomsLeft, STAY } from "../support/bookings";
 import { addHotel, addOffer, setRates } from "../support/catalog";
 import { changeRequest, logRequest, readRequest } from "../support/requests";
-import { startQuoting } from "./support";
+import { cancel, startQuoting } from "./support";
 
 describe("a shortlist", () => {
   test("takes five offers across hotels, each once, and refuses a sixth", async () => {
@@ -70,6 +70,8 @@ describe("a shortlist", () => {
   test("loses an option, and is frozen once its request is closed", async () => {
     const { agent, offer, request, path, add } = await startQuoting();
     const [option] = (await add(offer)).body.options;
+    await agent.delete(`/requests/${(await logRequest(agent)).id}/shortlist/${option.id}`);
+    expect((await agent.get(path)).body.options).toHaveLength(1);
     expect((await agent.delete(`${path}/${option.id}`)).body.options).toEqual([]);
     await changeRequest(agent, request, { status: "closed" });
     expect((await add(offer)).body.code).toBe("invalid_state");
@@ -80,14 +82,20 @@ describe("booking for a request", () => {
   test("links the two, keeps the quoted price, and shows on the shortlist", async () => {
     const { agent, offer, request, add, options } = await startQuoting({ offer: { allotment: 1 } });
     await add(offer);
-    const quoted = { requestId: request.id, sellingPrice: "220.00", hold: true };
+    const quoted = { requestId: request.id, sellingPrice: "215.00", hold: true };
     const { id, number, ...held } = await reserve(agent, offer, quoted);
 
-    expect(held).toMatchObject({ totalPrice: "200.00", sellingPrice: "220.00" });
+    expect(held).toMatchObject({ totalPrice: "200.00", sellingPrice: "215.00" });
     expect(held.requests).toMatchObject([{ id: request.id, clientName: "Acme Tools" }]);
     expect(await options()).toMatchObject([
-      { reservation: { id, number, status: "pending" }, current: { total: "200.00" } },
+      {
+        reservation: { id, number, status: "pending" },
+        sellingPrice: "215.00",
+        current: { total: "200.00" },
+      },
     ]);
+    await cancel(agent, { id, version: held.version });
+    expect(await options()).toMatchObject([{ reservation: null, sellingPrice: "220.00" }]);
   });
 
   test("books nothing for a request that the agent may not see", async () => {

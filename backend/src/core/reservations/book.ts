@@ -9,7 +9,7 @@ import { lockHotel, requireCheckInAhead } from "../catalog/hotels";
 import { takeRooms } from "../catalog/stock";
 import type { Context } from "../context";
 import { recordStatusEvent } from "../records/history";
-import { carryLinksOver, link } from "../requests/links";
+import { link } from "../requests/links";
 import { expiryOfNewHold, requireHoldAllowance } from "./holds";
 import { insertReservation } from "./insert";
 import { findOffer, frozenTerms, markedUpSelling, priceAsShown, quotedSelling } from "./terms";
@@ -70,6 +70,5 @@ export async function book(context: Context, booking: NewReservation, replaces?:
     changes: replaces ? ["rebooked"] : [],
   });
   if (booking.requestId) await link(context, booking.requestId, id);
-  if (replaces) await carryLinksOver(context, replaces.id, id);
   return id;
 }

@@ -7,6 +7,7 @@ import { lockCompany } from "../accounts/lockCompany";
 import { findHotel, lockHotel } from "../catalog/hotels";
 import { hotelOffers } from "../catalog/offers";
 import type { Context } from "../context";
+import { carryLinksOver } from "../requests/links";
 import { book } from "./book";
 import { agreedCharge, endAsCancelled } from "./cancel";
 import { findForChange, requireLive } from "./change";
@@ -45,5 +46,7 @@ export async function rebook(context: Context, id: string, input: Rebooking) {
   const guests = await guestsOf(scope, id);
   const nextId = await book(context, { ...input, ...carried, guests, sellingPrice }, old);
   await endAsCancelled(context, old, charge, nextId);
+  // Requests are written after the reservation, as in a hand-over, so the two cannot deadlock.
+  await carryLinksOver(context, id, nextId);
   return nextId;
 }
