@@ -53,3 +53,11 @@ test("a search is saved without anyone asking for the list", async () => {
   const saved = await server.db.selectFrom("searchQueries").select("destination").execute();
   expect(saved).toEqual([{ destination: "Paris" }]);
 });
+
+test("a server that stops saves its last searches", async () => {
+  const { server, agent } = await startCatalog();
+  await searchAs(agent);
+
+  await server.app.close();
+  expect(await server.db.selectFrom("searchQueries").select("id").execute()).toHaveLength(1);
+});

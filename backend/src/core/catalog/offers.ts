@@ -11,7 +11,7 @@ import type { TakenRooms } from "./stock";
 export const nightsView = (checkIn: CalendarDate, rates: MinorUnits[], currency: string) =>
   rates.map((rate, night) => ({ date: plusDays(checkIn, night), rate: toAmount(rate, currency) }));
 
-export function offerView({ hotelId, rates, total, ...offer }: PricedOffer, stay: Stay): Offer {
+function offerView({ hotelId, rates, total, ...offer }: PricedOffer, stay: Stay): Offer {
   return {
     ...offer,
     refundable: offer.freeCancelUntil !== null,

@@ -1,4 +1,4 @@
-import { DAY, earliestToday, plusDays, plusTime } from "@staydesk/domain/common/dates";
+import { DAY, plusTime } from "@staydesk/domain/common/dates";
 import type { AttentionKind, ReservationFilters } from "@staydesk/domain/reservations/inputs";
 import {
   ARRIVAL_DAYS,
@@ -19,21 +19,18 @@ export async function needingAttention(
   kind: AttentionKind
 ): Promise<Expression<SqlBool>> {
   const { now } = context;
-  const isBooked = row("reservations.status", "not in", ["pending", "cancelled"]);
+  const isLive = row("dueAt", ">", now);
+  const isBooked = isLive.and("reservations.status", "<>", "pending");
   const within = (column: "freeCancelEndsAt" | "checkInEndsAt", time: number) =>
     row(column, ">", now).and(column, "<=", plusTime(now, time));
 
   switch (kind) {
     case "holds":
-      return row("reservations.status", "=", "pending").and("dueAt", ">", now);
+      return isLive.and("reservations.status", "=", "pending");
     case "deadlines":
-      return isBooked.and("dueAt", ">", now).and(within("freeCancelEndsAt", DEADLINE_WARNING));
-    case "arrivals": {
-      // The dates narrow it by index, whatever the zone; the instant then goes by the hotel's day.
-      const first = earliestToday(now);
-      const isNear = row.between("checkIn", first, plusDays(first, ARRIVAL_DAYS + 1));
-      return isBooked.and(isNear).and(within("checkInEndsAt", ARRIVAL_DAYS * DAY));
-    }
+      return isBooked.and(within("freeCancelEndsAt", DEADLINE_WARNING));
+    case "arrivals":
+      return isBooked.and(within("checkInEndsAt", ARRIVAL_DAYS * DAY));
     case "priceDrops":
       return havingPriceDrop(context);
   }

@@ -2,16 +2,17 @@ import { calendarDate, id } from "@staydesk/domain/common/fields";
 import type { Page, PageQuery } from "@staydesk/domain/common/paging";
 import type { ReservationFilters } from "@staydesk/domain/reservations/inputs";
 import type { ReservationSummary } from "@staydesk/domain/reservations/schemas";
-import { expressionBuilder, type Expression, type SqlBool } from "kysely";
+import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
 import { z } from "zod";
 import type { Tables } from "#infrastructure/database/database";
-import { fetchPage, narrowToPage, newestFirst, type Order } from "#infrastructure/database/paging";
+import { isAnyOf } from "#infrastructure/database/dialects";
+import { fetchPage, newestFirst, type Order } from "#infrastructure/database/paging";
 import type { Context } from "../context";
 import { matchingWords } from "../records/wordSearch";
 import { needingAttention } from "./attention";
 import { currentPriceDrop } from "./priceDrops";
 import { reservationSummaries, summaryView } from "./views";
-import { visibleReservations, withinScope } from "./visibility";
+import { withinScope } from "./visibility";
 
 const row = expressionBuilder<Tables, "reservations">();
 
@@ -22,11 +23,10 @@ const byCheckIn: Order<"checkIn" | "reservations.id", { checkIn: string; id: str
   positionOf: (stay) => [stay.checkIn, stay.id],
 };
 
-export const listOrders = { newest: newestFirst("reservations.id"), checkIn: byCheckIn };
+const orders = { newest: newestFirst("reservations.id"), checkIn: byCheckIn };
 
-async function matching(context: Context, filters: ReservationFilters) {
-  const { status, from, to, scope, q, attention } = filters;
-  const conditions: Expression<SqlBool>[] = [withinScope(context.user, scope)];
+async function matching(context: Context, { status, from, to, q, attention }: ReservationFilters) {
+  const conditions: Expression<SqlBool>[] = [];
   if (status) conditions.push(row("reservations.status", "=", status));
   if (from) conditions.push(row("checkIn", ">=", from));
   if (to) conditions.push(row("checkIn", "<=", to));
@@ -38,21 +38,33 @@ async function matching(context: Context, filters: ReservationFilters) {
   return row.and(conditions);
 }
 
-export const filteredReservations = async (context: Context, filters: ReservationFilters) =>
-  reservationSummaries(context).where(await matching(context, filters));
+/** `|| ''` hides the key's order, or a planner would walk every newer row to save this small sort. */
+function newestIds({ db, scope }: Context, condition: Expression<SqlBool>, page: PageQuery) {
+  const unordered = sql<string>`id || ''`.as("id");
+  const matches = scope.select("reservations").select(unordered).where(condition).as("matches");
+  return fetchPage(db.selectFrom(matches).select("id"), newestFirst("id"), page);
+}
 
-/** Picks the page's ids first, mostly from an index alone, and reads only those rows whole. */
 export async function summaryRowPage(context: Context, wanted: ReservationFilters & PageQuery) {
-  const order = listOrders[wanted.sort];
-  const ids = visibleReservations(context)
-    .select("id")
-    .where(await matching(context, wanted));
-  const rows = reservationSummaries(context).where(
-    "reservations.id",
-    "in",
-    narrowToPage(ids, order, wanted)
-  );
-  return fetchPage(rows, order, { limit: wanted.limit });
+  const { scope, sort, cursor, from, to, attention } = wanted;
+  const condition = await matching(context, wanted);
+  const pageWhere = (filter: Expression<SqlBool>) =>
+    fetchPage(
+      reservationSummaries(context).where(withinScope(context.user, scope)).where(filter),
+      orders[sort],
+      wanted
+    );
+  const isByDate = from || to || attention;
+  if (sort !== "newest" || !isByDate) return pageWhere(condition);
+
+  // No index has both the dates and this order, so ids are sorted and only the newest rows are read:
+  // a few more than a page, since the user may not see them all, and more again if that was too few.
+  for (let limit = Math.ceil(1.5 * wanted.limit); ; limit *= 6) {
+    const newest = await newestIds(context, condition, { cursor, limit });
+    const ids = newest.items.map((it) => it.id);
+    const page = await pageWhere(isAnyOf(context.db, "reservations.id", ids));
+    if (page.nextCursor || !newest.nextCursor) return page;
+  }
 }
 
 export async function reservationPage(

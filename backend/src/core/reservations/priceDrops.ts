@@ -3,7 +3,7 @@ import type { Instant } from "@staydesk/domain/common/dates";
 import { toAmount } from "@staydesk/domain/common/money";
 import { fold } from "@staydesk/domain/common/text";
 import type { PriceDrop } from "@staydesk/domain/reservations/schemas";
-import { expressionBuilder } from "kysely";
+import { expressionBuilder, type Expression, type SqlBool } from "kysely";
 import { chunksOf } from "#infrastructure/chunksOf";
 import type { Database, Tables } from "#infrastructure/database/database";
 import { isAnyOf } from "#infrastructure/database/dialects";
@@ -13,7 +13,7 @@ import type { ReservationRow } from "#infrastructure/database/tables/reservation
 import { priceOffers } from "../catalog/priceOffers";
 import type { Context } from "../context";
 import type { Platform } from "../platform";
-import { reservationVisibleTo } from "./visibility";
+import { visibleReservations } from "./visibility";
 
 // A job stores each reservation's drop and marks its hotel as checked. Any change to the hotel clears
 // the mark, and readers then price its stays themselves, so no drop is ever stale or missing.
@@ -69,24 +69,24 @@ export async function currentPriceDrop(
 }
 
 /** A condition on reservations: a cheaper offer exists now. */
-export async function havingPriceDrop({ db, scope, user, now }: Context) {
-  const watched = scope.select("reservations").where(cancelsFreeAt(now));
-  const stored = watched.select("id").where("priceDrop", "is not", null);
-  const unchecked = await uncheckedHotels(db);
-  if (unchecked.length === 0) return row("reservations.id", "in", stored);
+export async function havingPriceDrop(context: Context): Promise<Expression<SqlBool>> {
+  const { db, scope, now } = context;
+  const isStored = cancelsFreeAt(now).and("priceDrop", "is not", null);
+  const unchecked = idsOf(await uncheckedHotels(db));
+  if (unchecked.length === 0) return isStored;
 
-  const isUnchecked = isAnyOf(db, "hotelId", idsOf(unchecked));
-  const stays = await watched
+  const isUnchecked = isAnyOf(db, "hotelId", unchecked);
+  const stays = await visibleReservations(context)
     .selectAll()
-    .where(isUnchecked)
-    .where(reservationVisibleTo(user))
+    .where(cancelsFreeAt(now).and(isUnchecked))
     .execute();
   const drops = await findPriceDrops(db, stays);
-  const justFound = scope
-    .select("reservations")
-    .select("id")
-    .where(isAnyOf(db, "id", idsOf(stays.filter((_, index) => drops[index]))));
-  return row("reservations.id", "in", stored.where(row.not(isUnchecked)).unionAll(justFound));
+  const justFound = idsOf(stays.filter((_, index) => drops[index]));
+
+  const idsWhere = (condition: Expression<SqlBool>) =>
+    scope.select("reservations").select("id").where(condition);
+  const stillTrue = idsWhere(isStored.and(row.not(isUnchecked)));
+  return row("reservations.id", "in", stillTrue.unionAll(idsWhere(isAnyOf(db, "id", justFound))));
 }
 
 /** False if the hotel has changed since that version. It stays locked, so it cannot change now. */

@@ -8,7 +8,6 @@ import {
   SqliteDialect,
   type Dialect,
   type Kysely,
-  type RawBuilder,
   type SqlBool,
 } from "kysely";
 import pg from "pg";
@@ -84,10 +83,6 @@ export const isAnyOf = <Tables>(db: Kysely<Tables>, column: string, values: (str
     ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
     : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 
-/** Marks a condition that few rows meet. SQLite would otherwise scan a whole index to save a sort. */
-export const rarely = <Tables>(db: Kysely<Tables>, condition: RawBuilder<SqlBool>) =>
-  engineOf(db) === "sqlite" ? sql<SqlBool>`unlikely(${condition})` : condition;
-
 /** Makes the migrator use one transaction, so that two starting processes migrate once. */
 class TransactionalDdlAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl() {
@@ -112,11 +107,16 @@ export function postgresDialect(connectionString: string): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
   // A lost connection fails its own query; as an unheard event it would end the process too.
   const ignore = () => {};
-  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
-  pool.on("connect", keepPlans);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // The default suits spinning disks, and reads every hotel to name the fifty on a page.
+    onConnect: (client) => client.on("error", ignore).query("set random_page_cost = 1.1"),
+  });
+  pool.on("error", ignore).on("connect", keepPlans);
   return new PostgresDialect({ pool });
 }
 

@@ -32,12 +32,12 @@ export const newestFirst = <Column extends string>(id: Column): Order<Column, { 
   positionOf: (row) => [row.id],
 });
 
-/** A page's rows and one more. It seeks past the cursor, so a deep page costs the same as the first. */
-export function narrowToPage<Tables, From extends keyof Tables, Row>(
+/** A deep page costs the same as the first: it seeks past the cursor instead of counting rows. */
+export async function fetchPage<Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
-  order: Order<StringReference<Tables, From>, never>,
+  order: Order<StringReference<Tables, From>, NoInfer<Row>>,
   { cursor, limit }: PageQuery
-) {
+): Promise<Page<Row>> {
   let ordered = order.columns.reduce((it, column) => it.orderBy(column, order.direction), query);
   if (cursor) {
     const columns = sql.join(order.columns.map((column) => sql.ref(column)));
@@ -45,16 +45,7 @@ export function narrowToPage<Tables, From extends keyof Tables, Row>(
     const position = sql.join(decodeCursor(cursor, order.position));
     ordered = ordered.where(sql<SqlBool>`(${columns}) ${beyond} (${position})`);
   }
-  return ordered.limit(sql.lit(limit + 1));
-}
-
-export async function fetchPage<Tables, From extends keyof Tables, Row>(
-  query: SelectQueryBuilder<Tables, From, Row>,
-  order: Order<StringReference<Tables, From>, NoInfer<Row>>,
-  page: PageQuery
-): Promise<Page<Row>> {
-  const { limit } = page;
-  const rows = (await narrowToPage(query, order, page).execute()) as Row[];
+  const rows = (await ordered.limit(sql.lit(limit + 1)).execute()) as Row[];
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: last ? encodeCursor(order.positionOf(last)) : null };

@@ -11,7 +11,7 @@ import type {
 } from "kysely";
 import type { CompanyTables, Database, Tables } from "./database";
 
-export type CompanyTable = keyof CompanyTables;
+type CompanyTable = keyof CompanyTables;
 type ChangeableTable = Exclude<CompanyTable, "activity" | "statusEvents">;
 export type NewRow<Table extends CompanyTable> = Omit<Insertable<Tables[Table]>, "companyId">;
 

@@ -11,21 +11,19 @@ async function indexReservations({ db }: Schema) {
 
   const indexes = [
     // Backwards, so that the newest stays of a range of dates come early and few need sorting.
-    index("by_check_in", ["company_id", "check_in desc", "id desc"])
-      .columns(["status", "check_in_ends_at"])
-      .columns(WHO_SEES),
+    index("by_check_in", ["company_id", "check_in desc", "id desc"]),
+    index("by_status_check_in", ["company_id", "status", "check_in desc", "id desc"]),
     index("by_check_out", ["company_id", "check_out", "id"])
       .columns(["status", "currency", "created_by", "supplier"])
       .columns(["total_price", "selling_price", "cancellation_charge"]),
+    index("by_arrival", ["company_id", "check_in_ends_at", "due_at", "status", "id"])
+      .columns(WHO_SEES)
+      .where(isSet("due_at")),
     index("by_deadline", ["company_id", "free_cancel_ends_at"]).where(isSet("due_at")),
     index("by_hotel", ["hotel_id", "company_id", "free_cancel_ends_at"]).where(isSet("due_at")),
-    index("with_price_drop", [
-      "company_id",
-      "free_cancel_ends_at",
-      "due_at",
-      "hotel_id",
-      "id",
-    ]).where(isSet("price_drop")),
+    index("with_price_drop", ["company_id", "free_cancel_ends_at", "due_at", "price_drop"])
+      .columns(["hotel_id", "id", ...WHO_SEES])
+      .where(isSet("price_drop")),
   ];
   for (const it of indexes) await it.execute();
 }
@@ -65,7 +63,6 @@ export async function createReservations(schema: Schema) {
       rebooked_to: "text?",
       due_at: "text?",
       remind_at: "text?",
-      checked_hotel_version: "bigint?",
       price_drop: "text?",
       version: "integer",
       created_at: "text",

@@ -47,7 +47,6 @@ export interface ReservationRow extends CompanyRow {
   dueAt: Instant | null;
   /** When to warn the owner of a hold's expiry or the end of free cancellation. Null once done. */
   remindAt: Instant | null;
-  checkedHotelVersion: number | null;
   /** A `PriceDrop` as JSON. It holds only while the hotel has a `checkedAt`. */
   priceDrop: string | null;
   version: number;
