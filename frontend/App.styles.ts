@@ -1,5 +1,3 @@
-import { makeStyles } from "@/theme/makeStyles";
+import { StyleSheet } from "react-native";
 
-export const useStyles = makeStyles(({ colors }) => ({
-  root: { flex: 1, backgroundColor: colors.page },
-}));
+export const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect } from "react";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { ApiClient } from "@/api/apiClient";
@@ -15,10 +16,12 @@ import { isBrowser } from "@/services/platform";
 import { noteActivity } from "@/stores/activity";
 import { startApp } from "@/stores/lifecycle";
 import { fontAssets } from "@/theme/fonts";
-import { useStyles } from "./App.styles";
+import { darkTheme, lightTheme } from "@/theme/palettes";
+import { ThemeContext } from "@/theme/useTheme";
+import { styles } from "./App.styles";
 
 export function App({ client }: { client: ApiClient }) {
-  const styles = useStyles();
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
   const { signedIn } = useSession();
   const [fontsLoaded, fontError] = useFonts(fontAssets);
   // A browser swaps the font in when it arrives. A phone would keep the one it first drew with.
@@ -33,16 +36,18 @@ export function App({ client }: { client: ApiClient }) {
 
   return (
     <GestureHandlerRootView
-      style={styles.root}
+      style={[styles.root, { backgroundColor: theme.colors.page }]}
       onTouchEnd={noteActivity}
       onTouchCancel={noteActivity}
     >
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <CrashBoundary>
-          <SessionGate>{canDraw && <RootNavigator />}</SessionGate>
-          {signedIn && <IdleWarning />}
-        </CrashBoundary>
+        <ThemeContext value={theme}>
+          <CrashBoundary>
+            <SessionGate>{canDraw && <RootNavigator />}</SessionGate>
+            {signedIn && <IdleWarning />}
+          </CrashBoundary>
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

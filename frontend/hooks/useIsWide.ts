@@ -1,6 +1,12 @@
-import { useWindowDimensions } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Dimensions } from "react-native";
 import { width } from "@/theme/tokens";
+
+function watchWindow(onChange: () => void) {
+  const subscription = Dimensions.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
 
 /** True on tablets and desks, or from another `breakpoint` of the theme's widths. */
 export const useIsWide = (breakpoint: number = width.wide) =>
-  useWindowDimensions().width >= breakpoint;
+  useSyncExternalStore(watchWindow, () => Dimensions.get("window").width >= breakpoint);

@@ -7,13 +7,13 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { ToastHost } from "@/components/common/Toast";
 import { ConnectionBanner } from "@/components/connection/ConnectionBanner";
 import { useSession } from "@/hooks/useSession";
-import { TwoStepGate } from "@/screens/account/TwoStepGate";
 import { isBrowser } from "@/services/platform";
 import { useTheme } from "@/theme/useTheme";
 import { forgetPlace, landingFor, mailedScreens, rememberPlace } from "./arrival";
-import { HomeTabs } from "./HomeTabs";
+import { authScreens } from "./authScreens";
+import { LazyHome } from "./LazyHome";
 import { linkingFor } from "./linking";
-import { pathTo, placeIn, stateAt } from "./links";
+import { pathTo, placeIn, screensOf, stateAt } from "./links";
 import { navigationRef } from "./navigate";
 import { navigationTheme } from "./navigationTheme";
 import { useStyles } from "./RootNavigator.styles";
@@ -73,20 +73,15 @@ function Visit({ userId, atLaunch }: { userId: string | undefined; atLaunch: boo
       }}
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>
-        {signedIn && (
-          <Root.Screen name="Home">
-            {() => (
-              <TwoStepGate>
-                <HomeTabs />
-              </TwoStepGate>
-            )}
-          </Root.Screen>
-        )}
+        {signedIn && <Root.Screen name="Home" component={LazyHome} />}
         <Root.Screen name="Auth">
           {() => (
             <SafeAreaView style={styles.page}>
               <ConnectionBanner />
-              <ScreenStack stack="Auth" only={signedIn ? mailedScreens : undefined} />
+              <ScreenStack
+                screens={authScreens}
+                names={signedIn ? mailedScreens : screensOf("Auth")}
+              />
             </SafeAreaView>
           )}
         </Root.Screen>

@@ -1,32 +1,27 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { ErrorState } from "@/components/common/ErrorState";
-import { screensOf } from "./links";
-import type { StackName } from "./routes";
-import { useStack } from "./useStack";
+import type { ComponentType } from "react";
 
 const Stack = createNativeStackNavigator<Record<string, { id?: string } | undefined>>();
 
 interface ScreenStackProps {
-  stack: StackName;
-  /** Offers only these of its screens. */
-  only?: string[];
+  screens: Record<string, ComponentType>;
+  /** Which of the screens it offers. It opens on the first. */
+  names: string[];
 }
 
-export function ScreenStack({ stack, only }: ScreenStackProps) {
+export function ScreenStack({ screens, names }: ScreenStackProps) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {(only ?? screensOf(stack)).map((name) => (
-        <Stack.Screen key={name} name={name} getId={({ params }) => params?.id}>
-          {() => <StackScreen stack={stack} name={name} />}
-        </Stack.Screen>
-      ))}
+    <Stack.Navigator initialRouteName={names[0]} screenOptions={{ headerShown: false }}>
+      {Object.entries(screens)
+        .filter(([name]) => names.includes(name))
+        .map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen}
+            getId={({ params }) => params?.id}
+          />
+        ))}
     </Stack.Navigator>
   );
-}
-
-function StackScreen({ stack, name }: { stack: StackName; name: string }) {
-  const { screens, retry } = useStack(stack);
-  const Component = screens?.[name];
-  if (retry) return <ErrorState onRetry={retry} />;
-  return Component && <Component />;
 }

@@ -23,7 +23,13 @@ const patterns = {
 
 export const stackOf = (name: string) => entries.get(name)?.stack;
 
-export const screensOf = (stack: StackName) => Object.keys(routes[stack]);
+const roaming = [...entries].filter(([, { roams }]) => roams).map(([name]) => name);
+
+/** A stack's own screens, then its visitors. Search has none, so that it stays ready for the next. */
+export function screensOf(stack: StackName): string[] {
+  const own = Object.keys(routes[stack]);
+  return stack === "Auth" || stack === "SearchTab" ? own : [...new Set([...own, ...roaming])];
+}
 
 const firstScreenOf = (stack: string) =>
   [...entries].find(([, entry]) => entry.stack === stack)?.[0];

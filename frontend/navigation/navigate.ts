@@ -8,8 +8,8 @@ import {
   type NavigationProp,
   type ParamListBase,
 } from "@react-navigation/native";
-import { stackOf } from "./links";
-import type { Params, ScreenName } from "./routes";
+import { screensOf, stackOf } from "./links";
+import { tabs, type Params, type ScreenName, type StackName } from "./routes";
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
@@ -18,12 +18,18 @@ type Target<Name extends ScreenName> =
     ? [name: Name, params?: Params<Name>]
     : [name: Name, params: Params<Name>];
 
+function stackInFront(): StackName {
+  const root = navigationRef.getRootState();
+  const { name, state } = root?.routes[root.index] ?? {};
+  return name === "Auth" ? name : (tabs[state?.index ?? 0] ?? "SearchTab");
+}
+
 /** Opens any screen from anywhere. If it is already open further down its stack, it goes back to it. */
 export function openScreen<Name extends ScreenName>(...target: Target<Name>) {
   const [name, params] = target;
   const stack = stackOf(name);
   const screen = { screen: name, params, pop: true, initial: false };
-  if (stack === stackOf(navigationRef.getCurrentRoute()?.name ?? "")) {
+  if (screensOf(stackInFront()).includes(name)) {
     navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
   } else if (stack === "Auth") {
     navigationRef.dispatch(CommonActions.navigate(stack, screen));
@@ -55,4 +61,14 @@ export function useParams<Name extends ScreenName>(_name: Name) {
 export function useSetParams<Name extends ScreenName>(_name: Name) {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   return (changes: Partial<Params<Name>>) => navigation.setParams(changes);
+}
+
+/** Returns a function that removes a param from every screen of the surrounding stack. */
+export function useDropParam(param: string) {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  return () => {
+    for (const { key } of navigation.getState().routes) {
+      navigation.dispatch({ ...CommonActions.setParams({ [param]: undefined }), source: key });
+    }
+  };
 }

@@ -30,6 +30,8 @@ export interface Route {
   parent?: string;
   /** Keeps the params after a `#`, which browsers never send to a server. */
   fragment?: boolean;
+  /** Opens on top of whichever tab links to it, so that Back returns there. */
+  roams?: boolean;
 }
 
 /** Every screen and its URL, by stack. A stack opens on its first screen. */
@@ -37,7 +39,7 @@ export const routes = {
   Auth: {
     SignIn: { path: "/sign-in", params: none },
     ForgotPassword: { path: "/forgot-password", params: z.object({ email: text }), fragment: true },
-    SsoCallback: { path: "/sso", params: z.object({ code: text, state: text, error: text }) },
+    SsoCallback: { path: "/sso", params: z.object({ code: text, state: text }) },
     AcceptInvite: { path: "/invite", params: secret, fragment: true },
     ResetPassword: { path: "/reset", params: secret, fragment: true },
   },
@@ -51,9 +53,14 @@ export const routes = {
         ...forRequest,
       }),
     },
-    Compare: { path: "/search/hotels/:hotelId", params: hotelStay.safeExtend(offerFilters) },
+    Compare: {
+      path: "/search/hotels/:hotelId",
+      roams: true,
+      params: hotelStay.safeExtend(offerFilters),
+    },
     NewReservation: {
       path: "/search/hotels/:hotelId/offers/:offerId",
+      roams: true,
       params: hotelStay.safeExtend({
         offerId: z.string(),
         sellingPrice: amount.optional(),
@@ -79,10 +86,16 @@ export const routes = {
       path: "/reservations/statement",
       params: z.object({ month: month.optional(), currency: text }),
     },
-    Reservation: { path: "/reservations/:id", params: record },
-    AmendReservation: { path: "/reservations/:id/amend", params: record, parent: "Reservation" },
+    Reservation: { path: "/reservations/:id", roams: true, params: record },
+    AmendReservation: {
+      path: "/reservations/:id/amend",
+      roams: true,
+      params: record,
+      parent: "Reservation",
+    },
     Rebook: {
       path: "/reservations/:id/rebook",
+      roams: true,
       params: record.extend({
         offerId: text,
         checkIn: calendarDate.optional(),
@@ -104,12 +117,12 @@ export const routes = {
         selected: text,
       }),
     },
-    NewRequest: { path: "/requests/new", params: z.object({ reservationId: text }) },
+    NewRequest: { path: "/requests/new", roams: true, params: z.object({ reservationId: text }) },
     RequestOverview: { path: "/requests/overview", params: none },
     Notices: { path: "/requests/notices", params: none },
-    Request: { path: "/requests/:id", params: record },
-    EditRequest: { path: "/requests/:id/edit", params: record, parent: "Request" },
-    Shortlist: { path: "/requests/:id/shortlist", params: record, parent: "Request" },
+    Request: { path: "/requests/:id", roams: true, params: record },
+    EditRequest: { path: "/requests/:id/edit", roams: true, params: record, parent: "Request" },
+    Shortlist: { path: "/requests/:id/shortlist", roams: true, params: record, parent: "Request" },
   },
   CompanyTab: {
     Company: { path: "/company", params: none },

@@ -38,7 +38,13 @@
       /* React Navigation hides a covered screen with display: none, which loses a list's place. */
       [aria-hidden="true"]:has(main) {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+      }
+      /* The same, but a browser has to restyle everything inside. */
+      @supports not (content-visibility: hidden) {
+        [aria-hidden="true"]:has(main) {
+          visibility: hidden;
+        }
       }
       * {
         scrollbar-width: thin;
@@ -51,7 +57,8 @@
       button:focus-visible {
         box-shadow: inset 0 0 0 4px var(--page);
       }
-      /* The box around a text field draws its focus. */
+      /* The box around a text field draws its focus, and a heading only holds the place. */
+      h1:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

@@ -42,7 +42,23 @@ function onKeyDown(event: KeyboardEvent) {
 
 if (isBrowser) document.addEventListener("keydown", onKeyDown);
 
+/** Runs the screen's shortcut for one key, if there is one. */
+export function pressShortcut(key: string): boolean {
+  const all = [...sources.screen].flatMap((source) => source());
+  const match = all.find(({ keys }) => keys.join() === key);
+  match?.run();
+  return match !== undefined;
+}
+
+let passedOn: string | undefined;
+
+/** Leaves a key for the screen that is about to open. */
+export function passKeyOn(key: string) {
+  passedOn = key;
+}
+
 export function registerShortcuts(scope: ShortcutScope, source: Source) {
   sources[scope].add(source);
+  if (passedOn && pressShortcut(passedOn)) passedOn = undefined;
   return () => void sources[scope].delete(source);
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 import type { Theme } from "./palettes";
 import { useTheme } from "./useTheme";
 
@@ -12,3 +12,19 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
   };
 }
+
+/**
+ * One style for each value of a prop, built when first asked for. A browser turns these into
+ * classes, where it would compile an inline object again at every render.
+ */
+export function stylesBy<Value, Style extends TextStyle>(build: (value: Value) => Style) {
+  const built = new Map<Value, Style>();
+  return (value: Value | undefined) => {
+    if (value === undefined) return undefined;
+    if (!built.has(value)) built.set(value, StyleSheet.create({ style: build(value) }).style);
+    return built.get(value);
+  };
+}
+
+export const textColor = stylesBy((color: string) => ({ color }));
+export const fillColor = stylesBy((backgroundColor: string) => ({ backgroundColor }));

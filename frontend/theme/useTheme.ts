@@ -1,4 +1,7 @@
-import { useColorScheme } from "react-native";
-import { darkTheme, lightTheme, type Theme } from "./palettes";
+import { createContext, use } from "react";
+import { lightTheme } from "./palettes";
 
-export const useTheme = (): Theme => (useColorScheme() === "dark" ? darkTheme : lightTheme);
+/** Nearly every component reads the theme, so only the app's root listens to the system's scheme. */
+export const ThemeContext = createContext(lightTheme);
+
+export const useTheme = () => use(ThemeContext);

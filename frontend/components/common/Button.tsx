@@ -1,5 +1,6 @@
 import { ActivityIndicator } from "react-native";
 import { haptics } from "@/services/haptics";
+import { fillColor, textColor } from "@/theme/makeStyles";
 import type { Tone } from "@/theme/palettes";
 import { controlHeight, TOUCH_TARGET } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -50,14 +51,14 @@ export function Button({
         styles.button,
         styles[size],
         weight === "outlined" && styles.outlined,
-        filled && { backgroundColor: tones[tone].solid },
+        filled && fillColor(tones[tone].solid),
         style,
       ]}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={color} />}
       {!busy && icon && <Icon name={icon} size={size === "sm" ? "sm" : "md"} color={color} />}
-      <Text variant={size === "sm" ? "label" : "strong"} align="center" style={{ color }}>
+      <Text variant={size === "sm" ? "label" : "strong"} align="center" style={textColor(color)}>
         {label}
       </Text>
     </Touchable>

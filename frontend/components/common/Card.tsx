@@ -18,7 +18,7 @@ interface CardProps {
   children: ReactNode;
 }
 
-export function Card({ title, action, flush, fill, onPress, style, children }: CardProps) {
+export function Card({ title, action, flush, fill, onPress, style, children, ...rest }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, flush ? styles.flush : styles.padded, fill && styles.fill, style];
   const content = (
@@ -42,7 +42,7 @@ export function Card({ title, action, flush, fill, onPress, style, children }: C
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle}>
+    <Touchable onPress={onPress} style={cardStyle} {...rest}>
       {content}
     </Touchable>
   ) : (

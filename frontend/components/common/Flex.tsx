@@ -1,6 +1,6 @@
 import { View, type ViewProps, type ViewStyle } from "react-native";
-import { space, type Space } from "@/theme/tokens";
-import { styles } from "./Flex.styles";
+import type { Space } from "@/theme/tokens";
+import { alignment, justification, spacing, styles } from "./Flex.styles";
 
 interface FlexProps extends ViewProps {
   gap?: Space;
@@ -11,8 +11,8 @@ interface FlexProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, fill, style, ...rest }: FlexProps) {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && styles.fill, style]} {...rest} />;
+  const layout = [spacing(gap), alignment(align), justification(justify), fill && styles.fill];
+  return <View style={[layout, style]} {...rest} />;
 }
 
 export function Row({ wrap, style, ...rest }: FlexProps & { wrap?: boolean }) {

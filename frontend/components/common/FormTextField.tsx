@@ -22,7 +22,8 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={ref}
       value={value ?? ""}
       onChangeText={onChange}
-      onBlur={onBlur}
+      // Passing through an empty field is no mistake yet, and an error would move what is being pressed.
+      onBlur={value || fieldState.isDirty ? onBlur : undefined}
       error={fieldState.error?.message}
       {...rest}
     />

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { fillColor } from "@/theme/makeStyles";
 import type { Tone } from "@/theme/palettes";
 import { useTheme } from "@/theme/useTheme";
 import { Icon, type IconName } from "./Icon";
@@ -13,7 +14,7 @@ interface IconTileProps {
 export function IconTile({ icon, tone = "accent", large }: IconTileProps) {
   const { tones } = useTheme();
   return (
-    <View style={[styles.tile, large && styles.large, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.tile, large && styles.large, fillColor(tones[tone].tint)]}>
       <Icon name={icon} tone={tone} size={large ? "lg" : "md"} />
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { isBrowser } from "@/services/platform";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./Field.styles";
 import { Icon, type IconName } from "./Icon";
@@ -33,6 +34,8 @@ export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: Inp
       )}
       <TextInput
         aria-invalid={invalid}
+        // After Enter, a refused form should still have the focus.
+        blurOnSubmit={isBrowser ? false : undefined}
         placeholderTextColor={colors.placeholder}
         onFocus={(event) => {
           setFocused(true);

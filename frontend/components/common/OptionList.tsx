@@ -1,7 +1,8 @@
 import { beginsWords, fold, foldedWords } from "@staydesk/domain/common/text";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { isBrowser } from "@/services/platform";
 import { arrowFocus } from "@/utils/arrowFocus";
 import type { IconName } from "./Icon";
 import { Input } from "./Input";
@@ -31,15 +32,28 @@ export function OptionList<Value>({ label, options, value, onPick }: OptionListP
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const words = foldedWords(typed);
-  const matches = options.filter((option) =>
-    beginsWords(words, fold(`${option.label} ${option.detail ?? ""}`))
-  );
+  const searchable = options.length >= SEARCHABLE_FROM;
+  const isChosen = (option: Option<Value>) => option.value === value;
+  // In a long list, the present choice leads until something is typed.
+  const matches =
+    searchable && words.length === 0
+      ? [...options.filter(isChosen), ...options.filter((option) => !isChosen(option))]
+      : options.filter((option) =>
+          beginsWords(words, fold(`${option.label} ${option.detail ?? ""}`))
+        );
   const [best] = matches;
   const hidden = matches.length - MOST_SHOWN;
 
+  // After a frame, so that the dialog has first noted where to give the focus back.
+  const start = useRef<View>(null);
+  const startIndex = Math.max(0, matches.findIndex(isChosen));
+  useEffect(() => {
+    if (isBrowser && !searchable) requestAnimationFrame(() => start.current?.focus());
+  }, [searchable]);
+
   return (
     <>
-      {options.length >= SEARCHABLE_FROM && (
+      {searchable && (
         <View style={styles.filter}>
           <Input
             role="searchbox"
@@ -50,14 +64,18 @@ export function OptionList<Value>({ label, options, value, onPick }: OptionListP
             autoCorrect={false}
             value={typed}
             onChangeText={setTyped}
+            onKeyPress={({ nativeEvent }) =>
+              isBrowser && nativeEvent.key === "ArrowDown" && start.current?.focus()
+            }
             onSubmitEditing={() => best && words.length > 0 && onPick(best.value)}
           />
         </View>
       )}
       <View role="radiogroup" aria-label={label} {...arrowFocus}>
-        {matches.slice(0, MOST_SHOWN).map(({ value: choice, ...option }) => (
+        {matches.slice(0, MOST_SHOWN).map(({ value: choice, ...option }, index) => (
           <OptionRow
             key={String(choice)}
+            ref={index === startIndex ? start : undefined}
             role="radio"
             aria-checked={choice === value}
             checked={choice === value}

@@ -8,6 +8,7 @@ import { Column } from "./Flex";
 import { styles } from "./PagedList.styles";
 import { TableHeader, TableRow, type TableLayout } from "./Table";
 import { useStyles as useTableStyles } from "./Table.styles";
+import { useRowKeys } from "./useRowKeys";
 
 /** The part of a `usePagedQuery` result that a list needs. */
 interface Pages<Item> {
@@ -45,6 +46,7 @@ export function PagedList<Item extends { id: string }, Sort = never>(
   const tableStyles = useTableStyles();
   const { tones } = useTheme();
   const wide = useIsWide();
+  const rowMark = useRowKeys(onPress !== undefined);
 
   const paging = {
     ref,
@@ -74,7 +76,7 @@ export function PagedList<Item extends { id: string }, Sort = never>(
             <FlashList
               {...paging}
               renderItem={({ item }) => (
-                <TableRow item={item} columns={table.columns} onPress={onPress} />
+                <TableRow item={item} columns={table.columns} onPress={onPress} mark={rowMark} />
               )}
             />
           </View>
@@ -99,6 +101,7 @@ export function PagedList<Item extends { id: string }, Sort = never>(
         ListEmptyComponent={empty}
         renderItem={({ item }) => (
           <Card
+            {...rowMark}
             onPress={onPress && (() => onPress(item))}
             style={[styles.card, item.id === selectedId && selected]}
           >

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { fillColor } from "@/theme/makeStyles";
 import type { Tone } from "@/theme/palettes";
 import { useTheme } from "@/theme/useTheme";
 import { Icon, type IconName } from "./Icon";
@@ -16,7 +17,7 @@ export function Pill({ label, tone = "neutral", icon }: PillProps) {
   const { tones } = useTheme();
   return (
     <View style={styles.hug}>
-      <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+      <View style={[styles.pill, fillColor(tones[tone].tint)]}>
         {icon && <Icon name={icon} size="xs" tone={tone} />}
         <Text variant="tag" tone={tone}>
           {label}

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import type { TextInput, TextInputKeyPressEvent } from "react-native";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useShortcuts } from "@/hooks/useShortcuts";
+import { pressShortcut } from "@/services/shortcuts";
 import { useStyles } from "./Field.styles";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
@@ -39,6 +40,12 @@ export function SearchBox({ label, placeholder, value, onChange, autoFocus }: Se
     { keys: ["/"], label: t("common.shortcuts.search"), run: () => input.current?.focus() },
   ]);
 
+  function onKeyPress(event: TextInputKeyPressEvent) {
+    const { key } = event.nativeEvent;
+    if (key === "Escape") input.current?.blur();
+    if (key === "ArrowDown" && pressShortcut(key)) event.preventDefault();
+  }
+
   return (
     <Input
       ref={input}
@@ -48,6 +55,11 @@ export function SearchBox({ label, placeholder, value, onChange, autoFocus }: Se
       placeholder={placeholder ?? label}
       value={text}
       onChangeText={setText}
+      onSubmitEditing={() => {
+        input.current?.blur();
+        if (text !== value) onChange(text);
+      }}
+      onKeyPress={onKeyPress}
       maxLength={MAX_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"

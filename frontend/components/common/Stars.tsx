@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useTheme } from "@/theme/useTheme";
-import { Row } from "./Flex";
 import { Icon } from "./Icon";
 
 export function Stars({ count }: { count: number }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   return (
-    <Row gap="xxs" role="img" aria-label={t("common.stars", { count })}>
-      {Array.from({ length: count }, (_, index) => (
-        <Icon key={index} name="star" size="xs" color={tones.warning.mark} />
-      ))}
-    </Row>
+    <View role="img" aria-label={t("common.stars", { count })}>
+      <Icon name="star" size="xs" color={tones.warning.mark} times={count} />
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from "./Icon";
 import { useStyles } from "./Table.styles";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useRowKeys } from "./useRowKeys";
 
 export interface TableColumn<Item, Sort = never> {
   title: string;
@@ -44,6 +45,7 @@ interface TableProps<Item, Sort> extends TableLayout<Item, Sort> {
 /** A bordered table that shows all its rows. A long list is a `PagedList`. */
 export function Table<Item, Sort = never>(props: TableProps<Item, Sort>) {
   const { label, items, keyOf, onPress, hasControls, ...layout } = props;
+  const rowMark = useRowKeys(onPress !== undefined);
   return (
     <View role="table" aria-label={label} style={useStyles().table}>
       <TableHeader {...layout} />
@@ -54,6 +56,7 @@ export function Table<Item, Sort = never>(props: TableProps<Item, Sort>) {
           columns={layout.columns}
           onPress={onPress}
           hasControls={hasControls}
+          mark={rowMark}
         />
       ))}
     </View>
@@ -119,10 +122,12 @@ interface TableRowProps<Item, Sort> {
   columns: TableColumn<Item, Sort>[];
   onPress?: (item: Item) => void;
   hasControls?: boolean;
+  /** From `useRowKeys`. */
+  mark: object;
 }
 
 export function TableRow<Item, Sort>(props: TableRowProps<Item, Sort>) {
-  const { item, columns, onPress, hasControls } = props;
+  const { item, columns, onPress, hasControls, mark } = props;
   const styles = useStyles();
   const cells = useShown(columns).map((column) => {
     const content = column.cell(item);
@@ -142,6 +147,7 @@ export function TableRow<Item, Sort>(props: TableRowProps<Item, Sort>) {
   return onPress ? (
     <Touchable
       role="row"
+      {...mark}
       {...(hasControls && { accessible: false, tabIndex: -1 })}
       onPress={() => onPress(item)}
       style={style}

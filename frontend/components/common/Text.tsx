@@ -1,7 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { textColor } from "@/theme/makeStyles";
 import type { Tone } from "@/theme/palettes";
 import { useTheme } from "@/theme/useTheme";
-import { styles, variants } from "./Text.styles";
+import { alignment, styles, variants } from "./Text.styles";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -23,7 +24,8 @@ export function Text({ variant = "body", tone, align, tabular, level, style, ...
         variants[variant],
         styles.text,
         tabular && styles.tabular,
-        { color, textAlign: align },
+        textColor(color),
+        alignment(align),
         style,
       ]}
       {...rest}

@@ -6,7 +6,7 @@ import { Pill } from "@/components/common/Pill";
 import { Text } from "@/components/common/Text";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { openScreen } from "@/navigation/navigate";
-import { activeShortcuts, type Shortcut } from "@/services/shortcuts";
+import { activeShortcuts, passKeyOn, type Shortcut } from "@/services/shortcuts";
 
 const destinations = [
   { key: "s", screen: "Search" },
@@ -14,6 +14,13 @@ const destinations = [
   { key: "q", screen: "Requests" },
   { key: "c", screen: "Company" },
 ] as const;
+
+const keyCaps: Partial<Record<string, string>> = { ArrowDown: "↓", ArrowUp: "↑" };
+
+function goToSearchField() {
+  passKeyOn("/");
+  openScreen("Search");
+}
 
 /** The keys that work on every screen, and the list that `?` opens. */
 export function AppShortcuts() {
@@ -29,7 +36,7 @@ export function AppShortcuts() {
 
   useShortcuts(
     [
-      { keys: ["/"], label: t("common.shortcuts.search"), run: () => openScreen("Search") },
+      { keys: ["/"], label: t("common.shortcuts.search"), run: goToSearchField },
       ...destinations.map<Shortcut>(({ key, screen }) => ({
         keys: ["g", key],
         label: t("common.shortcuts.goTo", { tab: t(`common.tabs.${screen}Tab`) }),
@@ -49,7 +56,7 @@ export function AppShortcuts() {
             <Text>{label}</Text>
             <Row gap="xs">
               {keys.map((key, index) => (
-                <Pill key={index} label={key} />
+                <Pill key={index} label={keyCaps[key] ?? key} />
               ))}
             </Row>
           </Row>

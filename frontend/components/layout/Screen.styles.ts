@@ -14,7 +14,13 @@ export const useStyles = makeStyles(({ colors }) => ({
   indented: { marginLeft: TOUCH_TARGET - space.md + space.xs },
   back: { marginVertical: OVERHANG, marginLeft: -space.md },
   actions: { minHeight: TOUCH_TARGET, marginVertical: OVERHANG },
+  hugging: { flexGrow: 0 },
+  aboveFooter: { paddingBottom: space.xs },
   inlineFooter: {
+    width: "100%",
+    alignSelf: "center",
+    paddingHorizontal: space.xxl,
+    paddingVertical: space.md,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -9,6 +9,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { parentOf } from "@/navigation/links";
 import { width as widths } from "@/theme/tokens";
 import { useStyles } from "./Screen.styles";
+import { useArrivalFocus } from "./useArrivalFocus";
 
 interface ScreenProps {
   /** The heading, and the title of the browser's tab. */
@@ -18,7 +19,7 @@ interface ScreenProps {
   top?: ReactNode;
   /** Beside the title. On a phone there is room for two icon buttons or one small button. */
   actions?: ReactNode;
-  /** The main action: pinned above the keyboard when narrow, and after the content when wide. */
+  /** The main action: always in view, and pinned above the keyboard when narrow. */
   footer?: ReactNode;
   /** `dialog` is a narrow column in the middle, for signed-out screens. */
   width?: "content" | "form" | "dialog";
@@ -37,17 +38,17 @@ export function Screen(props: ScreenProps) {
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  const column = [styles.column, wide && styles.wideColumn, { maxWidth: widths[width] }];
+  const centred = width === "dialog";
+  const limit = { maxWidth: widths[width] };
+  const column = [styles.column, wide && styles.wideColumn, limit];
+  // It follows short content, and stays in view below content that scrolls.
+  const trailingFooter = wide && !centred && footer;
   const content = (
     <>
       {top}
       <Heading {...props} />
       {children}
-      {wide && footer && (
-        <View style={width === "dialog" ? styles.stackedFooter : styles.inlineFooter}>
-          {footer}
-        </View>
-      )}
+      {wide && centred && footer && <View style={styles.stackedFooter}>{footer}</View>}
     </>
   );
 
@@ -57,16 +58,18 @@ export function Screen(props: ScreenProps) {
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={width === "dialog" && styles.centred}
+          style={!!trailingFooter && styles.hugging}
+          contentContainerStyle={centred && styles.centred}
           refreshControl={
             pull && <RefreshControl refreshing={pull.refreshing} onRefresh={pull.refresh} />
           }
         >
-          <View style={column}>{content}</View>
+          <View style={[column, !!trailingFooter && styles.aboveFooter]}>{content}</View>
         </ScrollView>
       ) : (
         <View style={[column, styles.screen, !wide && styles.openBottom]}>{content}</View>
       )}
+      {trailingFooter && <View style={[styles.inlineFooter, limit]}>{footer}</View>}
       {!wide && footer && <View style={[styles.stackedFooter, styles.pinned]}>{footer}</View>}
     </View>
   );
@@ -77,6 +80,7 @@ function Heading({ title, subtitle, actions }: ScreenProps) {
   const styles = useStyles();
   const wide = useIsWide();
   const navigation = useNavigation();
+  const takesFocus = useArrivalFocus();
   const nested = parentOf(useRoute().name) !== undefined;
   return (
     <Column gap="xs">
@@ -89,7 +93,12 @@ function Heading({ title, subtitle, actions }: ScreenProps) {
             style={styles.back}
           />
         )}
-        <Text variant={nested && !wide ? "heading" : "title"} level={1} style={styles.title}>
+        <Text
+          variant={nested && !wide ? "heading" : "title"}
+          level={1}
+          style={styles.title}
+          {...takesFocus}
+        >
           {title}
         </Text>
         {actions && (

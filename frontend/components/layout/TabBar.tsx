@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Avatar } from "@/components/common/Avatar";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
@@ -15,29 +15,30 @@ import { Logo } from "./Logo";
 import { useStyles } from "./TabBar.styles";
 import { TabItem } from "./TabItem";
 
+interface TabBarProps {
+  selected: number;
+  onOpen: (index: number) => void;
+}
+
 /** The four tabs: along the bottom when narrow, and a sidebar when wide. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ selected, onOpen }: TabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
+  const insets = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
   const { user } = useMe();
   const unread = useUnreadCount();
 
-  const items = tabs.map((tab, index) => {
-    const selected = index === state.index;
-    function press() {
-      // A stack answers this event, on its own tab, by going back to its first screen.
-      navigation.emit({
-        type: "tabPress",
-        target: state.routes[index]?.key,
-        canPreventDefault: true,
-      });
-      if (!selected) navigation.navigate(tab);
-    }
-    const count = tab === "RequestsTab" ? unread : 0;
-    return <TabItem key={tab} tab={tab} count={count} selected={selected} onPress={press} />;
-  });
+  const items = tabs.map((tab, index) => (
+    <TabItem
+      key={tab}
+      tab={tab}
+      count={tab === "RequestsTab" ? unread : 0}
+      selected={index === selected}
+      onPress={() => onOpen(index)}
+    />
+  ));
 
   if (!wide) {
     if (keyboardShown) return null;

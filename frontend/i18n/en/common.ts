@@ -71,6 +71,8 @@ export const common = {
     title: "Keyboard shortcuts",
     search: "Search",
     goTo: "Go to {{tab}}",
+    nextRow: "Next row",
+    previousRow: "Previous row",
     help: "Show these shortcuts",
     submit: "Submit a form",
     close: "Close a dialog",

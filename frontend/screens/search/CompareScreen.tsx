@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
+import { ClientInMind } from "@/components/search/ClientInMind";
 import { OfferComparison } from "@/components/search/OfferComparison";
 import { StayDialog } from "@/components/search/StayDialog";
 import { stayText } from "@/utils/stayText";
-import { ForClientStrip } from "@/components/workflow/ForClientStrip";
 import { ShortlistToggle } from "@/components/workflow/ShortlistToggle";
 import { useQuery } from "@/hooks/useQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
@@ -34,12 +34,7 @@ export function CompareScreen() {
         />
       }
     >
-      {requestId && (
-        <ForClientStrip
-          requestId={requestId}
-          onDismiss={() => setParams({ requestId: undefined })}
-        />
-      )}
+      <ClientInMind requestId={requestId} />
       <QueryView query={query}>
         {({ hotel, offers }) => (
           <OfferComparison

@@ -7,13 +7,13 @@ import { Button } from "@/components/common/Button";
 import { QueryView } from "@/components/connection/QueryView";
 import { RefreshFailure } from "@/components/connection/RefreshFailure";
 import { Screen } from "@/components/layout/Screen";
+import { ClientInMind } from "@/components/search/ClientInMind";
 import { NoAvailability } from "@/components/search/NoAvailability";
 import { NO_OFFER_FILTER } from "@/components/search/OfferFilters";
 import { ResultControls } from "@/components/search/ResultControls";
 import { ResultList } from "@/components/search/ResultList";
 import { SearchEditor } from "@/components/search/SearchEditor";
 import { stayText } from "@/utils/stayText";
-import { ForClientStrip } from "@/components/workflow/ForClientStrip";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
 import type { Params } from "@/navigation/routes";
@@ -58,12 +58,7 @@ export function ResultsScreen() {
         />
       }
     >
-      {requestId && (
-        <ForClientStrip
-          requestId={requestId}
-          onDismiss={() => setParams({ requestId: undefined })}
-        />
-      )}
+      <ClientInMind requestId={requestId} />
       {editing && (
         <SearchEditor search={query} onSearch={refine} onClose={() => setEditing(false)} />
       )}
