@@ -1,5 +1,7 @@
 import { profileSchema } from "@staydesk/domain/accounts/companyEndpoints";
+import { isCountry } from "@staydesk/domain/accounts/countries";
 import { email } from "@staydesk/domain/accounts/fields";
+import { isCurrency } from "@staydesk/domain/common/money";
 import type { Command } from "commander";
 import { z } from "zod";
 import { listCompanies, onboardCompany, setCompanyStatus } from "#core/accounts/operator";
@@ -11,8 +13,8 @@ const capitals = z.string().trim().toUpperCase();
 
 const createOptions = z.object({
   name: profileSchema.shape.legalName,
-  country: capitals.pipe(profileSchema.shape.country),
-  currency: capitals.pipe(profileSchema.shape.defaultCurrency),
+  country: capitals.refine(isCountry, "Use a two-letter code, such as FR"),
+  currency: capitals.refine(isCurrency, "Use a three-letter code, such as EUR"),
   adminEmail: email,
   json: z.boolean().optional(),
 });
