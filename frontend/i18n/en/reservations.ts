@@ -229,6 +229,8 @@ export const reservations = {
     review_hold: "Replace this hold?",
     before: "Current",
     after: "New",
+    sellsAt: "Selling price {{price}}",
+    keepPrice: "Keep the selling price at {{price}}",
     extraCost: "Extra cost",
     saving: "Saving",
     both: "Guests, reference, notes and linked requests carry over. The current reservation is cancelled only if the new one is booked.",

@@ -105,7 +105,7 @@ export function ReservationView({ reservation, query }: ReservationViewProps) {
         <PriceChangedDialog
           change={calls.priceChange}
           currency={currency}
-          busy={calls.isBusy("confirm")}
+          busy={calls.isBusy("confirm")} quoted={reservation.quoted}
         />
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import type { Offer } from "@staydesk/domain/catalog/schemas";
 import type { StayDates } from "@staydesk/domain/catalog/stay";
 import type { CalendarDate } from "@staydesk/domain/common/dates";
-import { formatMoney } from "@staydesk/domain/common/money";
+import { formatAmount, formatMoney } from "@staydesk/domain/common/money";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { useTranslation } from "react-i18next";
 import { Divider } from "@/components/common/Card";
@@ -15,7 +15,7 @@ import { priceMove } from "../priceMove";
 import { useStyles } from "./RebookComparison.styles";
 
 type PricedStay = StayDates &
-  Pick<Offer, "roomType" | "board" | "supplier" | "freeCancelUntil" | "total" | "currency">;
+  Pick<Offer, "roomType" | "board" | "supplier" | "freeCancelUntil" | "total" | "currency"> & { sellingPrice: string };
 
 interface SideProps {
   side: "before" | "after";
@@ -26,7 +26,7 @@ interface SideProps {
 function Side({ side, stay, today }: SideProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { checkIn, checkOut, roomType, board, supplier, total, currency } = stay;
+  const { checkIn, checkOut, roomType, board, supplier, total, sellingPrice, currency } = stay;
   const terms = describeCancellation(stay, today);
   return (
     <Column fill gap="sm" justify="space-between" style={styles[side]}>
@@ -42,9 +42,9 @@ function Side({ side, stay, today }: SideProps) {
           {terms.text}
         </Text>
       </Column>
-      <Text variant="strong" tabular>
+<Column><Text variant="strong" tabular>
         {formatMoney(total, currency)}
-      </Text>
+      </Text><Text variant="caption" tone="muted" tabular>{t("reservations.rebook.sellsAt", { price: formatAmount(sellingPrice) })}</Text></Column>
     </Column>
   );
 }

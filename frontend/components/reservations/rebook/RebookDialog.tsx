@@ -1,15 +1,19 @@
 import type { Offer } from "@staydesk/domain/catalog/schemas";
 import type { StayDates } from "@staydesk/domain/catalog/stay";
+import { formatMoney } from "@staydesk/domain/common/money";
 import { rebookReservation } from "@staydesk/domain/reservations/endpoints";
+import { canManage, keepsQuote } from "@staydesk/domain/reservations/rules";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { Text } from "@/components/common/Text";
 import { showToast } from "@/components/common/Toast";
+import { Checkbox } from "@/components/common/Toggle";
 import { ActionError } from "@/components/connection/ActionError";
 import { OfflineHint } from "@/components/connection/OfflineHint";
 import { useCancellationTerms } from "@/hooks/useCancellationTerms";
+import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { usePriceCheck } from "@/hooks/usePriceCheck";
@@ -17,6 +21,7 @@ import { replaceScreen } from "@/navigation/navigate";
 import { haptics } from "@/services/haptics";
 import { ChargeConsent } from "../ChargeConsent";
 import { PriceChangedDialog } from "../PriceChangedDialog";
+import { markedUp } from "../sellingPrice";
 import { RebookComparison } from "./RebookComparison";
 
 interface RebookDialogProps {
@@ -27,16 +32,19 @@ interface RebookDialogProps {
 }
 
 export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialogProps) {
-  const { id, version, status } = reservation;
+  const { id, version, status, hotelId, sellingPrice, currency } = reservation;
   const { t } = useTranslation();
+  const { user, company } = useMe();
   const online = useOnline();
   const rebook = useMutation(rebookReservation);
   const { charged } = useCancellationTerms(reservation, rebook.error);
   const [acceptCharge, setAcceptCharge] = useState(false);
+  const [keepPrice, setKeepPrice] = useState(false);
   const [context] = useState(status === "pending" ? ("hold" as const) : undefined);
 
   const price = usePriceCheck(offer, async (expected) => {
-    const body = { version, acceptCharge, offerId: offer.id, ...dates, ...expected };
+    const choices = { acceptCharge, sellingPrice: keepPrice ? sellingPrice : undefined };
+    const body = { version, offerId: offer.id, ...dates, ...expected, ...choices };
     const outcome = await rebook.run({ params: { id }, body });
     if (outcome.ok) {
       haptics.success();
@@ -47,12 +55,19 @@ export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialo
   });
   const submit = () => price.submit();
 
+  const replacement = { ...offer, ...dates, hotelId, ...price.agreed };
+  const quoteStands = keepsQuote(reservation, replacement);
+  const usualPrice = quoteStands ? sellingPrice : markedUp(replacement, company.defaultMarkup);
+  const mayKeepPrice =
+    canManage(user, reservation) && offer.currency === currency && usualPrice !== sellingPrice;
+
   if (price.change) {
     return (
       <PriceChangedDialog
         change={{ ...price.change, decline: onClose }}
         currency={offer.currency}
         busy={rebook.busy}
+        quoted={quoteStands || keepPrice}
       />
     );
   }
@@ -70,9 +85,16 @@ export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialo
       <ActionError error={rebook.error} onRetry={submit} />
       <RebookComparison
         reservation={reservation}
-        replacement={{ ...offer, ...price.agreed, ...dates }}
+        replacement={{ ...replacement, sellingPrice: keepPrice ? sellingPrice : usualPrice }}
         charged={charged}
       />
+      {mayKeepPrice && (
+        <Checkbox
+          label={t("reservations.rebook.keepPrice", { price: formatMoney(sellingPrice, currency) })}
+          value={keepPrice}
+          onChange={setKeepPrice}
+        />
+      )}
       {charged && (
         <ChargeConsent
           reservation={reservation}

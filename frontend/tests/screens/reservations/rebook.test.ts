@@ -23,7 +23,7 @@ function rebookingServer() {
 
 const offerFrom = (supplier) => new RegExp(`^Select ${supplier}`);
 
-test("a price drop opens the comparison in one tap, and rebooks", async () => {
+test("a price drop opens the comparison in one tap, and rebooks at the old selling price", async () => {
   const priceDrop = {
     offerId: offers.flexible.id,
     supplier: "Alpha Beds",
@@ -37,10 +37,12 @@ test("a price drop opens the comparison in one tap, and rebooks", async () => {
   await press("Rebook and save");
   await expectText("Saving");
   await expectText("EUR 30.00");
+  await expectText("Selling price 330.00");
+  await press("Keep the selling price at EUR 360.00", "checkbox");
   await press("Confirm rebooking");
   await expectText(server.world.reservations[0].number);
   expect(server.callsTo(rebookReservation)).toMatchObject([
-    { body: { version: 1, expectedTotal: "330.00", acceptCharge: false } },
+    { body: { version: 1, expectedTotal: "330.00", sellingPrice: "360.00", acceptCharge: false } },
   ]);
 });
 
