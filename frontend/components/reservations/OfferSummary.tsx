@@ -2,7 +2,6 @@ import type { Hotel, Offer } from "@staydesk/domain/catalog/schemas";
 import type { Stay } from "@staydesk/domain/catalog/stay";
 import type { ReactNode } from "react";
 import { Card } from "@/components/common/Card";
-import { Column, Row } from "@/components/common/Flex";
 import { useHotelToday } from "@/hooks/useHotelToday";
 import { HotelHeading } from "./HotelHeading";
 import { StayFacts } from "./StayFacts";
@@ -11,7 +10,7 @@ interface OfferSummaryProps {
   hotel: Pick<Hotel, "name" | "city" | "countryCode" | "stars" | "timezone">;
   offer: Pick<Offer, "roomType" | "board" | "supplier" | "freeCancelUntil">;
   stay: Stay;
-  /** Sits opposite the hotel's name. */
+  /** Sits opposite the hotel's city. */
   action?: ReactNode;
   /** One more `Fact`. */
   fact?: ReactNode;
@@ -22,12 +21,7 @@ export function OfferSummary({ hotel, offer, stay, action, fact, children }: Off
   const today = useHotelToday(hotel);
   return (
     <Card>
-      <Row align="flex-start">
-        <Column fill>
-          <HotelHeading hotel={hotel} />
-        </Column>
-        {action}
-      </Row>
+      <HotelHeading hotel={hotel} action={action} />
       <StayFacts stay={stay} offer={offer} today={today}>
         {fact}
       </StayFacts>

@@ -94,7 +94,7 @@ export const reservations = {
   },
   list: {
     search: "Search reservations",
-    searchPlaceholder: "Guest, reference or booking number",
+    searchPlaceholder: "Guest, reference or number",
     scope: { label: "Whose", company: "Company", mine: "Mine" },
     anyStatus: "Any status",
     byCheckIn: "Sort by check-in",

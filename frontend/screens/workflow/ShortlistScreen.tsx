@@ -30,6 +30,7 @@ export function ShortlistScreen() {
   const shareButton = data?.options.some((option) => option.current) && (
     <Button
       weight="filled"
+      size={wide ? "sm" : "lg"}
       icon={isBrowser ? "download-outline" : "share-outline"}
       label={t(isBrowser ? "workflow.shortlist.download" : "workflow.shortlist.share")}
       busy={quoting.busy}

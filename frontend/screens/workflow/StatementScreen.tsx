@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Row } from "@/components/common/Flex";
+import { IconButton } from "@/components/common/IconButton";
 import { Select } from "@/components/common/Select";
 import { ActionError } from "@/components/connection/ActionError";
 import { QueryView } from "@/components/connection/QueryView";
@@ -10,6 +11,7 @@ import { Screen } from "@/components/layout/Screen";
 import { CurrencyFigures } from "@/components/workflow/statement/CurrencyFigures";
 import { MonthStepper } from "@/components/workflow/statement/MonthStepper";
 import { useDownload } from "@/hooks/useDownload";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useMe } from "@/hooks/useMe";
 import { useOnline } from "@/hooks/useOnline";
 import { useQuery } from "@/hooks/useQuery";
@@ -26,6 +28,7 @@ export function StatementScreen() {
   const query = useQuery(getStatement, { params: { month } });
   const exporting = useDownload(exportStatement);
 
+  const Action = useIsWide() ? Button : IconButton;
   const currencies = query.data?.currencies ?? [];
   const shown = currencies.find((figures) => figures.currency === currency) ?? currencies[0];
   const download = () => exporting.run({ params: { month } });
@@ -36,12 +39,10 @@ export function StatementScreen() {
       subtitle={t(`workflow.statement.covers.${user.role}`)}
       pull={query}
       actions={
-        <Button
-          size="sm"
+        <Action
           icon="download-outline"
           label={t("reservations.list.export")}
-          busy={exporting.busy}
-          disabled={!online || !shown}
+          disabled={!online || !shown || exporting.busy}
           onPress={download}
         />
       }

@@ -105,7 +105,8 @@ export function ReservationView({ reservation, query }: ReservationViewProps) {
         <PriceChangedDialog
           change={calls.priceChange}
           currency={currency}
-          busy={calls.isBusy("confirm")} quoted={reservation.quoted}
+          busy={calls.isBusy("confirm")}
+          quoted={reservation.quoted}
         />
       )}
     </Screen>

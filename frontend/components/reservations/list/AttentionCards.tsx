@@ -6,6 +6,7 @@ import type { IconName } from "@/components/common/Icon";
 import { SummaryCard } from "@/components/common/SummaryCard";
 import { useQuery } from "@/hooks/useQuery";
 import type { Tone } from "@/theme/palettes";
+import { styles } from "./AttentionCards.styles";
 import { NO_FILTERS, type FilterProps } from "./filters";
 
 const LOOKS: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
@@ -14,6 +15,9 @@ const LOOKS: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
   arrivals: { icon: "log-in-outline", tone: "info" },
   priceDrops: { icon: "trending-down-outline", tone: "success" },
 };
+
+/** They wrap two by two, so that no card is left alone on a line. */
+const PAIRS = [attentionKinds.slice(0, 2), attentionKinds.slice(2)];
 
 /** Each card filters the list. While nothing needs attention, they leave the room to the list. */
 export function AttentionCards({ filters: { scope, attention }, onChange }: FilterProps) {
@@ -35,16 +39,20 @@ export function AttentionCards({ filters: { scope, attention }, onChange }: Filt
 
   return (
     <Row wrap align="stretch" role="group" aria-label={t("reservations.attention.label")}>
-      {attentionKinds.map((kind) => (
-        <SummaryCard
-          key={kind}
-          icon={LOOKS[kind].icon}
-          tone={counts[kind] > 0 ? LOOKS[kind].tone : "neutral"}
-          figure={counts[kind]}
-          caption={t(`reservations.attention.${kind}`)}
-          selected={kind === attention}
-          onPress={() => toggle(kind)}
-        />
+      {PAIRS.map((pair) => (
+        <Row key={pair[0]} wrap align="stretch" style={styles.pair}>
+          {pair.map((kind) => (
+            <SummaryCard
+              key={kind}
+              icon={LOOKS[kind].icon}
+              tone={counts[kind] > 0 ? LOOKS[kind].tone : "neutral"}
+              figure={counts[kind]}
+              caption={t(`reservations.attention.${kind}`)}
+              selected={kind === attention}
+              onPress={() => toggle(kind)}
+            />
+          ))}
+        </Row>
       ))}
     </Row>
   );

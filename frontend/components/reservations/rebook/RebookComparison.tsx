@@ -4,6 +4,7 @@ import type { CalendarDate } from "@staydesk/domain/common/dates";
 import { formatAmount, formatMoney } from "@staydesk/domain/common/money";
 import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { Divider } from "@/components/common/Card";
 import { DetailRow } from "@/components/common/DetailRow";
 import { Column, Row } from "@/components/common/Flex";
@@ -12,10 +13,12 @@ import { useHotelToday } from "@/hooks/useHotelToday";
 import { formatDateRange } from "@/utils/dates";
 import { boardText, describeCancellation } from "@/utils/stayText";
 import { priceMove } from "../priceMove";
-import { useStyles } from "./RebookComparison.styles";
+import { NARROWEST_SIDE, useStyles } from "./RebookComparison.styles";
 
 type PricedStay = StayDates &
-  Pick<Offer, "roomType" | "board" | "supplier" | "freeCancelUntil" | "total" | "currency"> & { sellingPrice: string };
+  Pick<Offer, "roomType" | "board" | "supplier" | "freeCancelUntil" | "total" | "currency"> & {
+    sellingPrice: string;
+  };
 
 interface SideProps {
   side: "before" | "after";
@@ -26,10 +29,15 @@ interface SideProps {
 function Side({ side, stay, today }: SideProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { checkIn, checkOut, roomType, board, supplier, total, sellingPrice, currency } = stay;
   const terms = describeCancellation(stay, today);
   return (
-    <Column fill gap="sm" justify="space-between" style={styles[side]}>
+    <Column
+      gap="sm"
+      justify="space-between"
+      style={[styles.side, styles[side], { flexBasis: NARROWEST_SIDE * fontScale }]}
+    >
       <Column gap="xxs">
         <Text variant="overline" tone={side === "after" ? "accent" : "muted"}>
           {t(`reservations.rebook.${side}`)}
@@ -42,9 +50,14 @@ function Side({ side, stay, today }: SideProps) {
           {terms.text}
         </Text>
       </Column>
-<Column><Text variant="strong" tabular>
-        {formatMoney(total, currency)}
-      </Text><Text variant="caption" tone="muted" tabular>{t("reservations.rebook.sellsAt", { price: formatAmount(sellingPrice) })}</Text></Column>
+      <Column>
+        <Text variant="strong" tabular>
+          {formatMoney(total, currency)}
+        </Text>
+        <Text variant="caption" tone="muted" tabular>
+          {t("reservations.rebook.sellsAt", { price: formatAmount(sellingPrice) })}
+        </Text>
+      </Column>
     </Column>
   );
 }
@@ -69,7 +82,7 @@ export function RebookComparison({ reservation, replacement, charged }: RebookCo
 
   return (
     <>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Side side="before" stay={{ ...reservation, total: totalPrice }} today={today} />
         <Side side="after" stay={replacement} today={today} />
       </Row>

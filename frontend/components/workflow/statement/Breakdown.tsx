@@ -6,6 +6,7 @@ import { Column, Row } from "@/components/common/Flex";
 import { Table, type TableColumn } from "@/components/common/Table";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
+import { width } from "@/theme/tokens";
 import { styles } from "./Breakdown.styles";
 
 const amounts = ["net", "selling", "margin", "charges"] as const;
@@ -45,7 +46,8 @@ interface BreakdownProps {
 export function Breakdown({ by, lines }: BreakdownProps) {
   const { t } = useTranslation();
   const title = t(`workflow.statement.by.${by}`);
-  if (!useIsWide()) {
+  // No figure can be left out, and six columns of them fit only a desk.
+  if (!useIsWide(width.desk)) {
     return (
       <Card flush title={title}>
         {lines.map((line) => (
