@@ -160,6 +160,22 @@ const scenarios = {
     expect((await agent(getMe, {}, fresh)).code).toBe("token_expired");
     expect((await agent(refreshTokens, { body: fresh })).code).toBe("token_expired");
   },
+
+  async "an expired token, renewed once"({ agent, colleague }) {
+    await agent(signOut);
+    const renewals = [];
+    const renewingAs = ({ tokens }) => ({
+      renewToken: async () => (renewals.push(tokens), tokens.accessToken),
+    });
+    const body = { clientName: "Acme", subject: "Cot" };
+
+    expect((await agent(createRequest, { body }, renewingAs(agent))).code).toBe("token_expired");
+    expect(await agent(createRequest, { body }, renewingAs(colleague))).toMatchObject({
+      ...body,
+      createdBy: colleague.tokens.user.id,
+    });
+    expect(renewals).toHaveLength(2);
+  },
 };
 
 for (const [name, scenario] of Object.entries(scenarios)) {

@@ -51,7 +51,6 @@ test.describe("Confirm books once @once", () => {
   test.beforeEach(async ({ page, agent, hotel }) => {
     const { hotel: found, offers } = await offersAt(hotel, agent);
     const stay = new URLSearchParams(sampleStay());
-    await page.clock.install();
     await signIn(page, agent, `/search/hotels/${found.id}/offers/${offers[0].id}?${stay}`);
     await page.getByLabel("Lead guest").fill("Greta Guest");
   });
@@ -89,7 +88,7 @@ test.describe("Confirm books once @once", () => {
     const delayed = line.delay(CONFIRM);
     await button(page, "Confirm").click();
     await delayed.arrival;
-    await page.clock.fastForward("15");
+    await expect(text(page, "The server took too long to answer")).toBeVisible();
     await button(page, "Retry").click();
     await expect(page).toHaveURL(/\/reservations\/[\w-]+$/);
 

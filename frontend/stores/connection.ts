@@ -2,7 +2,6 @@ import { SECOND } from "@staydesk/domain/common/dates";
 import { getHealth } from "@staydesk/domain/common/health";
 import { create } from "zustand";
 import type { ApiClient } from "@/api/apiClient";
-import { withDeadline } from "@/api/deadline";
 import { CallFailure, hasCode } from "@/api/errors";
 import { watchNetwork } from "@/services/network";
 
@@ -36,21 +35,19 @@ function probeSoon() {
 /** Asks the server whether it is there, and keeps asking until it is. */
 export async function probe() {
   try {
-    await reach((client, signal) => client.call(getHealth, {}, { signal }));
+    await reach((client) => client.call(getHealth, {}));
   } catch {
     useConnectionStore.setState({ serverAnswers: false });
     probeSoon();
   }
 }
 
-/** Makes one call within the time limit, and learns from it whether the server can be reached. */
-export async function reach<Reply>(
-  call: (client: ApiClient, signal: AbortSignal) => Promise<Reply>
-): Promise<Reply> {
+/** Makes a call, and learns from it whether the server can be reached. */
+export async function reach<Reply>(call: (client: ApiClient) => Promise<Reply>): Promise<Reply> {
   const { client } = useConnectionStore.getState();
   if (!client) throw new CallFailure("unreachable");
   try {
-    const reply = await withDeadline((signal) => call(client, signal));
+    const reply = await call(client);
     useConnectionStore.setState({ serverAnswers: true });
     return reply;
   } catch (error) {

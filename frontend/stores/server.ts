@@ -2,7 +2,7 @@ import { getMe, refreshTokens } from "@staydesk/domain/accounts/signInEndpoints"
 import type { Endpoint, InputOf } from "@staydesk/domain/common/endpoint";
 import { Refusal } from "@staydesk/domain/refusal";
 import type { ApiClient, CallOptions } from "@/api/apiClient";
-import { CallFailure, hasCode } from "@/api/errors";
+import { CallFailure } from "@/api/errors";
 import { inTurn } from "@/services/inTurn";
 import { clientKind, isBrowser } from "@/services/platform";
 import { reach } from "./connection";
@@ -19,14 +19,14 @@ type Send<Reply> = (client: ApiClient, options: CallOptions) => Promise<Reply>;
 
 const session = useSessionStore.getState;
 
-/** One try. Whatever comes back after a sign-out, or to the next user, is dropped. */
-async function attempt<Reply>(epoch: number, send: Send<Reply>) {
-  const stopIfLate = () => {
-    if (session().epoch !== epoch) throw new CallFailure("signed_out");
-  };
-  stopIfLate();
-  const accessToken = session().tokens?.accessToken;
-  return reach((client, signal) => send(client, { accessToken, signal })).finally(stopIfLate);
+function stopIfLate(epoch: number) {
+  if (session().epoch !== epoch) throw new CallFailure("signed_out");
+}
+
+/** Whatever comes back after a sign-out, or to the next user, is dropped. */
+async function during<Reply>(epoch: number, call: (client: ApiClient) => Promise<Reply>) {
+  stopIfLate(epoch);
+  return reach(call).finally(() => stopIfLate(epoch));
 }
 
 let renewal: { epoch: number; done: Promise<void> } | undefined;
@@ -41,9 +41,7 @@ export function renewTokens(epoch = session().epoch): Promise<void> {
       throw new CallFailure("signed_out");
     }
     const body = { refreshToken: session().tokens?.refreshToken, client: clientKind } as const;
-    await setTokens(
-      await attempt(epoch, (client, { signal }) => client.call(refreshTokens, { body }, { signal }))
-    );
+    await setTokens(await during(epoch, (client) => client.call(refreshTokens, { body })));
   }).finally(() => {
     if (renewal?.done === done) renewal = undefined;
   });
@@ -60,13 +58,18 @@ function heed({ code }: Refusal) {
 
 async function authorized<Reply>(send: Send<Reply>): Promise<Reply> {
   const { epoch, tokens } = session();
-  if (!tokens) return attempt(epoch, send);
+  if (!tokens) return during(epoch, (client) => send(client, {}));
+
+  async function renewToken() {
+    if (session().tokens === tokens) await renewTokens(epoch);
+    const renewed = session();
+    if (renewed.epoch !== epoch || !renewed.tokens) throw new CallFailure("signed_out");
+    return renewed.tokens.accessToken;
+  }
+
+  const { accessToken } = tokens;
   try {
-    return await attempt(epoch, send).catch(async (error: unknown) => {
-      if (!hasCode(error, "token_expired")) throw error;
-      if (session().tokens === tokens) await renewTokens(epoch);
-      return attempt(epoch, send);
-    });
+    return await during(epoch, (client) => send(client, { accessToken, renewToken }));
   } catch (error) {
     if (error instanceof Refusal && session().epoch === epoch) heed(error);
     throw error;

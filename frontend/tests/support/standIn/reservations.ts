@@ -81,6 +81,7 @@ export function book({ world, user, body }) {
     hotel,
     totalPrice: total,
     sellingPrice: body.sellingPrice ?? total,
+    quoted: body.sellingPrice !== undefined,
     holdExpiresAt: body.hold
       ? holdExpiry(now(), endOfDayIn(hotel.timezone, freeCancelUntil))
       : null,

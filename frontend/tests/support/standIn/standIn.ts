@@ -1,4 +1,5 @@
 import { Refusal } from "@staydesk/domain/refusal";
+import { CALL_LIMIT } from "@/api/apiClient";
 import { CallFailure } from "@/api/errors";
 import { readReply } from "@/api/wire";
 import { accountHandlers, authenticate } from "./accounts";
@@ -12,7 +13,8 @@ const fail = (error) => () => Promise.reject(error);
 
 /** Each takes the function that would have given the true answer. */
 const FORCED_REPLIES = {
-  slow: () => new Promise(() => {}),
+  slow: () =>
+    new Promise((_, reject) => setTimeout(reject, CALL_LIMIT, new CallFailure("timeout"))),
   unreachable: fail(new CallFailure("unreachable")),
   /** The server does the work, and its reply never arrives. */
   lost: (answer) => answer().finally(fail(new CallFailure("unreachable"))),
@@ -65,12 +67,21 @@ export function createStandIn() {
     return world.answered.get(key).reply;
   }
 
-  function send(endpoint, input, options = {}) {
+  function sendOnce(endpoint, input, options) {
     calls.push({ endpoint, ...input, ...options });
     const rule = forced.find(({ on = endpoint, times }) => on === endpoint && times > 0);
     if (!rule) return answer(endpoint, input, options);
     rule.times--;
     return rule.reply(() => answer(endpoint, input, options));
+  }
+
+  async function send(endpoint, input, { renewToken, ...options } = {}) {
+    try {
+      return await sendOnce(endpoint, input, options);
+    } catch (error) {
+      if (error.code !== "token_expired" || !renewToken) throw error;
+      return sendOnce(endpoint, input, { ...options, accessToken: await renewToken() });
+    }
   }
 
   return {
