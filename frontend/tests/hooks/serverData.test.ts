@@ -18,7 +18,6 @@ import { restartStores, signInAs, startStores } from "../support/startStores";
 
 let server, params;
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = await startStores();
   const { id } = await server.as(people.agent)(createReservation, { body: sampleBooking() });
   params = { id };

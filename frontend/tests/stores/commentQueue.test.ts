@@ -18,7 +18,6 @@ const refuseNext = (code) =>
   server.force(() => Promise.reject(new Refusal(code)), { on: addComment, times: 1 });
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = await startStores();
   const { id } = await server.as(people.agent)(createRequest, { body: sampleRequest() });
   await setOnline(false);

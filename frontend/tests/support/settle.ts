@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers";
 import { act } from "@testing-library/react-native";
 import { device } from "./device";
 
-/** Lets every answered call and stored value reach the screen. It works under fake timers too. */
+/** Lets every answered call and stored value reach the screen. */
 export const settle = () => act(() => new Promise((resolve) => setImmediate(resolve)));
 
 export async function setOnline(isConnected) {
@@ -10,7 +10,6 @@ export async function setOnline(isConnected) {
   await settle();
 }
 
-/** Under fake timers. */
 export async function advance(milliseconds) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
   await settle();

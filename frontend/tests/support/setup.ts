@@ -46,6 +46,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
+  jest.useFakeTimers();
   device.reset();
   AppState.addEventListener = (event, listener) =>
     listen(event === "change" ? device.appStateListeners : new Set(), listener);
