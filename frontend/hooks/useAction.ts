@@ -9,6 +9,8 @@ export interface Action<Input, Reply> {
   busy: boolean;
   /** Of the last run, until the next one or `reset`. */
   error: ApiError | undefined;
+  /** Runs the input that failed once more. */
+  retry: () => void;
   reset: () => void;
 }
 
@@ -18,17 +20,17 @@ export function useAction<Input, Reply>(
 ): Action<Input, Reply> {
   const running = useRef(new Map<string, Promise<Outcome<Reply>>>());
   const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<ApiError>();
+  const [failed, setFailed] = useState<{ input: Input; error: ApiError }>();
 
   async function start(input: Input): Promise<Outcome<Reply>> {
     setBusy(true);
-    setError(undefined);
+    setFailed(undefined);
     try {
       return { ok: true, reply: await perform(input) };
     } catch (thrown) {
-      const failure = toApiError(thrown);
-      setError(failure);
-      return { ok: false, error: failure };
+      const error = toApiError(thrown);
+      setFailed({ input, error });
+      return { ok: false, error };
     }
   }
 
@@ -44,6 +46,7 @@ export function useAction<Input, Reply>(
     return outcome;
   }
 
-  const reset = useCallback(() => setError(undefined), []);
-  return { run, busy, error, reset };
+  const retry = () => void (failed && run(failed.input));
+  const reset = useCallback(() => setFailed(undefined), []);
+  return { run, busy, error: failed?.error, retry, reset };
 }

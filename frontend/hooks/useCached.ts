@@ -1,9 +1,8 @@
 import type { Endpoint, ReplyOf } from "@staydesk/domain/common/endpoint";
 import { useEffect, useMemo, useRef, useState } from "react";
 import type { ApiError } from "@/api/errors";
-import { asReply } from "@/api/wire";
 import { isInForeground } from "@/services/foreground";
-import { loadIntoCache, useCacheStore } from "@/stores/cache";
+import { loadIntoCache, replyIn, useCacheStore } from "@/stores/cache";
 import { noteShownData } from "@/stores/shownData";
 import { useOnline } from "./useOnline";
 import { useOnScreen } from "./useOnScreen";
@@ -43,17 +42,20 @@ export function useCached<E extends Endpoint>(
   fetch: (cached: ReplyOf<E> | undefined) => Promise<unknown>,
   { enabled = true, keepPrevious = false, pollEvery }: QueryOptions
 ): Query<ReplyOf<E>> {
-  const entry = useCacheStore((cache) => (enabled ? cache.entries[url] : undefined));
+  const stored = useCacheStore((cache) => (enabled ? cache.entries[url]?.data : undefined));
+  const unchecked = useCacheStore((cache) => cache.entries[url]?.unchecked);
   const error = useCacheStore((cache) => (enabled ? cache.errors[url] : undefined));
   const shown = useOnScreen() && enabled;
   const revision = useCacheStore((cache) => (shown ? cache.revision : undefined));
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
 
-  // The offline copy may come from an older version of the app.
-  const current = useMemo(() => entry && asReply(endpoint, entry.data), [endpoint, entry]);
-  const latest = useLastDefined(current);
-  const data = keepPrevious && enabled && online && !error ? latest : current;
+  const current = useMemo(
+    () => replyIn(endpoint, { data: stored, unchecked }),
+    [endpoint, stored, unchecked]
+  );
+  const previous = useLastDefined(keepPrevious ? current : undefined);
+  const data = current ?? (enabled && online && !error ? previous : undefined);
 
   const load = () => loadIntoCache(url, () => fetch(current));
   // Not `useEffectEvent`, which React 19.2 never updates inside a memoised component.
@@ -70,8 +72,10 @@ export function useCached<E extends Endpoint>(
     return () => clearInterval(timer);
   }, [url, revision, shown, online, pollEvery]);
 
-  const loadedAt = entry?.loadedAt;
-  useEffect(() => (shown && loadedAt ? noteShownData(loadedAt) : undefined), [shown, loadedAt]);
+  const loadedAt = useCacheStore((cache) =>
+    shown && !online ? cache.entries[url]?.loadedAt : undefined
+  );
+  useEffect(() => (loadedAt ? noteShownData(loadedAt) : undefined), [loadedAt]);
 
   async function refresh() {
     setRefreshing(true);

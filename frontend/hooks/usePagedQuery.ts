@@ -2,8 +2,8 @@ import type { Endpoint, InputOf, ReplyOf } from "@staydesk/domain/common/endpoin
 import { MAX_PAGE_SIZE, PAGE_SIZE, type Page } from "@staydesk/domain/common/paging";
 import { useState } from "react";
 import type { z } from "zod";
-import { asReply, urlOf } from "@/api/wire";
-import { loadIntoCache, pendingLoad, useCacheStore } from "@/stores/cache";
+import { urlOf } from "@/api/wire";
+import { cachedReply, loadIntoCache, pendingLoad } from "@/stores/cache";
 import { isOnline } from "@/stores/connection";
 import { callServer } from "@/stores/server";
 import { useCached, type Query, type QueryOptions } from "./useCached";
@@ -43,8 +43,7 @@ export function usePagedQuery<E extends PagedEndpoint>(
     return callServer<PagedEndpoint>(endpoint, paged, { background });
   }
 
-  const cachedList = () =>
-    asReply<PagedEndpoint>(endpoint, useCacheStore.getState().entries[url]?.data);
+  const cachedList = () => cachedReply<PagedEndpoint>(endpoint, url);
 
   async function reload() {
     const cached = cachedList();
@@ -64,8 +63,9 @@ export function usePagedQuery<E extends PagedEndpoint>(
     await pendingLoad(url);
     const list = cachedList();
     const cursor = list?.nextCursor;
-    if (cursor)
+    if (cursor) {
       await loadIntoCache(url, async () => append(list, await fetchPage({ cursor }, false)));
+    }
     setLoadingMore(false);
   }
 

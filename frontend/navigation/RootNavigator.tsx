@@ -9,7 +9,7 @@ import { ConnectionBanner } from "@/components/connection/ConnectionBanner";
 import { useSession } from "@/hooks/useSession";
 import { isBrowser } from "@/services/platform";
 import { useTheme } from "@/theme/useTheme";
-import { forgetPlace, landingFor, mailedScreens, rememberPlace } from "./arrival";
+import { forgetPlace, landingFor, mailedScreens, recallPlace, rememberPlace } from "./arrival";
 import { authScreens } from "./authScreens";
 import { LazyHome } from "./LazyHome";
 import { linkingFor } from "./linking";
@@ -30,6 +30,7 @@ export function RootNavigator() {
   const [visit, setVisit] = useState({ userId, atLaunch: true });
   if (visit.userId !== userId) setVisit({ userId, atLaunch: false });
 
+  useEffect(() => recallPlace(), []);
   useEffect(() => {
     if (endReason === "by_hand") forgetPlace();
   }, [endReason]);

@@ -1,7 +1,9 @@
 import { SECOND } from "@staydesk/domain/common/dates";
+import type { Endpoint, ReplyOf } from "@staydesk/domain/common/endpoint";
 import { z } from "zod";
 import { create } from "zustand";
 import { isDefinite, toApiError, type ApiError } from "@/api/errors";
+import { asReply } from "@/api/wire";
 import { encryptedStorage } from "@/services/encryptedStorage";
 import { isBrowser } from "@/services/platform";
 import { storedValue } from "@/services/storedValue";
@@ -11,8 +13,16 @@ const MAX_SEARCHES = 50;
 /** Android cannot read back a stored value of over 2 MB, and base64 and UTF-8 both add to this. */
 const MAX_STORED_CHARACTERS = 900_000;
 
-const entrySchema = z.object({ data: z.unknown(), loadedAt: z.number() });
-type Entry = z.output<typeof entrySchema>;
+interface Entry {
+  data: unknown;
+  loadedAt: number;
+  /** From the offline copy, which an older version of the app may have written. */
+  unchecked?: boolean;
+}
+
+const storedEntrySchema = z
+  .object({ data: z.unknown(), loadedAt: z.number() })
+  .transform((entry): Entry => ({ ...entry, unchecked: true }));
 
 interface Cache {
   /** By URL. */
@@ -27,7 +37,7 @@ export const useCacheStore = create<Cache>(() => ({ entries: {}, errors: {}, rev
 const offlineCopy = storedValue(
   encryptedStorage,
   "cache",
-  z.object({ userId: z.string(), entries: z.record(z.string(), entrySchema) })
+  z.object({ userId: z.string(), entries: z.record(z.string(), storedEntrySchema) })
 );
 
 /** Prices and typed searches are many and short-lived. They must not crowd out the records. */
@@ -41,8 +51,20 @@ function newestFirst(entries: Cache["entries"]) {
   };
 }
 
-export function putInCache(url: string, data: unknown) {
+/** An entry's data as the endpoint's reply, unless it has another shape. */
+export const replyIn = <E extends Endpoint>(
+  endpoint: E,
+  { data, unchecked }: Partial<Entry> = {}
+) => (unchecked ? asReply(endpoint, data) : (data as ReplyOf<E> | undefined));
+
+export const cachedReply = <E extends Endpoint>(endpoint: E, url: string) =>
+  replyIn(endpoint, useCacheStore.getState().entries[url]);
+
+/** A reply that brings nothing new keeps the old one's identity, so that nothing is drawn again. */
+export function putInCache(url: string, reply: unknown) {
   useCacheStore.setState(({ entries, errors: { [url]: _, ...errors } }) => {
+    const known = entries[url]?.data;
+    const data = JSON.stringify(known) === JSON.stringify(reply) ? known : reply;
     const { records, searches } = newestFirst({
       ...entries,
       [url]: { data, loadedAt: Date.now() },
@@ -94,6 +116,7 @@ export async function openOfflineCopy(userId: string) {
   const copy = await offlineCopy.read();
   if (copy?.userId === userId) useCacheStore.setState({ entries: copy.entries });
 
+  stopCopying?.();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const write = () => {
     timer = undefined;

@@ -1,10 +1,10 @@
 import { addComment, getRequest } from "@staydesk/domain/requests/endpoints";
 import type { ReplyOf } from "@staydesk/domain/common/endpoint";
 import { hasCode, isDefinite, toApiError } from "@/api/errors";
-import { asReply, urlOf } from "@/api/wire";
+import { urlOf } from "@/api/wire";
 import { newId } from "@/services/ids";
 import { inTurn } from "@/services/inTurn";
-import { putInCache, useCacheStore } from "./cache";
+import { cachedReply, putInCache } from "./cache";
 import { changeQueue, loadQueue, useCommentQueueStore, type QueuedComment } from "./commentQueue";
 import { isOnline } from "./connection";
 import { save } from "./saving";
@@ -21,7 +21,7 @@ export const removeFromQueue = (id: string) =>
 /** So that the comment does not vanish between leaving the queue and the thread's next load. */
 function showInThread(comment: ReplyOf<typeof addComment>) {
   const url = urlOf(getRequest, { params: { id: comment.requestId } });
-  const request = asReply(getRequest, useCacheStore.getState().entries[url]?.data);
+  const request = cachedReply(getRequest, url);
   if (!request || request.comments.some(({ id }) => id === comment.id)) return;
   putInCache(url, { ...request, comments: [...request.comments, comment] });
 }
@@ -51,7 +51,7 @@ export function sendQueuedComments() {
 }
 
 export async function queueComment(requestId: string, body: string) {
-  const comment = { id: newId(), requestId, body, createdAt: new Date().toISOString() };
+  const comment = { id: newId(), requestId, body };
   await changeQueue((comments) => [...comments, comment]);
   void sendQueuedComments();
 }

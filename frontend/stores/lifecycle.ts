@@ -7,6 +7,7 @@ import { checkIdleTime, noteActivity } from "./activity";
 import { recoverBooking, useBookingAttemptStore } from "./bookingAttempt";
 import { closeCache, markCacheStale } from "./cache";
 import { sendQueuedComments, sendWaitingComments } from "./commentDelivery";
+import { loadDrafts } from "./commentDrafts";
 import { useCommentQueueStore } from "./commentQueue";
 import { connectTo, isOnline, watchReconnect } from "./connection";
 import { refreshMe } from "./server";
@@ -16,13 +17,14 @@ import { signedInUserId, useSessionStore } from "./session";
 const RESEND_INTERVAL = 20 * SECOND;
 
 function finishUnansweredWork() {
-  if (signedInUserId())
-    void Promise.allSettled([sendQueuedComments(), isOnline() && recoverBooking()]);
+  if (!signedInUserId()) return;
+  void Promise.allSettled([sendQueuedComments(), isOnline() && recoverBooking()]);
 }
 
 function onUserChange() {
   useBookingAttemptStore.setState({ recovered: undefined, lastInput: undefined });
-  useCommentQueueStore.setState({ comments: [] });
+  useCommentQueueStore.setState(useCommentQueueStore.getInitialState());
+  void loadDrafts();
   finishUnansweredWork();
 }
 

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-/** When each piece of data now on screen was loaded, for the offline banner. */
+/** When each piece of data now on screen was loaded. Kept only offline, for the banner. */
 export const useShownDataStore = create<{ loads: { at: number }[] }>(() => ({ loads: [] }));
 
 /** Counts data as shown until the returned function is called. */

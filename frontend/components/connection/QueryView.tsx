@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { fieldFaults, isDefinite } from "@/api/errors";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorState } from "@/components/common/ErrorState";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import type { Query } from "@/hooks/useQuery";
 import { translateMessage } from "@/i18n/i18n";
-import { fieldFaults, isDefinite } from "@/api/errors";
 import { RefreshFailure } from "./RefreshFailure";
 
 interface QueryViewProps<Data> {

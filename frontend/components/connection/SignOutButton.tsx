@@ -2,13 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { useCommentDraftsStore } from "@/stores/commentDrafts";
 import { useCommentQueueStore } from "@/stores/commentQueue";
 import { signOutByHand } from "@/stores/signIn";
 
 /** Signs out, after a warning if that would drop comments that have not been sent. */
 export function SignOutButton(props: Partial<ButtonProps>) {
   const { t } = useTranslation();
-  const unsent = useCommentQueueStore(({ comments }) => comments.length);
+  const drafts = useCommentDraftsStore((typed) => Object.keys(typed).length);
+  const unsent = useCommentQueueStore(({ comments }) => comments.length) + drafts;
   const [warning, setWarning] = useState(false);
   return (
     <>

@@ -1,4 +1,4 @@
-import type { CrmRequest } from "@staydesk/domain/requests/schemas";
+import type { RequestSummary } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { Avatar } from "@/components/common/Avatar";
@@ -8,9 +8,10 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { showToast } from "@/components/common/Toast";
 import { contactLinks } from "@/utils/contactLinks";
+import { OtherRequests } from "./OtherRequests";
 
 /** Who asked, how to reach them, and what they asked for. */
-export function ClientCard({ request }: { request: CrmRequest }) {
+export function ClientCard({ request }: { request: RequestSummary }) {
   const { t } = useTranslation();
   const { clientName, clientContact, description } = request;
   const { call, mail } = contactLinks(clientContact);
@@ -30,6 +31,7 @@ export function ClientCard({ request }: { request: CrmRequest }) {
               {clientContact}
             </Text>
           )}
+          <OtherRequests request={request} />
         </Column>
         <Row gap="xxs">
           {!!call && (

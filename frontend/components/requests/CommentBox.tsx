@@ -1,29 +1,26 @@
 import { commentBody } from "@staydesk/domain/requests/inputs";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import type { TextInput, TextInputKeyPressEvent } from "react-native";
 import { Button } from "@/components/common/Button";
 import { FieldError } from "@/components/common/Field";
 import { Column, Row } from "@/components/common/Flex";
 import { Input } from "@/components/common/Input";
-import { useCommentQueue } from "@/hooks/useCommentQueue";
 import { useShortcuts } from "@/hooks/useShortcuts";
+import { queueComment } from "@/stores/commentDelivery";
+import { setDraft, useCommentDraftsStore } from "@/stores/commentDrafts";
 import { styles } from "./CommentBox.styles";
+import { isSubmitChord } from "./submitChord";
 
 interface CommentBoxProps {
   requestId: string;
-  draft: string;
-  onDraft: (draft: string) => void;
   onSent: () => void;
 }
 
-/** Only a browser reports the modifier keys. */
-type KeyPress = { key: string; ctrlKey?: boolean; metaKey?: boolean };
-
-export function CommentBox({ requestId, draft, onDraft, onSent }: CommentBoxProps) {
+export function CommentBox({ requestId, onSent }: CommentBoxProps) {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
-  const queue = useCommentQueue(requestId);
+  const draft = useCommentDraftsStore((drafts) => drafts[requestId] ?? "");
   const { data: body, error } = commentBody.safeParse(draft);
   const fault = draft.trim() ? error?.issues[0]?.message : undefined;
   useShortcuts([
@@ -32,15 +29,17 @@ export function CommentBox({ requestId, draft, onDraft, onSent }: CommentBoxProp
 
   async function send() {
     if (!body) return;
-    onDraft("");
-    await queue.add(body);
+    const queueing = queueComment(requestId, body);
+    setDraft(requestId, "");
+    await queueing;
     onSent();
   }
 
-  function onKeyPress({ nativeEvent }: { nativeEvent: KeyPress }) {
-    const { key, ctrlKey, metaKey } = nativeEvent;
-    if (key === "Enter" && (ctrlKey || metaKey)) void send();
-    if (key === "Escape") input.current?.blur();
+  function onKeyPress(event: TextInputKeyPressEvent) {
+    const sends = isSubmitChord(event);
+    if (sends) void send();
+    // Leaving the box gives the keys back to the queue.
+    if (sends || event.nativeEvent.key === "Escape") input.current?.blur();
   }
 
   return (
@@ -55,7 +54,7 @@ export function CommentBox({ requestId, draft, onDraft, onSent }: CommentBoxProp
             placeholder={t("requests.comment.placeholder")}
             value={draft}
             invalid={!!fault}
-            onChangeText={onDraft}
+            onChangeText={(text) => setDraft(requestId, text)}
             onKeyPress={onKeyPress}
           />
         </Column>

@@ -1,16 +1,11 @@
-import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/common/IconButton";
+import { useShortcuts } from "@/hooks/useShortcuts";
 import { openScreen } from "@/navigation/navigate";
 
-export function EditRequestButton({ request: { id, status } }: { request: CrmRequest }) {
-  const { t } = useTranslation();
-  if (status === "closed") return null;
-  return (
-    <IconButton
-      icon="create-outline"
-      label={t("requests.form.edit")}
-      onPress={() => openScreen("EditRequest", { id })}
-    />
-  );
+export function EditRequestButton({ id }: { id: string }) {
+  const label = useTranslation().t("requests.form.edit");
+  const edit = () => openScreen("EditRequest", { id });
+  useShortcuts([{ keys: ["d"], label, run: edit }]);
+  return <IconButton icon="create-outline" label={label} onPress={edit} />;
 }

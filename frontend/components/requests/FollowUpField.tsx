@@ -1,80 +1,41 @@
-import type { CalendarDate, Instant } from "@staydesk/domain/common/dates";
+import type { Instant } from "@staydesk/domain/common/dates";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { DatePicker } from "@/components/common/DatePicker";
-import { OptionRow } from "@/components/common/OptionRow";
+import type { View } from "react-native";
 import { PickerField } from "@/components/common/PickerField";
-import { Popover } from "@/components/common/Popover";
-import { arrowFocus } from "@/utils/arrowFocus";
-import { deviceToday, formatDay } from "@/utils/dates";
-import { dayOf, followUpOn, quickFollowUps } from "@/utils/followUps";
+import { formatDay } from "@/utils/dates";
+import { FollowUpPicker } from "./FollowUpPicker";
 
 interface FollowUpFieldProps {
   value: Instant | null;
   onChange: (followUpAt: Instant | null) => void;
-  optional?: boolean;
-  disabled?: boolean;
+  error?: string;
 }
 
-export function FollowUpField({ value, onChange, ...field }: FollowUpFieldProps) {
+export function FollowUpField({ value, onChange, error }: FollowUpFieldProps) {
   const { t } = useTranslation();
   const anchor = useRef<View>(null);
-  const [shown, setShown] = useState<"choices" | "calendar">();
+  const [open, setOpen] = useState(false);
   const label = t("requests.fields.followUp");
-  const today = deviceToday();
-  const floating = { title: label, anchor, onClose: () => setShown(undefined) };
-
-  function pick(day: CalendarDate | null) {
-    setShown(undefined);
-    onChange(day && followUpOn(day));
-  }
-
   return (
     <>
       <PickerField
         ref={anchor}
+        optional
         label={label}
         icon="alarm-outline"
         text={value ? formatDay(value) : undefined}
         placeholder={t("requests.fields.none")}
-        onPress={() => setShown("choices")}
-        {...field}
+        error={error}
+        onPress={() => setOpen(true)}
       />
-      <Popover open={shown === "choices"} {...floating}>
-        <View role="menu" aria-label={label} {...arrowFocus}>
-          {quickFollowUps(today).map(({ name, day }) => (
-            <OptionRow
-              key={name}
-              role="menuitem"
-              icon="alarm-outline"
-              label={t(`requests.followUp.${name}`)}
-              detail={formatDay(day)}
-              onPress={() => pick(day)}
-            />
-          ))}
-          <OptionRow
-            role="menuitem"
-            icon="calendar-outline"
-            label={t("requests.followUp.pick")}
-            onPress={() => setShown("calendar")}
-          />
-          {value && (
-            <OptionRow
-              role="menuitem"
-              icon="close"
-              label={t("requests.followUp.remove")}
-              onPress={() => pick(null)}
-            />
-          )}
-        </View>
-      </Popover>
-      {shown === "calendar" && (
-        <DatePicker
-          {...floating}
-          min={today}
-          value={value && dayOf(value) > today ? dayOf(value) : today}
-          onPick={pick}
+      {open && (
+        <FollowUpPicker
+          title={label}
+          anchor={anchor}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
         />
       )}
     </>

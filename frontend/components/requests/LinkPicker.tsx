@@ -6,24 +6,36 @@ import { Dialog, type DialogProps } from "@/components/common/Dialog";
 import { SearchBox } from "@/components/common/SearchBox";
 import { Text } from "@/components/common/Text";
 import { QueryView } from "@/components/connection/QueryView";
+import { useIsWide } from "@/hooks/useIsWide";
 import type { Query } from "@/hooks/useQuery";
 
 export const PICKER_ROWS = 20;
 
-interface LinkPickerProps<Item> extends Pick<DialogProps, "title" | "actions" | "onClose"> {
+export interface PickerProps {
+  /** Already linked, and so left out. */
+  linkedIds?: string[];
+  onPick: (id: string) => void;
+  onClose: () => void;
+}
+
+interface LinkPickerProps<Item> extends PickerProps, Pick<DialogProps, "title" | "actions"> {
   searchLabel: string;
   search: string;
   onSearch: (text: string) => void;
   query: Query<Page<Item>>;
-  /** Already linked, and so left out. */
-  linkedIds: string[];
-  row: (item: Item) => ReactNode;
+  row: (item: Item, pick: () => void) => ReactNode;
 }
 
 /** A dialog that searches for the record to link. */
 export function LinkPicker<Item extends { id: string }>(props: LinkPickerProps<Item>) {
-  const { searchLabel, search, onSearch, query, linkedIds, row, ...dialog } = props;
+  const { searchLabel, search, onSearch, query, linkedIds = [], onPick, row, ...dialog } = props;
   const { t } = useTranslation();
+  const wide = useIsWide();
+
+  function pick(id: string) {
+    dialog.onClose();
+    onPick(id);
+  }
 
   function results({ items }: Page<Item>) {
     const unlinked = items.filter(({ id }) => !linkedIds.includes(id));
@@ -31,7 +43,7 @@ export function LinkPicker<Item extends { id: string }>(props: LinkPickerProps<I
     return (
       <Card flush>
         {unlinked.map((item) => (
-          <Fragment key={item.id}>{row(item)}</Fragment>
+          <Fragment key={item.id}>{row(item, () => pick(item.id))}</Fragment>
         ))}
       </Card>
     );
@@ -39,7 +51,7 @@ export function LinkPicker<Item extends { id: string }>(props: LinkPickerProps<I
 
   return (
     <Dialog roomy {...dialog}>
-      <SearchBox label={searchLabel} value={search} onChange={onSearch} />
+      <SearchBox autoFocus={wide} label={searchLabel} value={search} onChange={onSearch} />
       <QueryView query={query}>{results}</QueryView>
     </Dialog>
   );

@@ -4,6 +4,7 @@ import { Column, Row } from "@/components/common/Flex";
 import type { IconName } from "@/components/common/Icon";
 import { IconTile } from "@/components/common/IconTile";
 import { Text } from "@/components/common/Text";
+import { useNow } from "@/hooks/useNow";
 import type { Tone } from "@/theme/palettes";
 import { formatAgo } from "@/utils/dates";
 import { UnreadDot } from "./UnreadDot";
@@ -18,13 +19,16 @@ const looks: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
 };
 
 function sentenceOf({ kind, detail, byName }: UserNotice) {
-  if (kind !== "reservationChanged" || detail !== "cancelled") return kind;
+  if (kind !== "reservationChanged") return kind;
+  if (detail === "rebooked") return "reservationRebooked";
+  if (detail !== "cancelled") return kind;
   return byName ? "reservationCancelled" : "holdExpired";
 }
 
 export function NoticeRow({ notice }: { notice: UserNotice }) {
   const { t } = useTranslation();
   const { kind, unread, reference, title, byName, at } = notice;
+  const now = Date.parse(useNow());
   return (
     <Row gap="md">
       <IconTile icon={looks[kind].icon} tone={unread ? looks[kind].tone : "neutral"} />
@@ -36,7 +40,7 @@ export function NoticeRow({ notice }: { notice: UserNotice }) {
           {t("requests.heading", { label: reference, text: title })}
         </Text>
         <Text variant="caption" tone="muted">
-          {formatAgo(at)}
+          {formatAgo(at, now)}
         </Text>
       </Column>
       {unread && <UnreadDot />}

@@ -19,7 +19,10 @@ export function QueueActions() {
   const count = useUnreadCount();
   const Action = desk ? Button : IconButton;
   const create = { label: t("requests.new"), onPress: () => openScreen("NewRequest") };
-  useShortcuts([{ keys: ["n"], label: create.label, run: create.onPress }]);
+  useShortcuts([
+    { keys: ["n"], label: create.label, run: create.onPress },
+    { keys: ["i"], label: t("requests.notices.title"), run: () => openScreen("Notices") },
+  ]);
 
   return (
     <>

@@ -1,18 +1,16 @@
-import type { QueueView } from "@staydesk/domain/requests/queue";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
+import { SkeletonRows } from "@/components/common/Skeleton";
+import { QueryView } from "@/components/connection/QueryView";
 import { openScreen } from "@/navigation/navigate";
-import { NO_FILTERS, type QueueChoices } from "./QueueFilters";
+import { NO_FILTERS, type QueueProps } from "./useQueue";
 
-interface QueueEmptyProps {
-  choices: QueueChoices & { view: QueueView };
-  onChange: (changes: QueueChoices) => void;
-}
-
-export function QueueEmpty({ choices, onChange }: QueueEmptyProps) {
+/** What stands in for the rows: while they load, when they cannot, and when there are none. */
+export function QueueEmpty({ queue: { choices, list, isEmpty }, onChange }: QueueProps) {
   const { t } = useTranslation();
   const { view, status, priority, assigneeId, q } = choices;
 
+  if (!isEmpty) return list.data ? <SkeletonRows /> : <QueryView query={list} />;
   if (status || priority || assigneeId || q) {
     return (
       <EmptyState

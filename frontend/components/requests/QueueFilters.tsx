@@ -1,77 +1,42 @@
-import { queueSorts, queueViews, type QueueView } from "@staydesk/domain/requests/queue";
-import type { QueueCounts } from "@staydesk/domain/requests/schemas";
+import { queueSorts } from "@staydesk/domain/requests/queue";
 import { useTranslation } from "react-i18next";
-import { Chip, ChipRow } from "@/components/common/Chip";
-import { Column, Row } from "@/components/common/Flex";
+import { ChipRow } from "@/components/common/Chip";
 import { SearchBox } from "@/components/common/SearchBox";
 import { Select } from "@/components/common/Select";
-import { useIsWide } from "@/hooks/useIsWide";
-import type { Params } from "@/navigation/routes";
-import { width } from "@/theme/tokens";
 import { useAssigneeOptions } from "./useAssigneeOptions";
+import type { QueueProps } from "./useQueue";
 import { priorityOptions, statusOptions } from "./wording";
 
-export type QueueChoices = Omit<Params<"Requests">, "selected">;
-
-export const NO_FILTERS = {
-  status: undefined,
-  priority: undefined,
-  assigneeId: undefined,
-  q: undefined,
-} satisfies QueueChoices;
-
-interface QueueFiltersProps {
-  choices: QueueChoices & { view: QueueView };
-  counts: QueueCounts | undefined;
-  onChange: (changes: QueueChoices) => void;
-}
-
-export function QueueFilters({ choices, counts, onChange }: QueueFiltersProps) {
+export function QueueSearch({ queue: { choices }, onChange }: QueueProps) {
   const { t } = useTranslation();
-  const desk = useIsWide(width.desk);
-  const assignees = useAssigneeOptions();
-  // A view already fixes a status or an assignee, and a search is for any request.
-  const acrossViews = (changes: QueueChoices) => onChange({ ...changes, view: "all" });
-
-  const views = (
-    <Column role="radiogroup" aria-label={t("requests.views.label")}>
-      <ChipRow>
-        {queueViews.map((view) => (
-          <Chip
-            key={view}
-            role="radio"
-            label={t(`requests.views.${view}`)}
-            count={counts?.[view]}
-            selected={view === choices.view}
-            onPress={() => onChange({ ...NO_FILTERS, view })}
-          />
-        ))}
-      </ChipRow>
-    </Column>
-  );
-  const search = (
+  return (
     <SearchBox
       label={t("requests.filters.search")}
       placeholder={t("requests.filters.searchHint")}
       value={choices.q ?? ""}
-      onChange={(q) => acrossViews({ q: q || undefined })}
+      onChange={(q) => onChange({ q: q || undefined })}
     />
   );
-  const filters = (
+}
+
+export function QueueFilters({ queue: { choices }, onChange }: QueueProps) {
+  const { t } = useTranslation();
+  const assignees = useAssigneeOptions(t("requests.filters.anyAssignee"), undefined);
+  return (
     <ChipRow>
       <Select
         chip
         label={t("requests.fields.status")}
         options={[{ value: undefined, label: t("requests.filters.anyStatus") }, ...statusOptions()]}
         value={choices.status}
-        onChange={(status) => acrossViews({ status })}
+        onChange={(status) => onChange({ status })}
       />
       <Select
         chip
         label={t("requests.fields.assignee")}
-        options={[{ value: undefined, label: t("requests.filters.anyAssignee") }, ...assignees]}
+        options={assignees}
         value={choices.assigneeId}
-        onChange={(assigneeId) => acrossViews({ assigneeId })}
+        onChange={(assigneeId) => onChange({ assigneeId })}
       />
       <Select
         chip
@@ -92,22 +57,5 @@ export function QueueFilters({ choices, counts, onChange }: QueueFiltersProps) {
         onChange={(sort) => onChange({ sort })}
       />
     </ChipRow>
-  );
-
-  return (
-    <Column gap="md">
-      {views}
-      {desk ? (
-        <Row gap="lg">
-          <Column fill>{search}</Column>
-          {filters}
-        </Row>
-      ) : (
-        <>
-          {search}
-          {filters}
-        </>
-      )}
-    </Column>
   );
 }

@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/common/Flex";
 import { Pill } from "@/components/common/Pill";
 import { Text } from "@/components/common/Text";
+import { useNow } from "@/hooks/useNow";
+import { useCommentDraftsStore } from "@/stores/commentDrafts";
 import { formatAgo, formatDay } from "@/utils/dates";
+import { styles } from "./Queue.styles";
 import { RequestStatusPill } from "./RequestStatusPill";
 import { UnreadDot } from "./UnreadDot";
 import { overdueText, requestByline } from "./wording";
@@ -21,6 +24,8 @@ function FollowUpPill({ followUpAt, overdue }: { followUpAt: string; overdue: bo
 export function QueueRow({ request }: { request: RequestSummary }) {
   const { t } = useTranslation();
   const { status, followUpAt, assigneeName } = request;
+  const now = Date.parse(useNow());
+  const hasDraft = useCommentDraftsStore((drafts) => request.id in drafts);
   const active = isActive(status);
   return (
     <>
@@ -33,7 +38,7 @@ export function QueueRow({ request }: { request: RequestSummary }) {
             </Text>
           </Column>
           <Text variant="caption" tone="muted">
-            {formatAgo(request.updatedAt)}
+            {formatAgo(request.updatedAt, now)}
           </Text>
         </Row>
         <Text variant="strong" numberOfLines={2}>
@@ -52,8 +57,9 @@ export function QueueRow({ request }: { request: RequestSummary }) {
           {request.visibility === "own" && (
             <Pill icon="lock-closed-outline" label={t("requests.private")} />
           )}
+          {hasDraft && <Pill icon="create-outline" label={t("requests.comment.draft")} />}
         </Row>
-        <Text variant="small" tone="muted" numberOfLines={1}>
+        <Text variant="small" tone="muted" numberOfLines={1} style={styles.assignee}>
           {assigneeName?.split(" ")[0] ?? t("requests.unassigned")}
         </Text>
       </Row>

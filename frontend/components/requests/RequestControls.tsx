@@ -1,48 +1,46 @@
-import { editRequest } from "@staydesk/domain/requests/endpoints";
-import type { RequestEdit } from "@staydesk/domain/requests/inputs";
-import { canLeave, canSeeRequest, isActive } from "@staydesk/domain/requests/rules";
-import type { CrmRequest } from "@staydesk/domain/requests/schemas";
+import { canLeave, isActive } from "@staydesk/domain/requests/rules";
+import type { RequestSummary } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Card } from "@/components/common/Card";
-import { Row } from "@/components/common/Flex";
-import { Select } from "@/components/common/Select";
-import { showToast } from "@/components/common/Toast";
+import { Column, Row } from "@/components/common/Flex";
 import { ActionError } from "@/components/connection/ActionError";
 import { OfflineHint } from "@/components/connection/OfflineHint";
 import { useMe } from "@/hooks/useMe";
-import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { useShortcuts } from "@/hooks/useShortcuts";
-import { AssigneeField } from "./AssigneeField";
-import { FollowUpField } from "./FollowUpField";
-import { styles } from "./RequestControls.styles";
-import { RequestStanding } from "./RequestStanding";
-import { priorityOptions, statusOptions } from "./wording";
+import { formatDay } from "@/utils/dates";
+import { FollowUpPicker } from "./FollowUpPicker";
+import { PropertyChip } from "./PropertyChip";
+import { requestLooks } from "./RequestStatusPill";
+import { useAssigneeOptions } from "./useAssigneeOptions";
+import { useRequestChanges } from "./useRequestChanges";
+import { overdueText, priorityOptions, statusOptions } from "./wording";
+
+interface RequestControlsProps {
+  request: RequestSummary;
+  /** The user has passed the request on, and may no longer see it. */
+  onGone: () => void;
+}
 
 /** Status, priority, assignee and follow-up, each saved as it is picked. */
-export function RequestControls({ request, onGone }: { request: CrmRequest; onGone: () => void }) {
+export function RequestControls({ request, onGone }: RequestControlsProps) {
   const { t } = useTranslation();
   const { user } = useMe();
-  const online = useOnline();
-  const saving = useMutation(editRequest);
-  const { id, version, status } = request;
+  const offline = !useOnline();
+  const assignees = useAssigneeOptions(t("requests.unassigned"), null);
+  const { shown, change, error, retry } = useRequestChanges(request, onGone);
+  const { status, priority, assigneeId, followUpAt } = shown;
 
-  async function change(fields: Omit<RequestEdit, "version">) {
-    const outcome = await saving.run({ params: { id }, body: { version, ...fields } });
-    if (!outcome.ok || canSeeRequest(user, outcome.reply)) return;
-    showToast(t("requests.detail.handedOn"));
-    onGone();
-  }
+  const active = isActive(status);
+  const disabled = offline || status === "closed";
+  const overdue = active && request.overdue && followUpAt === request.followUpAt;
+  const assignee = assignees.find(({ value }) => value === assigneeId)?.label;
+  const followUp = followUpAt && (overdue ? overdueText(followUpAt) : formatDay(followUpAt));
+
   const take = () => change({ assigneeId: user.id });
   const resolve = () => change({ status: "resolved" });
-
-  const unavailable = !online || saving.busy;
-  const disabled = unavailable || status === "closed";
-  const active = isActive(status);
   useShortcuts(
-    active && !unavailable
+    active && !offline
       ? [
           { keys: ["t"], label: t("requests.detail.take"), run: take },
           { keys: ["e"], label: t("requests.keys.resolve"), run: resolve },
@@ -51,63 +49,73 @@ export function RequestControls({ request, onGone }: { request: CrmRequest; onGo
   );
 
   return (
-    <>
-      <ActionError error={saving.error} />
-      <RequestStanding
-        request={request}
-        reopen={
-          canLeave(user, status)
-            ? { disabled: unavailable, onPress: () => change({ status: "open" }) }
-            : undefined
-        }
-      />
-      <Card>
-        <Row wrap gap="md" align="flex-start">
-          <View style={styles.field}>
-            <Select
-              label={t("requests.fields.status")}
-              options={statusOptions()}
-              value={status}
-              disabled={unavailable || !canLeave(user, status)}
-              onChange={(next) => change({ status: next })}
-            />
-          </View>
-          <View style={styles.field}>
-            <Select
-              label={t("requests.fields.priority")}
-              options={priorityOptions()}
-              value={request.priority}
-              disabled={disabled}
-              onChange={(priority) => change({ priority })}
-            />
-          </View>
-          <View style={styles.field}>
-            <AssigneeField
-              value={request.assigneeId}
-              name={request.assigneeName}
-              disabled={disabled}
-              onChange={(assigneeId) => change({ assigneeId })}
-            />
-          </View>
-          <View style={styles.field}>
-            <FollowUpField
-              value={request.followUpAt}
-              disabled={disabled}
-              onChange={(followUpAt) => change({ followUpAt })}
-            />
-          </View>
-        </Row>
-        {active && request.assigneeId !== user.id && (
+    <Column gap="sm">
+      <Row wrap>
+        <PropertyChip
+          label={t("requests.fields.status")}
+          text={t(`requests.status.${status}`)}
+          {...requestLooks[status]}
+          shortcut="s"
+          disabled={offline || !canLeave(user, status)}
+          options={statusOptions()}
+          value={status}
+          onChange={(next) => change({ status: next })}
+        />
+        <PropertyChip
+          label={t("requests.fields.priority")}
+          text={t(`requests.priority.${priority}`)}
+          icon={priority === "high" ? "flag" : "flag-outline"}
+          tone={priority === "high" ? "danger" : "neutral"}
+          shortcut="p"
+          disabled={disabled}
+          options={priorityOptions()}
+          value={priority}
+          onChange={(next) => change({ priority: next })}
+        />
+        <PropertyChip
+          label={t("requests.fields.assignee")}
+          text={assignee ?? request.assigneeName ?? t("requests.unassigned")}
+          icon="person-outline"
+          shortcut="a"
+          disabled={disabled}
+          options={assignees}
+          value={assigneeId}
+          onChange={(next) => change({ assigneeId: next })}
+        />
+        <PropertyChip
+          label={t("requests.fields.followUp")}
+          text={followUp ?? t("requests.followUp.none")}
+          icon="alarm-outline"
+          tone={overdue ? "danger" : "neutral"}
+          shortcut="f"
+          disabled={disabled}
+          picker={FollowUpPicker}
+          value={followUpAt}
+          onChange={(next) => change({ followUpAt: next })}
+        />
+        {active && assigneeId !== user.id && (
           <Button
-            icon="hand-left-outline"
+            size="sm"
             tone="accent"
+            icon="hand-left-outline"
             label={t("requests.detail.take")}
-            disabled={disabled}
+            disabled={offline}
             onPress={take}
           />
         )}
-        <OfflineHint />
-      </Card>
-    </>
+        {status === "closed" && canLeave(user, status) && (
+          <Button
+            size="sm"
+            tone="accent"
+            icon="refresh"
+            label={t("requests.detail.reopen")}
+            disabled={offline}
+            onPress={() => change({ status: "open" })}
+          />
+        )}
+      </Row>
+      <OfflineHint />
+      <ActionError error={error} onRetry={retry} />
+    </Column>
   );
 }

@@ -1,29 +1,28 @@
-import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import { Column } from "@/components/common/Flex";
+import { QueryView } from "@/components/connection/QueryView";
 import { ShortlistSummary } from "@/components/workflow/ShortlistSummary";
 import { useMarkRead } from "@/hooks/useMarkRead";
 import { ClientCard } from "./ClientCard";
 import { LinkedReservationsCard } from "./LinkedReservationsCard";
-import { OtherRequestsCard } from "./OtherRequestsCard";
-import { RequestControls } from "./RequestControls";
+import { RequestStanding } from "./RequestStanding";
 import { Timeline } from "./Timeline";
+import type { useRequest } from "./useRequest";
 
-interface RequestDetailProps {
-  request: CrmRequest;
-  /** The user has passed the request on, and may no longer see it. */
-  onGone: () => void;
-}
-
-export function RequestDetail({ request, onGone }: RequestDetailProps) {
-  useMarkRead(request.id, request.unread);
+export function RequestDetail({ id, query, summary }: ReturnType<typeof useRequest>) {
+  useMarkRead(id, query.data?.unread ?? false);
   return (
     <Column gap="md">
-      <ClientCard request={request} />
-      <RequestControls request={request} onGone={onGone} />
-      <ShortlistSummary requestId={request.id} closed={request.status === "closed"} />
-      <LinkedReservationsCard request={request} />
-      <OtherRequestsCard request={request} />
-      <Timeline request={request} />
+      {query.data && <RequestStanding request={query.data} />}
+      {summary && <ClientCard request={summary} />}
+      <QueryView query={query}>
+        {(request) => (
+          <>
+            <ShortlistSummary requestId={id} closed={request.status === "closed"} />
+            <LinkedReservationsCard request={request} />
+          </>
+        )}
+      </QueryView>
+      <Timeline requestId={id} request={query.data} />
     </Column>
   );
 }

@@ -85,7 +85,7 @@ export function RequestForm({ values, existing, onSave }: RequestFormProps) {
       )}
       <Cards gap="lg" align="stretch">
         <Column fill={desk}>
-          <RequestWordingCard form={form} onSubmit={submit} />
+          <RequestWordingCard form={form} autoFocus={!existing || desk} onSubmit={submit} />
         </Column>
         <Column fill={desk}>
           <RequestHandlingCard control={form.control} existing={existing} />

@@ -5,10 +5,11 @@ import { useController, type Control, type FieldPath } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { Segmented } from "@/components/common/Segmented";
+import { Select } from "@/components/common/Select";
 import { useMe } from "@/hooks/useMe";
-import { AssigneeField } from "./AssigneeField";
 import { FollowUpField } from "./FollowUpField";
 import { ReservationField } from "./ReservationField";
+import { useAssigneeOptions } from "./useAssigneeOptions";
 import { priorityOptions } from "./wording";
 
 function useChoice<Name extends FieldPath<RequestFields>>(
@@ -29,6 +30,7 @@ interface RequestHandlingCardProps {
 export function RequestHandlingCard({ control, existing }: RequestHandlingCardProps) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const assignees = useAssigneeOptions(t("requests.unassigned"), null);
   const priority = useChoice(control, "priority");
   const assignee = useChoice(control, "assigneeId");
   const followUp = useChoice(control, "followUpAt");
@@ -43,8 +45,14 @@ export function RequestHandlingCard({ control, existing }: RequestHandlingCardPr
         options={priorityOptions()}
         {...priority}
       />
-      <AssigneeField name={existing?.assigneeName} {...assignee} />
-      <FollowUpField optional {...followUp} />
+      <Select
+        label={t("requests.fields.assignee")}
+        // Names an assignee who has since been deactivated.
+        placeholder={existing?.assigneeName ?? undefined}
+        options={assignees}
+        {...assignee}
+      />
+      <FollowUpField {...followUp} />
       {!existing && <ReservationField {...reservation} />}
       <Segmented
         field

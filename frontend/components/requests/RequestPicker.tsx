@@ -3,37 +3,37 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { useQuery } from "@/hooks/useQuery";
-import { LinkPicker, PICKER_ROWS } from "./LinkPicker";
+import { openScreen } from "@/navigation/navigate";
+import { LinkPicker, PICKER_ROWS, type PickerProps } from "./LinkPicker";
 import { RequestListRow } from "./RequestListRow";
 
-interface RequestPickerProps {
-  linkedIds: string[];
-  onPick: (requestId: string) => void;
-  onCreate: () => void;
-  onClose: () => void;
-}
-
-export function RequestPicker({ linkedIds, onPick, onCreate, onClose }: RequestPickerProps) {
+export function RequestPicker({
+  reservationId,
+  ...picker
+}: PickerProps & { reservationId: string }) {
   const { t } = useTranslation();
   const [q, setQ] = useState("");
-  const input = { query: { q, limit: PICKER_ROWS } };
-  const closing = (next: () => void) => () => {
-    onClose();
-    next();
-  };
+  const query = useQuery(
+    listRequests,
+    { query: { q, limit: PICKER_ROWS } },
+    { keepPrevious: true }
+  );
+
+  function create() {
+    picker.onClose();
+    openScreen("NewRequest", { reservationId });
+  }
+
   return (
     <LinkPicker
-      title={t("requests.links.linkRequest")}
+      {...picker}
+      title={t("requests.links.requests.add")}
       searchLabel={t("requests.filters.searchHint")}
       search={q}
       onSearch={setQ}
-      query={useQuery(listRequests, input, { keepPrevious: true })}
-      linkedIds={linkedIds}
-      onClose={onClose}
-      actions={<Button icon="add" label={t("requests.new")} onPress={closing(onCreate)} />}
-      row={(request) => (
-        <RequestListRow request={request} onPress={closing(() => onPick(request.id))} />
-      )}
+      query={query}
+      actions={<Button icon="add" label={t("requests.new")} onPress={create} />}
+      row={(request, pick) => <RequestListRow request={request} onPress={pick} />}
     />
   );
 }

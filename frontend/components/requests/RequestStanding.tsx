@@ -1,20 +1,14 @@
+import { canLeave } from "@staydesk/domain/requests/rules";
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
-import type { ButtonProps } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
+import { useMe } from "@/hooks/useMe";
 import { formatDate } from "@/utils/dates";
-import { overdueText } from "./wording";
 
-interface RequestStandingProps {
-  request: CrmRequest;
-  /** Left out for a user who may not. */
-  reopen?: Omit<ButtonProps, "label">;
-}
-
-/** What the clock has done, or will do, to a request. */
-export function RequestStanding({ request, reopen }: RequestStandingProps) {
+/** What the clock has done, or will do, to a finished request. */
+export function RequestStanding({ request: { status, closesAt } }: { request: CrmRequest }) {
   const { t } = useTranslation();
-  const { status, closesAt, overdue, followUpAt } = request;
+  const { user } = useMe();
 
   if (status === "closed") {
     return (
@@ -22,15 +16,12 @@ export function RequestStanding({ request, reopen }: RequestStandingProps) {
         tone="neutral"
         icon="archive-outline"
         title={t("requests.detail.closed")}
-        message={reopen ? undefined : t("requests.detail.closedHelp")}
-        action={reopen && { ...reopen, label: t("requests.detail.reopen") }}
+        message={canLeave(user, status) ? undefined : t("requests.detail.closedHelp")}
       />
     );
   }
-  if (closesAt) {
-    const title = t("requests.detail.closesOn", { date: formatDate(closesAt) });
-    return <Notice tone="success" title={title} />;
-  }
-  if (!overdue || !followUpAt) return null;
-  return <Notice tone="danger" icon="alarm-outline" title={overdueText(followUpAt)} />;
+  if (!closesAt) return null;
+  return (
+    <Notice tone="success" title={t("requests.detail.closesOn", { date: formatDate(closesAt) })} />
+  );
 }

@@ -2,35 +2,26 @@ import { listReservations } from "@staydesk/domain/reservations/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuery } from "@/hooks/useQuery";
-import { LinkPicker, PICKER_ROWS } from "./LinkPicker";
+import { LinkPicker, PICKER_ROWS, type PickerProps } from "./LinkPicker";
 import { ReservationListRow } from "./ReservationListRow";
 
-interface ReservationPickerProps {
-  linkedIds?: string[];
-  onPick: (reservationId: string) => void;
-  onClose: () => void;
-}
-
-export function ReservationPicker({ linkedIds = [], onPick, onClose }: ReservationPickerProps) {
+export function ReservationPicker(picker: PickerProps) {
   const { t } = useTranslation();
   const [q, setQ] = useState("");
   const input = { query: { q, limit: PICKER_ROWS } };
+  const query = useQuery(listReservations, input, { keepPrevious: true });
   return (
     <LinkPicker
-      title={t("requests.links.linkReservation")}
-      searchLabel={t("requests.links.searchReservations")}
+      {...picker}
+      title={t("requests.links.reservations.add")}
+      searchLabel={t("requests.links.reservations.search")}
       search={q}
       onSearch={setQ}
-      query={useQuery(listReservations, input, { keepPrevious: true })}
-      linkedIds={linkedIds}
-      onClose={onClose}
-      row={(reservation) => (
+      query={query}
+      row={(reservation, pick) => (
         <ReservationListRow
           reservation={{ ...reservation, hotelName: reservation.hotel.name }}
-          onPress={() => {
-            onClose();
-            onPick(reservation.id);
-          }}
+          onPress={pick}
         />
       )}
     />

@@ -1,65 +1,77 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { RequestSummary } from "@staydesk/domain/requests/schemas";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/common/Flex";
 import { PagedList } from "@/components/common/PagedList";
+import { RefreshFailure } from "@/components/connection/RefreshFailure";
 import { useShortcuts } from "@/hooks/useShortcuts";
+import { styles } from "./Queue.styles";
+import { QueueEmpty } from "./QueueEmpty";
+import { QueueFilters, QueueSearch } from "./QueueFilters";
 import { QueueRow } from "./QueueRow";
-import { RequestPane } from "./RequestPane";
-import { styles } from "./SplitQueue.styles";
-import type { useQueue } from "./useQueue";
+import { QueueViews } from "./QueueViews";
+import { RefusedCommentNotice } from "./RefusedCommentNotice";
+import { EmptyPane, RequestPane } from "./RequestPane";
+import { useNeighbours } from "./useNeighbours";
+import type { QueueProps } from "./useQueue";
 
-interface SplitQueueProps {
-  list: ReturnType<typeof useQueue>["list"];
-  empty: ReactElement;
+interface SplitQueueProps extends QueueProps {
   selectedId: string | undefined;
   onSelect: (id: string | undefined) => void;
 }
 
 /** The queue on a desk: the list beside one request, worked from the keyboard. */
-export function SplitQueue({ list, empty, selectedId, onSelect }: SplitQueueProps) {
+export function SplitQueue({ selectedId, onSelect, ...props }: SplitQueueProps) {
   const { t } = useTranslation();
   const scroller = useRef<FlashListRef<RequestSummary>>(null);
-  const { items } = list;
+  const { list } = props.queue;
+  const ids = list.isPrevious ? [] : list.items.map(({ id }) => id);
+  const shownId = selectedId ?? ids[0];
+  const { previous, next } = useNeighbours(ids, shownId);
 
-  const firstId = list.isPrevious ? undefined : items[0]?.id;
+  // The first request stays open even if a reload puts another in its place.
   useEffect(() => {
-    if (!selectedId && firstId) onSelect(firstId);
-  }, [selectedId, firstId, onSelect]);
+    if (shownId !== selectedId) onSelect(shownId);
+  }, [shownId, selectedId, onSelect]);
 
-  function step(by: number) {
-    const index = items.findIndex(({ id }) => id === selectedId) + by;
-    const next = items[index];
-    if (!next) return;
-    onSelect(next.id);
-    void scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  function stepTo(id: string | undefined) {
+    if (!id) return;
+    onSelect(id);
+    void scroller.current?.scrollToIndex({ index: ids.indexOf(id), viewPosition: 0.5 });
   }
   useShortcuts([
-    { keys: ["j"], label: t("requests.keys.next"), run: () => step(1) },
-    { keys: ["k"], label: t("requests.keys.previous"), run: () => step(-1) },
+    { keys: ["j"], label: t("requests.keys.next"), run: () => stepTo(next) },
+    { keys: ["k"], label: t("requests.keys.previous"), run: () => stepTo(previous) },
   ]);
 
-  const shownId = selectedId ?? items[0]?.id;
   return (
-    <Row fill gap="lg" align="stretch">
-      <Column fill={!shownId} style={shownId ? styles.list : undefined}>
-        <PagedList
-          ref={scroller}
-          label={t("requests.title")}
-          query={list}
-          card={(request) => <QueueRow request={request} />}
-          selectedId={shownId}
-          onPress={({ id }) => onSelect(id)}
-          empty={empty}
-        />
-      </Column>
-      {shownId && (
-        <RequestPane
-          id={shownId}
-          onGone={() => onSelect(items.find(({ id }) => id !== shownId)?.id)}
-        />
-      )}
-    </Row>
+    <>
+      <Row wrap justify="space-between">
+        <QueueViews {...props} />
+        <QueueFilters {...props} />
+      </Row>
+      <RefusedCommentNotice />
+      <RefreshFailure query={list} />
+      <Row fill gap="lg" align="stretch">
+        <Column gap="md" style={styles.list}>
+          <QueueSearch {...props} />
+          <PagedList
+            ref={scroller}
+            label={t("requests.title")}
+            query={list}
+            card={(request) => <QueueRow request={request} />}
+            selectedId={shownId}
+            onPress={({ id }) => onSelect(id)}
+            empty={<QueueEmpty {...props} />}
+          />
+        </Column>
+        {shownId ? (
+          <RequestPane id={shownId} onGone={() => onSelect(next ?? previous)} />
+        ) : (
+          <EmptyPane />
+        )}
+      </Row>
+    </>
   );
 }

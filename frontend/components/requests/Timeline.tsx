@@ -1,31 +1,33 @@
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { FieldError } from "@/components/common/Field";
-import { Column, Row } from "@/components/common/Flex";
+import { Column } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
 import { TimelineRow } from "@/components/common/TimelineRow";
-import { useCommentQueue } from "@/hooks/useCommentQueue";
-import { useMe } from "@/hooks/useMe";
-import { useOnline } from "@/hooks/useOnline";
+import { useUnsentComments } from "@/hooks/useUnsentComments";
 import { useStyles } from "./Timeline.styles";
 import { timelineEntries } from "./timelineEntries";
+import { UnsentComments } from "./UnsentComments";
 
-export function Timeline({ request }: { request: CrmRequest }) {
+interface TimelineProps {
+  requestId: string;
+  /** Without it, the user's unsent comments are still shown, so that their text is never lost. */
+  request: CrmRequest | undefined;
+}
+
+export function Timeline({ requestId, request }: TimelineProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { user } = useMe();
-  const waiting = t(useOnline() ? "requests.comment.sending" : "requests.comment.queued");
-  const queue = useCommentQueue(request.id);
-  const entries = timelineEntries(request);
-  const unsent = queue.comments.filter(({ id }) => !request.comments.some((it) => it.id === id));
+  const unsent = useUnsentComments(requestId, request?.comments);
+  const entries = request ? timelineEntries(request) : [];
+  const length = entries.length + unsent.length;
+  if (length === 0) return null;
 
   return (
-    <Card title={t("requests.timeline.title")}>
+    <Card title={t(request ? "requests.timeline.title" : "requests.comment.unsent")}>
       <Column>
         {entries.map(({ at, body, ...row }, index) => (
-          <TimelineRow key={index} last={index === entries.length + unsent.length - 1} {...row}>
+          <TimelineRow key={index} last={index === length - 1} {...row}>
             {!!body && (
               <Text selectable style={styles.comment}>
                 {body}
@@ -33,34 +35,7 @@ export function Timeline({ request }: { request: CrmRequest }) {
             )}
           </TimelineRow>
         ))}
-        {unsent.map(({ id, body, refusal }, index) => (
-          <TimelineRow
-            key={id}
-            pending
-            icon={refusal ? "alert-circle-outline" : "time-outline"}
-            tone={refusal ? "danger" : "neutral"}
-            title={user.fullName}
-            detail={refusal ? t("requests.comment.refused") : waiting}
-            last={index === unsent.length - 1}
-          >
-            <Text selectable tone="muted" style={styles.comment}>
-              {body}
-            </Text>
-            {!!refusal && (
-              <>
-                <FieldError message={refusal} />
-                <Row>
-                  <Button
-                    size="sm"
-                    label={t("requests.comment.discard")}
-                    onPress={() => queue.discard(id)}
-                  />
-                  <Button size="sm" label={t("common.retry")} onPress={() => queue.retry(id)} />
-                </Row>
-              </>
-            )}
-          </TimelineRow>
-        ))}
+        <UnsentComments comments={unsent} />
       </Column>
     </Card>
   );

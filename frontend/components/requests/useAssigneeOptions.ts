@@ -1,24 +1,19 @@
-import { listUsers } from "@staydesk/domain/accounts/userEndpoints";
-import { MAX_PAGE_SIZE } from "@staydesk/domain/common/paging";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import type { Option } from "@/components/common/OptionList";
+import { useEveryUser } from "@/hooks/useEveryUser";
 import { useMe } from "@/hooks/useMe";
-import { usePagedQuery } from "@/hooks/usePagedQuery";
 
-/** The user, then every other active colleague by name. */
-export function useAssigneeOptions() {
+/** First the choice that is no one in particular, then the user, then active colleagues by name. */
+export function useAssigneeOptions<None>(noneLabel: string, none: None): Option<string | None>[] {
   const { t } = useTranslation();
   const { user } = useMe();
-  const { items, hasMore, error, loadMore } = usePagedQuery(listUsers, {
-    query: { status: "active", limit: MAX_PAGE_SIZE },
-  });
-  useEffect(() => {
-    if (hasMore && !error) void loadMore();
-  }, [hasMore, error, loadMore]);
-
-  const colleagues = items
-    .filter(({ id }) => id !== user.id)
+  const colleagues = useEveryUser()
+    .items.filter(({ id, status }) => status === "active" && id !== user.id)
     .map(({ id, fullName }) => ({ value: id, label: fullName }))
     .sort((a, b) => a.label.localeCompare(b.label));
-  return [{ value: user.id, label: user.fullName, detail: t("requests.me") }, ...colleagues];
+  return [
+    { value: none, label: noneLabel },
+    { value: user.id, label: user.fullName, detail: t("requests.me") },
+    ...colleagues,
+  ];
 }

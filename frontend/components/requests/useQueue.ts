@@ -4,21 +4,39 @@ import { useState } from "react";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { useQuery } from "@/hooks/useQuery";
 import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
-import type { QueueChoices } from "./QueueFilters";
+import type { Params } from "@/navigation/routes";
+
+export type QueueChoices = Omit<Params<"Requests">, "selected">;
+
+export const NO_FILTERS = {
+  status: undefined,
+  priority: undefined,
+  assigneeId: undefined,
+  q: undefined,
+} satisfies QueueChoices;
 
 /** The queue opens on the user's own requests if they have any, and then stays where it is. */
-export function useQueue({ view, sort = "urgency", ...filters }: QueueChoices) {
+export function useQueue({ view: asked, sort = "urgency", ...filters }: QueueChoices) {
   const counts = useQuery(getQueueCounts, {}, LIGHT_POLLING);
-  const [openingView, setOpeningView] = useState<QueueView>();
-  if (!openingView && counts.status !== "loading") {
-    setOpeningView(counts.data?.mine ? "mine" : "all");
-  }
+  const [opening, setOpening] = useState<QueueView>();
+  if (!opening && counts.status !== "loading") setOpening(counts.data?.mine === 0 ? "all" : "mine");
 
-  const choices = { ...filters, sort, view: view ?? openingView ?? "all" };
+  // A view already fixes a status or an assignee, and a search is for any request.
+  const acrossViews = filters.q || filters.status || filters.assigneeId;
+  const view = acrossViews ? "all" : (asked ?? opening);
+  const choices = { ...filters, sort, view: view ?? "mine" };
   const list = usePagedQuery(
     listRequests,
     { query: choices },
-    { ...LIGHT_POLLING, keepPrevious: true, enabled: Boolean(view ?? openingView) }
+    { ...LIGHT_POLLING, keepPrevious: true }
   );
-  return { choices, counts: counts.data, list };
+  const isEmpty = view !== undefined && !list.isPrevious && list.data?.items.length === 0;
+  return { choices, counts: counts.data, list, isEmpty };
+}
+
+export type Queue = ReturnType<typeof useQueue>;
+
+export interface QueueProps {
+  queue: Queue;
+  onChange: (changes: QueueChoices) => void;
 }

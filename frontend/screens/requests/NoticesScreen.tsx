@@ -39,7 +39,7 @@ export function NoticesScreen() {
 
   return (
     <Screen scroll={false} width="form" title={t("requests.notices.title")} actions={markAll}>
-      <ActionError error={marking.error} />
+      <ActionError error={marking.error} onRetry={marking.retry} />
       <RefreshFailure query={list} />
       <PagedList
         label={t("requests.notices.title")}

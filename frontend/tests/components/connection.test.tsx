@@ -9,7 +9,7 @@ import {
 } from "@staydesk/domain/reservations/endpoints";
 import { act, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { CALL_LIMIT } from "@/api/deadline";
+import { CALL_LIMIT } from "@/api/apiClient";
 import { CrashBoundary } from "@/components/connection/CrashBoundary";
 import { queueComment } from "@/stores/commentDelivery";
 import { device } from "../support/device";
@@ -23,7 +23,6 @@ import { button, expectText, press, type } from "../support/steps";
 
 let server, reservation, detailUrl;
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = createStandIn();
   reservation = await server.as(people.agent)(createReservation, { body: sampleBooking() });
   detailUrl = `/reservations/${reservation.id}`;
@@ -122,20 +121,31 @@ test("signing out by hand warns of unsent comments", async () => {
   expect(button("Sign in")).toBeOnTheScreen();
 });
 
-test.each([
-  ["the same user is back where they were", people.agent, true],
-  ["another user starts afresh", people.colleague, false],
-])("after an idle sign-out on resume, %s", async (_, { email }, returns) => {
-  await renderApp({ server, url: detailUrl });
-  jest.setSystemTime(Date.now() + IDLE_LIMIT);
-  act(() => device.setAppState("active"));
-  expect(screen.queryByText(reservation.number)).toBeNull();
+describe.each([
+  ["on resume", () => act(() => device.setAppState("active"))],
+  ["at a restart", ({ unmount }) => (unmount(), launchApp(server))],
+])("after an idle sign-out %s", (_, comeBack) => {
+  test.each([
+    ["the same user is back where they were", people.agent, true],
+    ["another user starts afresh", people.colleague, false],
+  ])("%s", async (_, { email }, returns) => {
+    const app = await renderApp({ server, url: detailUrl });
+    jest.setSystemTime(Date.now() + IDLE_LIMIT);
+    await comeBack(app);
+    expect(screen.queryByText(reservation.number)).toBeNull();
 
-  await settle();
-  await type("Company e-mail", email);
-  await type("Password", PASSWORD);
-  await press("Sign in");
-  expect(screen.queryByText(reservation.number) !== null).toBe(returns);
+    await settle();
+    await type("Company e-mail", email);
+    await type("Password", PASSWORD);
+    await press("Sign in");
+    expect(screen.queryByText(reservation.number) !== null).toBe(returns);
+  });
+});
+
+test("the place that is kept for a restart leaves out what was searched for", async () => {
+  await renderApp({ server, url: "/reservations?status=confirmed&q=greta" });
+  const { path } = JSON.parse(device.storage.get("staydesk.place"));
+  expect(path).toBe("/reservations?status=confirmed");
 });
 
 test("a crash shows a way back", async () => {

@@ -1,7 +1,6 @@
 import { render } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { App } from "@/App";
-import { forgetPlace } from "@/navigation/arrival";
 import { storedMe, storedPresence, storedTokens } from "@/stores/session";
 import { settle } from "./settle";
 import { signedIn } from "./standIn/accounts";
@@ -12,7 +11,6 @@ export { setOnline, settle } from "./settle";
 
 /** Starts the app on whatever the device holds, as after a restart. `url` is a deep link's path. */
 export async function launchApp(server, url) {
-  forgetPlace();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url ? `staydesk:/${url}` : null);
   const view = render(<App client={server} />);
   await settle();

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+
+export const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  assignee: { maxWidth: "35%" },
+  list: { width: "37%" },
+});
