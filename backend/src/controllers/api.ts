@@ -8,6 +8,7 @@ import type { Platform } from "#core/platform";
 import { accountRoutes } from "./accounts";
 import { hotelRoutes } from "./hotels";
 import { Routes } from "./http/routes";
+import { noticeRoutes } from "./notices";
 import { requestRoutes } from "./requests";
 import { reservationRoutes } from "./reservations";
 import { workflowRoutes } from "./workflow";
@@ -37,5 +38,6 @@ export async function api(app: FastifyInstance, { platform }: { platform: Platfo
   hotelRoutes(routes, platform);
   reservationRoutes(routes);
   requestRoutes(routes);
+  noticeRoutes(routes);
   workflowRoutes(routes);
 }

@@ -1,10 +1,8 @@
 import type { ActivityAction } from "@staydesk/domain/activity";
-import { getUnreadCount, listNotices, markNoticesRead } from "@staydesk/domain/notices/endpoints";
 import * as endpoints from "@staydesk/domain/requests/endpoints";
 import { requestLabel } from "@staydesk/domain/requests/rules";
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import type { Context } from "#core/context";
-import { countUnread, markRead, noticePage } from "#core/notices/inbox";
 import { Unchanged } from "#core/records/activity";
 import { earlierClients } from "#core/requests/clients";
 import { postComment } from "#core/requests/comments";
@@ -63,8 +61,4 @@ export function requestRoutes(routes: Routes) {
   routes.change(endpoints.unlinkReservation, asMember("request.unlinked"), (context, { params }) =>
     replyAfter(unlink(context, params.id, params.reservationId), context, params.id)
   );
-
-  routes.read(listNotices, "member", (context, { query }) => noticePage(context, query));
-  routes.read(getUnreadCount, "member", countUnread);
-  routes.mark(markNoticesRead, (context, { body }) => markRead(context, body.subjectId));
 }

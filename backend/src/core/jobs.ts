@@ -2,6 +2,7 @@ import { Cron } from "croner";
 import { accountJobs } from "./accounts/jobs";
 import { catalogJobs } from "./catalog/jobs";
 import type { Job } from "./job";
+import { pruneNotices } from "./notices/prune";
 import type { Platform } from "./platform";
 import { pruneIdempotencyKeys } from "./records/idempotency";
 import { requestJobs } from "./requests/jobs";
@@ -16,6 +17,7 @@ export const jobs: Job[] = [
   ...accountJobs,
   ...catalogJobs,
   ...supplyJobs,
+  { name: "prune notices", everySeconds: 6 * 3600, run: pruneNotices },
   { name: "prune idempotency keys", everySeconds: 3600, run: pruneIdempotencyKeys },
 ];
 

@@ -4,7 +4,6 @@ import { lockCompany } from "../accounts/lockCompany";
 import { systemContext, type CompanyContext } from "../context";
 import type { Job } from "../job";
 import { notify } from "../notices/notify";
-import { pruneNotices } from "../notices/prune";
 import type { Platform } from "../platform";
 import { changeRequest, storeRequest } from "./change";
 
@@ -51,5 +50,4 @@ export async function actOnDueRequests({ db, clock }: Pick<Platform, "db" | "clo
 
 export const requestJobs: Job[] = [
   { name: "act on due requests", everySeconds: 15, run: actOnDueRequests },
-  { name: "prune notices", everySeconds: 6 * 3600, run: pruneNotices },
 ];
