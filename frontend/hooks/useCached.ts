@@ -1,11 +1,11 @@
 import type { Endpoint, ReplyOf } from "@staydesk/domain/common/endpoint";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import type { ApiError } from "@/api/errors";
 import { isInForeground } from "@/services/foreground";
 import { loadIntoCache, replyIn, useCacheStore } from "@/stores/cache";
 import { noteShownData } from "@/stores/shownData";
 import { useOnline } from "./useOnline";
-import { useOnScreen } from "./useOnScreen";
+import { useWhileOnScreen } from "./useWhileOnScreen";
 
 export interface QueryOptions {
   /** While false, nothing is loaded. */
@@ -45,8 +45,6 @@ export function useCached<E extends Endpoint>(
   const stored = useCacheStore((cache) => (enabled ? cache.entries[url]?.data : undefined));
   const unchecked = useCacheStore((cache) => cache.entries[url]?.unchecked);
   const error = useCacheStore((cache) => (enabled ? cache.errors[url] : undefined));
-  const shown = useOnScreen() && enabled;
-  const revision = useCacheStore((cache) => (shown ? cache.revision : undefined));
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -57,25 +55,40 @@ export function useCached<E extends Endpoint>(
   const previous = useLastDefined(keepPrevious ? current : undefined);
   const data = current ?? (enabled && online && !error ? previous : undefined);
 
-  const load = () => loadIntoCache(url, () => fetch(current));
   // Not `useEffectEvent`, which React 19.2 never updates inside a memoised component.
-  const latestLoad = useRef(load);
+  const latestFetch = useRef(() => fetch(current));
   useEffect(() => {
-    latestLoad.current = load;
+    latestFetch.current = () => fetch(current);
   });
+  const load = useCallback(() => loadIntoCache(url, latestFetch.current), [url]);
+  const wanted = enabled && online;
 
+  // A screen that is drawn ahead of its first visit gets its data then too.
   useEffect(() => {
-    if (!shown || !online) return;
-    void latestLoad.current();
-    if (!pollEvery) return;
-    const timer = setInterval(() => isInForeground() && latestLoad.current(), pollEvery);
-    return () => clearInterval(timer);
-  }, [url, revision, shown, online, pollEvery]);
+    if (wanted && !useCacheStore.getState().entries[url]) void load();
+  }, [wanted, url, load]);
+
+  useWhileOnScreen(
+    useCallback(() => {
+      if (!wanted) return;
+      void load();
+      const timer = pollEvery
+        ? setInterval(() => isInForeground() && load(), pollEvery)
+        : undefined;
+      const unsubscribe = useCacheStore.subscribe((now, before) => {
+        if (now.revision !== before.revision) void load();
+      });
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    }, [wanted, load, pollEvery])
+  );
 
   const loadedAt = useCacheStore((cache) =>
-    shown && !online ? cache.entries[url]?.loadedAt : undefined
+    enabled && !online ? cache.entries[url]?.loadedAt : undefined
   );
-  useEffect(() => (loadedAt ? noteShownData(loadedAt) : undefined), [loadedAt]);
+  useWhileOnScreen(useCallback(() => (loadedAt ? noteShownData(loadedAt) : undefined), [loadedAt]));
 
   async function refresh() {
     setRefreshing(true);

@@ -1,16 +1,17 @@
 import { markNoticesRead } from "@staydesk/domain/notices/endpoints";
-import { useEffect } from "react";
+import { useCallback } from "react";
 import { save } from "@/stores/saving";
 import { useOnline } from "./useOnline";
-import { useOnScreen } from "./useOnScreen";
+import { useWhileOnScreen } from "./useWhileOnScreen";
 
 /** Marks the user's notices about a record as read once it is on screen. */
 export function useMarkRead(subjectId: string, unread: boolean) {
-  const online = useOnline();
-  const isDue = useOnScreen() && online && unread;
-  useEffect(() => {
-    if (!isDue) return;
-    // Polling can bring this about, so it is no sign of the user. A failure leaves the mark on.
-    save(markNoticesRead, { body: { subjectId } }, { background: true }).catch(() => {});
-  }, [isDue, subjectId]);
+  const isDue = useOnline() && unread;
+  useWhileOnScreen(
+    useCallback(() => {
+      if (!isDue) return;
+      // Polling can bring this about, so it is no sign of the user. A failure leaves the mark on.
+      save(markNoticesRead, { body: { subjectId } }, { background: true }).catch(() => {});
+    }, [isDue, subjectId])
+  );
 }

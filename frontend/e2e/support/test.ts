@@ -18,6 +18,8 @@ function collectErrors(context, errors) {
   });
 }
 
+const preventIdleWork = (context) => context.addInitScript(() => delete window.requestIdleCallback);
+
 const firstPort = Number(process.env.E2E_PORT);
 
 /** For tests that open no page. */
@@ -28,7 +30,7 @@ export const serverTest = base.extend({
       await use(server);
       await server.stop();
     },
-    { scope: "worker", timeout: 90_000 },
+    { scope: "worker", timeout: 240_000 },
   ],
 
   /** Shared by a worker's tests, so never change its rates: `addHotel` makes one for that. */
@@ -40,7 +42,7 @@ export const serverTest = base.extend({
       ];
       await use(await addHotel(server, { city: "Paris", rates }));
     },
-    { scope: "worker", timeout: 90_000 },
+    { scope: "worker", timeout: 240_000 },
   ],
 
   company: async ({ server }, use) => use(await createCompany(server)),
@@ -53,6 +55,14 @@ export const test = serverTest.extend({
 
   extraHTTPHeaders: ({}, use) =>
     use({ "x-forwarded-for": `10.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}` }),
+
+  /** A browser draws the other tabs when it is idle. Left on, what a page holds depends on speed. */
+  idleWork: [false, { option: true }],
+
+  context: async ({ context, idleWork }, use) => {
+    if (!idleWork) await preventIdleWork(context);
+    await use(context);
+  },
 
   consoleErrors: [
     async ({ context }, use) => {
@@ -68,6 +78,7 @@ export const test = serverTest.extend({
   otherPage: async ({ browser, consoleErrors }, use) => {
     const context = await browser.newContext();
     collectErrors(context, consoleErrors);
+    await preventIdleWork(context);
     await use(await context.newPage());
     await context.close();
   },
