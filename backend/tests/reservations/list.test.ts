@@ -52,6 +52,8 @@ describe("the list", () => {
     await agent.patch(`/reservations/${id}`, { version: 1, guests: leadGuests(1, "Nora Guest") });
     expect(await listed(agent, { q: "nora guest" })).toEqual([id]);
     expect(await listed(agent, { q: "gwen" })).toEqual([]);
+    await agent.patch(`/reservations/${id}`, { version: 2, guests: leadGuests(1) });
+    expect(await listed(agent, { q: "gwen" })).toEqual([id]);
   });
 
   test.each(["newest", "checkIn"])("pages by %s without gaps or repeats", async (sort) => {
