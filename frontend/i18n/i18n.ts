@@ -23,6 +23,7 @@ declare module "i18next" {
   }
 }
 
+/** What every row of a long list repeats calls `i18n.t`, since each `useTranslation` copies this. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

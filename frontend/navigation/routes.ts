@@ -1,7 +1,7 @@
 import { resultSorts, searchSchema } from "@staydesk/domain/catalog/endpoints";
 import { board } from "@staydesk/domain/catalog/schemas";
 import { stayQuery } from "@staydesk/domain/catalog/stay";
-import { amount, calendarDate, queryFlag } from "@staydesk/domain/common/fields";
+import { calendarDate, queryFlag } from "@staydesk/domain/common/fields";
 import { queueSorts, queueViews } from "@staydesk/domain/requests/queue";
 import { priorities, requestStatuses } from "@staydesk/domain/requests/rules";
 import { attentionKinds } from "@staydesk/domain/reservations/inputs";
@@ -63,7 +63,6 @@ export const routes = {
       roams: true,
       params: hotelStay.safeExtend({
         offerId: z.string(),
-        sellingPrice: amount.optional(),
         hold: queryFlag.optional(),
       }),
       parent: "Compare",

@@ -3,6 +3,7 @@ import { cancelsFree } from "@staydesk/domain/catalog/pricing";
 import { boardNames, type Board, type Hotel, type Offer } from "@staydesk/domain/catalog/schemas";
 import { nightCount, type Party, type Stay, type StayDates } from "@staydesk/domain/catalog/stay";
 import type { CalendarDate } from "@staydesk/domain/common/dates";
+import { formatAmount } from "@staydesk/domain/common/money";
 import { i18n, translateMessage } from "@/i18n/i18n";
 import { formatDateRange, formatShortDate } from "./dates";
 
@@ -42,3 +43,7 @@ export function describeCancellation(
   const text = i18n.t("common.cancellation.free", { date });
   return { icon: "checkmark-circle-outline", tone: "success", text } as const;
 }
+
+/** `42.29 a night`, or `42.29 a room a night` where there are several. */
+export const nightlyText = (rate: string, rooms: number) =>
+  i18n.t("search.perNight", { count: rooms, price: formatAmount(rate) });

@@ -1,5 +1,7 @@
 import { View } from "react-native";
+import { isBrowser } from "@/services/platform";
 import { space } from "@/theme/tokens";
+import { arrowChoice } from "@/utils/arrowFocus";
 import { Field } from "./Field";
 import type { Option } from "./OptionList";
 import { useStyles } from "./Segmented.styles";
@@ -17,17 +19,27 @@ interface SegmentedProps<Value> {
   disabled?: boolean;
 }
 
-/** One choice out of a few, all in view. */
+/** One choice out of a few, all in view. It is one stop for Tab, and the arrows choose. */
 export function Segmented<Value>(props: SegmentedProps<Value>) {
   const { label, field, hint, options, value, onChange, disabled } = props;
   const styles = useStyles();
+  const at = Math.max(
+    0,
+    options.findIndex((option) => option.value === value)
+  );
   const control = (
-    <View role="radiogroup" aria-label={label} style={[styles.track, field && styles.tall]}>
-      {options.map((option) => {
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, field && styles.tall]}
+      {...arrowChoice}
+    >
+      {options.map((option, index) => {
         const checked = option.value === value;
         return (
           <Touchable
             key={option.label}
+            {...(isBrowser && { tabIndex: index === at ? 0 : -1 })}
             role="radio"
             aria-checked={checked}
             disabled={disabled}

@@ -7,9 +7,7 @@ export const useStyles = makeStyles(({ colors, tones }) => ({
   card: {
     flexGrow: 1,
     flexBasis: NARROWEST_CARD,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
+    gap: space.xs,
     padding: space.md,
     borderWidth: 1,
     borderColor: colors.border,
@@ -17,5 +15,4 @@ export const useStyles = makeStyles(({ colors, tones }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: tones.accent.mark, boxShadow: `inset 0 0 0 1px ${tones.accent.mark}` },
-  words: { flex: 1 },
 }));

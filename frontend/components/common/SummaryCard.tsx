@@ -1,6 +1,7 @@
 import { View } from "react-native";
+import { useIsWide } from "@/hooks/useIsWide";
 import type { Tone } from "@/theme/palettes";
-import { Column } from "./Flex";
+import { Column, Row } from "./Flex";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { useStyles } from "./SummaryCard.styles";
@@ -20,17 +21,34 @@ interface SummaryCardProps {
 /** Put several in a `<Row wrap align="stretch">`: two fit across a phone. */
 export function SummaryCard({ icon, tone, figure, caption, onPress, selected }: SummaryCardProps) {
   const styles = useStyles();
-  const content = (
-    <>
-      <IconTile icon={icon} tone={tone} />
-      <Column style={styles.words}>
-        <Text variant="heading" tabular>
-          {figure}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {caption}
-        </Text>
+  const wide = useIsWide();
+  const tile = <IconTile icon={icon} tone={tone} />;
+  const number = (
+    <Text variant="heading" tabular>
+      {figure}
+    </Text>
+  );
+  const words = (
+    <Text variant="caption" tone="muted">
+      {caption}
+    </Text>
+  );
+  // Two across a phone leave the caption no room beside the tile.
+  const content = wide ? (
+    <Row gap="md">
+      {tile}
+      <Column fill>
+        {number}
+        {words}
       </Column>
+    </Row>
+  ) : (
+    <>
+      <Row>
+        {tile}
+        {number}
+      </Row>
+      {words}
     </>
   );
   if (!onPress) return <View style={styles.card}>{content}</View>;

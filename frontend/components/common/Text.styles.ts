@@ -5,7 +5,8 @@ import { typography } from "@/theme/tokens";
 export const variants = StyleSheet.create(typography);
 
 export const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // A word longer than the line breaks, instead of running off the screen.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   tabular: { fontVariant: ["tabular-nums"] },
 });
 

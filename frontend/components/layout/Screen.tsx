@@ -108,7 +108,11 @@ function Heading({ title, subtitle, actions }: ScreenProps) {
         )}
       </Row>
       {!!subtitle && (
-        <Text variant={wide ? "body" : "small"} tone="muted" style={nested && styles.indented}>
+        <Text
+          variant={wide ? "body" : "small"}
+          tone="muted"
+          style={nested && wide && styles.indented}
+        >
           {subtitle}
         </Text>
       )}

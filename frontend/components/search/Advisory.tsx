@@ -1,34 +1,27 @@
 import type { Advisory } from "@staydesk/domain/catalog/schemas";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { Pill } from "@/components/common/Pill";
+import { i18n } from "@/i18n/i18n";
 
-function riskOf(score: number) {
-  if (score < 2.5)
-    return { level: "low", tone: "neutral", icon: "shield-checkmark-outline" } as const;
-  if (score < 3.5)
-    return { level: "medium", tone: "warning", icon: "shield-half-outline" } as const;
-  return {
-    level: score < 4.5 ? "high" : "extreme",
-    tone: "danger",
-    icon: "warning-outline",
-  } as const;
-}
+const risks = [
+  { below: 2.5, level: "low", tone: "neutral", icon: "shield-checkmark-outline" },
+  { below: 3.5, level: "medium", tone: "warning", icon: "shield-half-outline" },
+  { below: 4.5, level: "high", tone: "danger", icon: "warning-outline" },
+] as const;
+const extreme = { level: "extreme", tone: "danger", icon: "warning-outline" } as const;
 
-function useRisk({ score }: Advisory) {
-  const { t } = useTranslation();
-  const { level, ...look } = riskOf(score);
-  return { look, words: { level: t(`search.advisory.${level}`), score: score.toFixed(1) } };
+function describe({ score }: Advisory) {
+  const { level, tone, icon } = risks.find(({ below }) => score < below) ?? extreme;
+  return { tone, icon, level: i18n.t(`search.advisory.${level}`), score: score.toFixed(1) };
 }
 
 export function AdvisoryBadge({ advisory }: { advisory: Advisory }) {
-  const { t } = useTranslation();
-  const { look, words } = useRisk(advisory);
-  return <Pill label={t("search.advisory.badge", words)} {...look} />;
+  const { level, score, ...look } = describe(advisory);
+  return <Pill label={`${level} ${score}`} {...look} />;
 }
 
 export function AdvisoryNotice({ advisory }: { advisory: Advisory }) {
-  const { t } = useTranslation();
-  const { look, words } = useRisk(advisory);
-  return <Notice title={t("search.advisory.title", words)} message={advisory.message} {...look} />;
+  const { level, score, ...look } = describe(advisory);
+  const title = i18n.t("search.advisory.title", { level, score });
+  return <Notice title={title} message={advisory.message} {...look} />;
 }

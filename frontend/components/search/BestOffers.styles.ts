@@ -4,6 +4,7 @@ import { space } from "@/theme/tokens";
 const NARROWEST_CARD = 220;
 
 export const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: NARROWEST_CARD, gap: space.xxs, paddingVertical: space.md },
+  card: { flexGrow: 1, gap: space.xxs, paddingVertical: space.md },
+  inRow: { flexBasis: NARROWEST_CARD },
   figures: { rowGap: 0 },
 });

@@ -15,11 +15,13 @@ interface BestOffersProps {
   today: CalendarDate;
   /** Names the currency, because offers in another may be cheaper. */
   oneOfSeveral: boolean;
+  /** One above the other, sharing the height that they are given. */
+  stacked: boolean;
   onPick: (offer: Offer) => void;
 }
 
 /** The two offers that most clients choose between, and what free cancellation costs. */
-export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersProps) {
+export function BestOffers({ group, today, oneOfSeveral, stacked, onPick }: BestOffersProps) {
   const { t } = useTranslation();
   const { currency, cheapest, cheapestRefundable } = group;
   const cheapestTitle = oneOfSeveral
@@ -29,7 +31,7 @@ export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersPro
   function card(offer: Offer, title: string, tone: "accent" | "success") {
     const more = surcharge(offer, group);
     return (
-      <Card onPress={() => onPick(offer)} style={styles.card}>
+      <Card onPress={() => onPick(offer)} style={[styles.card, !stacked && styles.inRow]}>
         <Row justify="space-between" gap="xxs">
           <Text variant="tag" tone={tone}>
             {title}
@@ -54,12 +56,21 @@ export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersPro
     );
   }
 
-  return (
-    <Row wrap align="stretch">
+  const cards = (
+    <>
       {card(cheapest, cheapestTitle, "accent")}
       {cheapestRefundable &&
         cheapestRefundable !== cheapest &&
         card(cheapestRefundable, t("search.offers.cheapestRefundable"), "success")}
+    </>
+  );
+  return stacked ? (
+    <Column fill gap="md">
+      {cards}
+    </Column>
+  ) : (
+    <Row wrap align="stretch">
+      {cards}
     </Row>
   );
 }

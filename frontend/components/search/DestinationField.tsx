@@ -80,6 +80,7 @@ export function DestinationField(props: DestinationFieldProps) {
         // On a phone the list is part of the page, and closing it would move what is being tapped.
         onBlur={wide ? onSuggestingEnd : undefined}
         blurOnSubmit={false}
+        selectTextOnFocus
         autoComplete="off"
         autoCorrect={false}
         autoCapitalize="words"

@@ -5,13 +5,13 @@ import { Row } from "@/components/common/Flex";
 import { Pill } from "@/components/common/Pill";
 import { Stars } from "@/components/common/Stars";
 import { Text } from "@/components/common/Text";
-import { AdvisoryNotice } from "./Advisory";
 import { joined, placeText } from "@/utils/stayText";
+import { AdvisoryNotice } from "./Advisory";
 
-export function HotelFacts({ hotel }: { hotel: Hotel }) {
+export function HotelFacts({ hotel, fill }: { hotel: Hotel; fill?: boolean }) {
   const { t } = useTranslation();
   return (
-    <Card title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
+    <Card fill={fill} title={t("search.compare.about")} action={<Stars count={hotel.stars} />}>
       <Text selectable>{joined(hotel.address, placeText(hotel))}</Text>
       {hotel.amenities.length > 0 && (
         <Row wrap gap="xs" role="group" aria-label={t("search.compare.amenities")}>

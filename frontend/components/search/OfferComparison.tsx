@@ -11,13 +11,13 @@ import { BestOffers } from "./BestOffers";
 import { HotelFacts } from "./HotelFacts";
 import { NoAvailability } from "./NoAvailability";
 import { NO_OFFER_FILTER, OfferFilters, type OfferFilter } from "./OfferFilters";
-import { styles } from "./OfferComparison.styles";
 import { OfferList } from "./OfferList";
 import { SupplierCharts } from "./SupplierCharts";
 
 interface OfferComparisonProps {
   hotel: Hotel;
   offers: Offer[];
+  rooms: number;
   filter: OfferFilter;
   onFilter: (changes: OfferFilter) => void;
   onPick: (offer: Offer) => void;
@@ -27,7 +27,7 @@ interface OfferComparisonProps {
 
 /** A hotel's offers. The marks and the chart follow the filters, as the price in Results does. */
 export function OfferComparison(props: OfferComparisonProps) {
-  const { hotel, filter, onFilter, onPick, onChangeStay, extra } = props;
+  const { hotel, rooms, filter, onFilter, onPick, onChangeStay, extra } = props;
   const { t } = useTranslation();
   const desk = useIsWide(width.desk);
   const today = todayIn(hotel.timezone);
@@ -50,14 +50,20 @@ export function OfferComparison(props: OfferComparisonProps) {
   );
 
   const best = leading && offers.length > 1 && (
-    <BestOffers group={leading} today={today} oneOfSeveral={groups.length > 1} onPick={onPick} />
+    <BestOffers
+      group={leading}
+      today={today}
+      oneOfSeveral={groups.length > 1}
+      onPick={onPick}
+      stacked={desk}
+    />
   );
   const charts = leading && <SupplierCharts groups={groups} fill={desk} />;
   const table = (
     <Column gap="md">
       {filters}
       {leading ? (
-        <OfferList offers={offers} today={today} onPick={onPick} extra={extra} />
+        <OfferList offers={offers} rooms={rooms} today={today} onPick={onPick} extra={extra} />
       ) : (
         <NoAvailability
           onClearFilters={props.offers.length > 0 ? () => onFilter(NO_OFFER_FILTER) : undefined}
@@ -72,11 +78,9 @@ export function OfferComparison(props: OfferComparisonProps) {
     return (
       <>
         <Row gap="md" align="stretch">
-          <Column gap="md" style={styles.summary}>
-            {best}
-            <HotelFacts hotel={hotel} />
-          </Column>
+          {best}
           {charts}
+          <HotelFacts hotel={hotel} fill />
         </Row>
         {table}
       </>

@@ -9,35 +9,28 @@ import { Table, type TableColumn } from "@/components/common/Table";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
-import { deviceToday } from "@/utils/dates";
+import { boardText, nightlyText } from "@/utils/stayText";
 import { OfferMarks, OfferTotal, RoomsLeft, SelectOfferButton } from "./OfferCells";
-import { boardText } from "@/utils/stayText";
 import { orderedRows, type OfferOrder, type OfferRow } from "./offerOrder";
 import { CancellationTerms, OfferTerms } from "./OfferTerms";
 
 interface OfferListProps {
   offers: Offer[];
+  rooms: number;
+  /** The hotel's day. */
+  today: CalendarDate;
   onPick: (offer: Offer) => void;
-  /** The hotel's today, where its zone is known. */
-  today?: CalendarDate;
   /** Another control for each offer, beside Select. */
   extra?: (offer: Offer) => ReactNode;
-  /** Keeps to two columns on a desk too. */
-  compact?: boolean;
 }
 
-type Columns = TableColumn<OfferRow, OfferOrder["sort"]>[];
+type OfferColumn = TableColumn<OfferRow, OfferOrder["sort"]>;
 
-/** A sortable table of offers: a column for each term on a desk, and two columns anywhere else. */
-export function OfferList({
-  offers,
-  onPick,
-  today = deviceToday(),
-  extra,
-  compact,
-}: OfferListProps) {
+/** A sortable table: a column for each term on a desk, three on a tablet and two on a phone. */
+export function OfferList({ offers, rooms, today, onPick, extra }: OfferListProps) {
   const { t } = useTranslation();
-  const desk = useIsWide(width.desk) && !compact;
+  const wide = useIsWide();
+  const desk = useIsWide(width.desk);
   const [order, setOrder] = useState<OfferOrder>({ sort: "total", descending: false });
 
   const Controls = desk ? Row : Column;
@@ -47,50 +40,49 @@ export function OfferList({
       <SelectOfferButton offer={offer} onPress={() => onPick(offer)} />
     </Controls>
   );
-  const supplier = (row: OfferRow) => (
+  const terms = ({ offer }: OfferRow) => (
     <>
-      <Text variant="strong">{row.offer.supplier}</Text>
-      <OfferMarks {...row} />
+      <OfferTerms offer={offer} today={today} />
+      <RoomsLeft offer={offer} />
     </>
   );
 
-  const twoColumns: Columns = [
-    {
-      title: t("search.offers.supplier"),
-      sort: "supplier",
-      cell: (row) => (
-        <Column gap="xs">
-          {supplier(row)}
-          <OfferTerms offer={row.offer} today={today} />
-          <RoomsLeft offer={row.offer} />
-        </Column>
-      ),
-    },
-    {
-      title: t("search.offers.total"),
-      sort: "total",
-      right: true,
-      fit: true,
-      cell: (row) => (
-        <Column gap="sm" align="flex-end">
-          <Column align="flex-end">
-            <OfferTotal {...row} />
-            <Text variant="caption" tone="muted" tabular>
-              {t("search.perNight", { price: formatAmount(row.offer.nightlyRate) })}
-            </Text>
-          </Column>
-          {controls(row)}
-        </Column>
-      ),
-    },
+  const supplier: OfferColumn = {
+    title: t("search.offers.supplier"),
+    sort: "supplier",
+    flex: desk ? 1.7 : 1,
+    cell: (row) => (
+      <Column gap="xs">
+        <Text variant="strong">{row.offer.supplier}</Text>
+        <OfferMarks {...row} />
+        {!wide && terms(row)}
+      </Column>
+    ),
+  };
+  const room = { title: t("search.offers.roomType"), sort: "roomType", flex: 1.2 } as const;
+  const total = { title: t("search.offers.total"), sort: "total", right: true } as const;
+  const priceAndControls = (row: OfferRow) => (
+    <Column gap="sm" align="flex-end">
+      <Column align="flex-end">
+        <OfferTotal {...row} />
+        <Text variant="caption" tone="muted" tabular align="right">
+          {nightlyText(row.offer.nightlyRate, rooms)}
+        </Text>
+      </Column>
+      {controls(row)}
+    </Column>
+  );
+
+  const fewColumns: OfferColumn[] = [
+    supplier,
+    ...(wide ? [{ ...room, cell: terms }] : []),
+    { ...total, fit: !wide, cell: priceAndControls },
   ];
 
-  const allColumns: Columns = [
-    { title: t("search.offers.supplier"), sort: "supplier", flex: 1.4, cell: supplier },
+  const allColumns: OfferColumn[] = [
+    supplier,
     {
-      title: t("search.offers.roomType"),
-      sort: "roomType",
-      flex: 1.3,
+      ...room,
       cell: ({ offer }) => (
         <>
           <Text>{offer.roomType}</Text>
@@ -102,22 +94,16 @@ export function OfferList({
     {
       title: t("search.offers.cancellation"),
       sort: "cancellation",
-      flex: 1.4,
+      flex: 1.8,
       cell: ({ offer }) => <CancellationTerms offer={offer} today={today} />,
     },
     {
-      title: t("search.offers.nightlyRate"),
+      title: t("search.offers.nightlyRate", { count: rooms }),
       right: true,
       flex: 0.8,
       cell: ({ offer }) => formatAmount(offer.nightlyRate),
     },
-    {
-      title: t("search.offers.total"),
-      sort: "total",
-      right: true,
-      flex: 1.2,
-      cell: (row) => <OfferTotal {...row} />,
-    },
+    { ...total, flex: 1.2, cell: (row) => <OfferTotal {...row} /> },
     { title: t("search.offers.action"), right: true, width: extra ? 204 : 80, cell: controls },
   ];
 
@@ -126,7 +112,7 @@ export function OfferList({
       label={t("search.offers.label")}
       items={orderedRows(compareOffers(offers, today), order)}
       keyOf={({ offer }) => offer.id}
-      columns={desk ? allColumns : twoColumns}
+      columns={desk ? allColumns : fewColumns}
       {...order}
       onSort={(sort) => setOrder({ sort, descending: sort === order.sort && !order.descending })}
       onPress={({ offer }) => onPick(offer)}

@@ -3,16 +3,15 @@ import type { CalendarDate } from "@staydesk/domain/common/dates";
 import { Column, Row } from "@/components/common/Flex";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { deviceToday } from "@/utils/dates";
 import { describeCancellation, roomText } from "@/utils/stayText";
 
 interface TermsProps<Terms extends keyof Offer> {
   offer: Pick<Offer, Terms>;
-  /** The hotel's today, where its zone is known. */
-  today?: CalendarDate;
+  /** The hotel's day. */
+  today: CalendarDate;
 }
 
-export function CancellationTerms({ offer, today = deviceToday() }: TermsProps<"freeCancelUntil">) {
+export function CancellationTerms({ offer, today }: TermsProps<"freeCancelUntil">) {
   const { icon, tone, text } = describeCancellation(offer, today);
   // Among many offers, only the free ones need to stand out.
   const accent = tone === "success" ? tone : undefined;

@@ -1,4 +1,4 @@
-import { resultSorts } from "@staydesk/domain/catalog/endpoints";
+import { resultSorts, type ResultSort } from "@staydesk/domain/catalog/endpoints";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { ChipRow } from "@/components/common/Chip";
@@ -8,7 +8,6 @@ import { Select } from "@/components/common/Select";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
 import { OfferFilters, STAR_MINIMUMS, type OfferFilter } from "./OfferFilters";
-import type { ResultSort } from "./ResultList";
 
 interface Refinements extends OfferFilter {
   stars?: number;

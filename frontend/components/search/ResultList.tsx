@@ -1,19 +1,19 @@
-import type { resultSorts } from "@staydesk/domain/catalog/endpoints";
+import type { ResultSort } from "@staydesk/domain/catalog/endpoints";
 import type { HotelResult } from "@staydesk/domain/catalog/schemas";
 import type { Stay } from "@staydesk/domain/catalog/stay";
 import { useTranslation } from "react-i18next";
 import { Column, Row } from "@/components/common/Flex";
 import { PagedList, type PagedListProps } from "@/components/common/PagedList";
+import { Pill } from "@/components/common/Pill";
 import { Stars } from "@/components/common/Stars";
 import type { TableColumn } from "@/components/common/Table";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
-import { AdvisoryBadge } from "./Advisory";
-import { CurrencyTags, LowestPrice } from "./LowestPrice";
 import { placeText } from "@/utils/stayText";
-
-export type ResultSort = (typeof resultSorts)[number];
+import { AdvisoryBadge } from "./Advisory";
+import { CurrencyTags, LowestPrice } from "./HotelCells";
+import { STARS_COLUMN, styles } from "./ResultList.styles";
 
 interface ResultListProps extends Omit<
   PagedListProps<HotelResult, ResultSort>,
@@ -40,61 +40,63 @@ export function ResultList({ stay, sort, onSort, ...list }: ResultListProps) {
     {
       title: t("search.results.hotel"),
       sort: "name",
-      flex: 2.4,
+      flex: 2,
       cell: (hotel) => (
         <>
           <Text variant="strong">{hotel.name}</Text>
-          <Row wrap>
-            {place(hotel)}
-            {!desk && <Text variant="small">{suppliers(hotel)}</Text>}
-            {!desk && advisory(hotel)}
-          </Row>
+          {place(hotel)}
+          {!desk && (
+            <Row wrap gap="xs" style={styles.folded}>
+              <Pill label={suppliers(hotel)} />
+              {advisory(hotel)}
+              <CurrencyTags hotel={hotel} />
+            </Row>
+          )}
         </>
       ),
     },
     {
       title: t("search.form.stars"),
       sort: "stars",
-      width: desk ? 110 : 72,
+      width: STARS_COLUMN,
       cell: ({ stars }) => <Stars count={stars} />,
     },
-    { title: t("search.results.advisory"), minor: true, cell: advisory },
-    { title: t("search.results.suppliers"), minor: true, cell: suppliers },
+    { title: t("search.results.advisory"), minor: true, flex: 1.1, cell: advisory },
+    { title: t("search.results.suppliers"), minor: true, flex: 0.9, cell: suppliers },
+    {
+      title: t("search.results.currency"),
+      minor: true,
+      flex: 1.5,
+      cell: (hotel) => <CurrencyTags hotel={hotel} />,
+    },
     {
       title: t("search.results.lowest"),
       sort: "price",
-      flex: 2,
+      flex: 1.2,
       right: true,
-      cell: (hotel) => (
-        <Row wrap justify="flex-end">
-          <CurrencyTags hotel={hotel} />
-          <LowestPrice hotel={hotel} stay={stay} />
-        </Row>
-      ),
+      cell: (hotel) => <LowestPrice hotel={hotel} stay={stay} />,
     },
   ];
 
   const card = (hotel: HotelResult) => (
     <>
-      <Row gap="md" align="flex-start">
-        <Column fill gap="xxs">
+      <Row wrap align="flex-start" justify="flex-end">
+        <Column gap="xxs" style={styles.name}>
           <Text variant="strong">{hotel.name}</Text>
-          <Row>
+          <Row wrap style={styles.tight}>
             <Stars count={hotel.stars} />
-            {place(hotel)}
+            {advisory(hotel)}
           </Row>
         </Column>
         <LowestPrice hotel={hotel} stay={stay} />
       </Row>
-      <Row align="flex-end">
-        <Row fill wrap gap="xs">
-          {advisory(hotel)}
-          <CurrencyTags hotel={hotel} />
-        </Row>
+      <Row wrap justify="space-between" style={styles.tight}>
+        {place(hotel)}
         <Text variant="label" tone="accent">
           {suppliers(hotel)}
         </Text>
       </Row>
+      <CurrencyTags hotel={hotel} />
     </>
   );
 

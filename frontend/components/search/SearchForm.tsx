@@ -50,7 +50,7 @@ export function SearchForm({ form, spread }: SearchFormProps) {
 
   if (!spread) {
     return (
-      <Column gap="md">
+      <Column gap="md" style={styles.raised}>
         <Column style={styles.raised}>{destination}</Column>
         {dates}
         {party}

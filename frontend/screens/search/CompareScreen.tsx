@@ -7,10 +7,10 @@ import { Screen } from "@/components/layout/Screen";
 import { ClientInMind } from "@/components/search/ClientInMind";
 import { OfferComparison } from "@/components/search/OfferComparison";
 import { StayDialog } from "@/components/search/StayDialog";
-import { stayText } from "@/utils/stayText";
 import { ShortlistToggle } from "@/components/workflow/ShortlistToggle";
 import { useQuery } from "@/hooks/useQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
+import { stayText } from "@/utils/stayText";
 
 export function CompareScreen() {
   const { t } = useTranslation();
@@ -40,6 +40,7 @@ export function CompareScreen() {
           <OfferComparison
             hotel={hotel}
             offers={offers}
+            rooms={stay.rooms}
             filter={{ refundable, board }}
             onFilter={setParams}
             extra={

@@ -13,10 +13,10 @@ import { NO_OFFER_FILTER } from "@/components/search/OfferFilters";
 import { ResultControls } from "@/components/search/ResultControls";
 import { ResultList } from "@/components/search/ResultList";
 import { SearchEditor } from "@/components/search/SearchEditor";
-import { stayText } from "@/utils/stayText";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
 import type { Params } from "@/navigation/routes";
+import { stayText } from "@/utils/stayText";
 
 export function ResultsScreen() {
   const { t } = useTranslation();
