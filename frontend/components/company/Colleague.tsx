@@ -9,6 +9,7 @@ import { useMe } from "@/hooks/useMe";
 import { useNow } from "@/hooks/useNow";
 import { i18n } from "@/i18n/i18n";
 import { formatAgo } from "@/utils/dates";
+import { styles } from "./Colleague.styles";
 
 /** Someone who has not joined yet has only an address. */
 export const nameOf = ({ fullName, email }: Colleague) => fullName || email;
@@ -49,7 +50,7 @@ export function ColleagueName(colleague: Colleague) {
   const { user } = useMe();
   const name = nameOf(colleague);
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.name}>
       <Avatar name={name} />
       <Column fill>
         <Text variant="strong" numberOfLines={1}>

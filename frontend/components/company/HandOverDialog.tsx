@@ -53,8 +53,8 @@ export function HandOverDialog({ occasion, colleague, onClose }: HandOverDialogP
   return (
     <ConfirmDialog
       danger={isLeaving}
-      title={t(`accounts.work.${occasion}.heading`, { name })}
-      message={t(`accounts.work.${occasion}.message`)}
+      title={t(`accounts.work.${occasion}.title`)}
+      message={t(`accounts.work.${occasion}.message`, { name })}
       confirmLabel={t(`accounts.work.${occasion}.confirm`)}
       disabled={isLeaving ? work.status === "loading" : !handOverTo}
       busy={busy}

@@ -18,7 +18,7 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const online = useOnline();
   const [link, setLink] = useState<LinkToPassOn>();
-  const { control, submit, busy, error } = useServerForm(
+  const { form, control, submit, busy, error } = useServerForm(
     inviteUser.body,
     { email: "", role: "agent" },
     async (body) => {
@@ -29,7 +29,13 @@ export function InviteDialog({ onClose }: { onClose: () => void }) {
     }
   );
   const { value: role, onChange: setRole } = useController({ control, name: "role" }).field;
-  if (link) return <LinkDialog {...link} onClose={onClose} />;
+
+  function inviteAnother() {
+    form.reset();
+    setLink(undefined);
+  }
+
+  if (link) return <LinkDialog {...link} onInviteAnother={inviteAnother} onClose={onClose} />;
 
   return (
     <ConfirmDialog

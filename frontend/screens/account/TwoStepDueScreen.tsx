@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { TwoStepPanel } from "@/components/account/TwoStepPanel";
 import { AuthScreen } from "@/components/auth/AuthScreen";
+import { ConnectionBanner } from "@/components/connection/ConnectionBanner";
 import { SignOutButton } from "@/components/connection/SignOutButton";
 import { useMe } from "@/hooks/useMe";
 import { styles } from "./TwoStepDueScreen.styles";
@@ -11,6 +12,7 @@ export function TwoStepDueScreen({ onShowCodes }: { onShowCodes: (showing: boole
   const { company } = useMe();
   return (
     <SafeAreaView style={styles.page}>
+      <ConnectionBanner />
       <AuthScreen
         title={t("accounts.twoStep.title")}
         subtitle={t("accounts.twoStep.due", { company: company.legalName })}

@@ -70,7 +70,9 @@ test("an invite that cannot be mailed is shown to be copied, and none is made of
   await press("Copy link");
   expect(device.clipboard).toBe(inviteUrl);
 
-  await press("Done");
+  await press("Invite another");
+  expect(screen.getByLabelText("Company e-mail")).toHaveDisplayValue("");
+  await press("Cancel");
   await setOnline(false);
   expect(screen.getByRole("button", { name: "Invite" })).toBeDisabled();
 });

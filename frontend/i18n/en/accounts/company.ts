@@ -73,6 +73,7 @@ export const company = {
       action: "Invite",
       title: "Invite a colleague",
       send: "Send invite",
+      another: "Invite another",
       mailed: "Invite mailed to {{email}}",
     },
     link: {
@@ -85,6 +86,7 @@ export const company = {
         help: "This server sends no mail, so give {{email}} this link yourself. It works once, for an hour, and is not shown again.",
       },
       copy: "Copy link",
+      share: "Share",
     },
     actions: {
       promote: {
@@ -159,21 +161,20 @@ export const company = {
     handOver: {
       title: "Hand over work",
       detail: "For a holiday or a change of desk",
-      heading: "Hand over from {{name}}",
-      message: "Upcoming reservations and open requests move. Finished ones stay as they are.",
+      message: "Moves the upcoming reservations and open requests of {{name}} to a colleague.",
       confirm: "Hand over",
       done: "Work handed over",
     },
     deactivate: {
       detail: "Ends their access at once",
-      heading: "Deactivate {{name}}?",
-      message: "They are signed out everywhere at once. Their records and history stay.",
+      title: "Deactivate this colleague?",
+      message: "{{name}} is signed out everywhere at once. Their records and history stay.",
       confirm: "Deactivate",
       done: "{{name}} is deactivated",
     },
     resign: {
       detail: "Ends your own access at once",
-      heading: "Deactivate your own account?",
+      title: "Deactivate your own account?",
       message: "You are signed out everywhere, and only another admin can let you in again.",
       confirm: "Deactivate",
       done: "Your account is deactivated",
