@@ -1,6 +1,12 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type Sqlite from "better-sqlite3";
-import { CompiledQuery, SqliteDriver, type DatabaseConnection, type QueryResult } from "kysely";
+import {
+  CompiledQuery,
+  SqliteDriver,
+  type DatabaseConnection,
+  type QueryResult,
+  type SqliteStatement,
+} from "kysely";
 import { LRUCache } from "lru-cache";
 
 export const LOCK_WAIT_MS = 3000;
@@ -8,12 +14,34 @@ export const LOCK_WAIT_MS = 3000;
 const isBusy = (error: unknown) =>
   String((error as { code?: string }).code).startsWith("SQLITE_BUSY");
 
+/** Rows come as arrays, since the library takes twice as long to make objects of them as we do. */
+function statementOf(file: Sqlite.Database, text: string): SqliteStatement {
+  const statement = file.prepare<[readonly unknown[]], unknown[]>(text);
+  if (!statement.reader) return statement;
+
+  let names: string[] = [];
+  function toRow(values: unknown[]) {
+    // A migration by another process can add columns to `select *`.
+    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
+    const row: Record<string, unknown> = {};
+    for (let at = 0; at < names.length; at++) row[names[at]!] = values[at];
+    return row;
+  }
+  const all = (parameters: readonly unknown[]) => statement.raw().all(parameters).map(toRow);
+  return {
+    reader: true,
+    all,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => all(parameters).values(),
+  };
+}
+
 /** Kysely's driver, made fit for a file that other processes write to as well. */
 export class SharedFileDriver extends SqliteDriver {
   constructor(private readonly file: Sqlite.Database) {
-    const statements = new LRUCache<string, Sqlite.Statement>({
+    const statements = new LRUCache<string, SqliteStatement>({
       max: 500,
-      memoMethod: (text) => file.prepare(text),
+      memoMethod: (text) => statementOf(file, text),
     });
     super({ database: { prepare: (text) => statements.memo(text), close: () => file.close() } });
     // SQLite's own wait for a lock would stop the whole process, and every search with it.
