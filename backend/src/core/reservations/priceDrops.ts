@@ -24,6 +24,12 @@ const HOTELS_PER_COMMIT = 50;
 
 const row = expressionBuilder<Tables, "reservations">();
 
+const WATCHED = [
+  ...(["id", "companyId", "hotelId", "offerId", "checkIn", "checkOut", "rooms", "adults"] as const),
+  ...(["roomType", "board", "currency", "totalPrice", "freeCancelUntil", "priceDrop"] as const),
+];
+type WatchedStay = Pick<ReservationRow, (typeof WATCHED)[number]>;
+
 const cancelsFreeAt = (now: Instant) => row("freeCancelEndsAt", ">", now).and("dueAt", ">", now);
 
 const uncheckedHotels = prepared((db) =>
@@ -32,7 +38,7 @@ const uncheckedHotels = prepared((db) =>
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
-async function findPriceDrop(db: Database, stay: ReservationRow): Promise<PriceDrop | null> {
+async function findPriceDrop(db: Database, stay: WatchedStay): Promise<PriceDrop | null> {
   const { hotelId, currency, totalPrice, freeCancelUntil: promised } = stay;
   const offers = await priceOffers(db, { hotelId }, stay, stay);
   for (const { freeCancelUntil, total, ...offer } of offers.sort((a, b) => a.total - b.total)) {
@@ -50,7 +56,7 @@ async function findPriceDrop(db: Database, stay: ReservationRow): Promise<PriceD
   return null;
 }
 
-async function findPriceDrops(db: Database, stays: ReservationRow[]) {
+async function findPriceDrops(db: Database, stays: WatchedStay[]) {
   const drops = [];
   for (const some of chunksOf(stays, STAYS_PER_STEP)) {
     drops.push(...(await Promise.all(some.map((stay) => findPriceDrop(db, stay)))));
@@ -77,7 +83,7 @@ export async function havingPriceDrop(context: Context): Promise<Expression<SqlB
 
   const isUnchecked = isAnyOf(db, "hotelId", unchecked);
   const stays = await visibleReservations(context)
-    .selectAll()
+    .select(WATCHED)
     .where(cancelsFreeAt(now).and(isUnchecked))
     .execute();
   const drops = await findPriceDrops(db, stays);
@@ -105,7 +111,7 @@ export async function checkPrices({ db, clock }: Pick<Platform, "db" | "clock">)
   for (const hotels of chunksOf(await uncheckedHotels(db), HOTELS_PER_COMMIT)) {
     const stays = await acrossCompanies(db)
       .selectFrom("reservations")
-      .selectAll()
+      .select(WATCHED)
       .where(isAnyOf(db, "hotelId", idsOf(hotels)))
       .where(cancelsFreeAt(clock()))
       .execute();

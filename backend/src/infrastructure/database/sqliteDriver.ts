@@ -10,6 +10,8 @@ import {
 import { LRUCache } from "lru-cache";
 
 export const LOCK_WAIT_MS = 3000;
+/** A load leaves gaps of only a few milliseconds, which a writer that backed off would keep missing. */
+const EAGER_WAIT_MS = 1000;
 
 const isBusy = (error: unknown) =>
   String((error as { code?: string }).code).startsWith("SQLITE_BUSY");
@@ -80,7 +82,7 @@ export class SharedFileDriver extends SqliteDriver {
         const waited = performance.now() - start;
         if (!mayWait || !isBusy(error) || waited > LOCK_WAIT_MS) throw error;
         await super.releaseConnection();
-        await sleep(1 + waited / 100);
+        await sleep(waited < EAGER_WAIT_MS ? 1 : 25);
         await super.acquireConnection();
       }
     }

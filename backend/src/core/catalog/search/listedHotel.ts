@@ -36,7 +36,7 @@ export interface ListedHotel extends HotelSummary {
   offers: HotelOffers;
 }
 
-export type HotelRow = HotelSummary & Pick<ListedHotel, "timezone" | "version">;
+type HotelRow = HotelSummary & Pick<ListedHotel, "timezone" | "version">;
 
 export const UNREAD: HotelOffers = { place: -1, reading: 0, version: -1, keys: [], kinds: [] };
 

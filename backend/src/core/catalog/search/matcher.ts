@@ -6,7 +6,7 @@ import type { ListedHotel, OfferKind } from "./listedHotel";
 import type { StayRates } from "./stayRates";
 
 /** A hotel that can sell the stay, with the price that its row leads with. */
-export interface Match extends Price {
+interface Match extends Price {
   hotel: ListedHotel;
 }
 

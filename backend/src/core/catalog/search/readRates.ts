@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import { chunksOf } from "#infrastructure/chunksOf";
 import type { Database } from "#infrastructure/database/database";
 import { isAnyOf } from "#infrastructure/database/dialects";
@@ -7,7 +7,10 @@ import { WEEK, type Week } from "./week";
 
 /** PostgreSQL reads such shares side by side, on several connections. */
 const OFFERS_PER_QUERY = 400;
-const NUMBERS_PER_NIGHT = 5;
+
+// Writing and parsing a night's numbers costs more than finding them, so they travel in pairs.
+const NIGHT_RADIX = 512;
+const ADULTS_RADIX = 32;
 
 const knownKinds = new Map<string, OfferKind>();
 
@@ -36,21 +39,29 @@ export async function readOffers(db: Database, hotelIds: string[]) {
   return offers;
 }
 
-/** The nights on sale as one flat list, which is far quicker to fetch than a row for each. */
+const listOf = (number: RawBuilder<unknown>) =>
+  sql<string | null>`string_agg(cast(${number} as text), ',')`;
+
+const parsed = (list: string | null): number[] => JSON.parse(`[${list ?? ""}]`);
+
+/** The nights on sale as three lists in step, which are far quicker to fetch than a row for each. */
 async function readNights(db: Database, offerKeys: number[], from: number, until: number) {
-  const night = sql`concat_ws(',', offer_key, night, rate, granted - sold, max_adults)`;
-  const { numbers } = await db
+  const offerAndNight = sql`cast(offer_key as bigint) * ${sql.lit(NIGHT_RADIX)} + night - cast(${from} as integer)`;
+  const roomsAndAdults = sql`(granted - sold) * ${sql.lit(ADULTS_RADIX)} + max_adults`;
+  const { places, rates, room } = await db
     .selectFrom("nightlyRates")
-    .select(sql<string | null>`string_agg(${night}, ',')`.as("numbers"))
+    .select(listOf(offerAndNight).as("places"))
+    .select(listOf(sql`rate`).as("rates"))
+    .select(listOf(roomsAndAdults).as("room"))
     .where(isAnyOf(db, "offerKey", offerKeys))
     .where("night", ">=", from)
     .where("night", "<", until)
     .whereRef("granted", ">", "sold")
     .executeTakeFirstOrThrow();
-  return JSON.parse(`[${numbers ?? ""}]`) as number[];
+  return { places: parsed(places), rates: parsed(rates), room: parsed(room) };
 }
 
-/** Reads these hotels' nights into consecutive weeks. No search can see a block half written. */
+/** Reads these hotels' nights into at most 73 consecutive weeks. No search can see a block half written. */
 export async function fillWeeks(db: Database, hotels: HotelOffers[], weeks: Week[]) {
   const owners = new Map(
     hotels.flatMap((hotel) => hotel.keys.map((key, index) => [key, { hotel, index }]))
@@ -63,13 +74,14 @@ export async function fillWeeks(db: Database, hotels: HotelOffers[], weeks: Week
   );
 
   for (const week of weeks) for (const hotel of hotels) week.clearBlock(hotel);
-  for (const numbers of lists) {
-    for (let at = 0; at < numbers.length; at += NUMBERS_PER_NIGHT) {
-      const { hotel, index } = owners.get(numbers[at]!)!;
-      const night = numbers[at + 1]! - from;
+  for (const { places, rates, room } of lists) {
+    for (let at = 0; at < places.length; at++) {
+      const { hotel, index } = owners.get(Math.floor(places[at]! / NIGHT_RADIX))!;
+      const night = places[at]! % NIGHT_RADIX;
       const week = weeks[Math.floor(night / WEEK)]!;
       const cell = week.startOf(hotel) + index * WEEK + (night % WEEK);
-      week.pageOf(hotel).setNight(cell, numbers[at + 2]!, numbers[at + 3]!, numbers[at + 4]!);
+      const roomsLeft = Math.floor(room[at]! / ADULTS_RADIX);
+      week.pageOf(hotel).setNight(cell, rates[at]!, roomsLeft, room[at]! % ADULTS_RADIX);
     }
   }
 }

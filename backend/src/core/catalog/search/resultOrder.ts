@@ -7,7 +7,7 @@ import { firstInOrder } from "./firstInOrder";
 import { byName, type ListedHotel } from "./listedHotel";
 
 /** What places a row in the results: the price that it leads with, and its hotel. */
-export interface Rank extends Price {
+interface Rank extends Price {
   hotel: Pick<ListedHotel, "id" | "sortName" | "stars">;
 }
 

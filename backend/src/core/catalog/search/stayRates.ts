@@ -23,7 +23,7 @@ export class StayRates {
 
   /** Each offer's total, or NaN if it cannot sell every night. The next call reuses the list. */
   totals(hotel: HotelOffers): ArrayLike<MinorUnits> {
-    const offers = hotel.keys.length;
+    const offers = hotel.kinds.length;
     if (this.sums.length < offers) this.sums = new Float64Array(offers);
     const { sums, party } = this;
     for (let offer = 0; offer < offers; offer++) sums[offer] = 0;
