@@ -26,8 +26,8 @@ export const refusalSchema = z.object({
   retryAfter: z.number().optional().describe("Seconds to wait, as in the Retry-After header"),
 });
 
-export type RefusalBody = z.output<typeof refusalSchema>;
-export type RefusalDetails = Omit<RefusalBody, "code" | "message">;
+type RefusalBody = z.output<typeof refusalSchema>;
+type RefusalDetails = Omit<RefusalBody, "code" | "message">;
 
 /** A deliberate "no": thrown by a rule, sent as the reply, and thrown again by the app's client. */
 export class Refusal extends Error {

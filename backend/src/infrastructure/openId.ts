@@ -3,7 +3,7 @@ import type { Tables } from "./database/database";
 export type ProviderClient = Omit<Tables["providers"], "companyId">;
 
 /** What ties a provider's answer to the one visit that we sent it. */
-export interface VisitSecrets {
+interface VisitSecrets {
   state: string;
   nonce: string;
   verifier: string;

@@ -36,14 +36,12 @@ const environmentSchema = z.object({
     .default("warn"),
 });
 
-export class SettingsError extends Error {}
-
 export function readSettings(environment: Record<string, string | undefined>) {
   const given = Object.entries(environment).filter(([, value]) => value);
   const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) {
     const faults = error.issues.map(({ path, message }) => `${path.join(".")} ${message}`);
-    throw new SettingsError(faults.join("\n"));
+    throw new Error(faults.join("\n"));
   }
   const host = isIPv6(env.HOST) ? `[${env.HOST}]` : env.HOST;
   return {

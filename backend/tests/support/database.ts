@@ -6,7 +6,7 @@ import pg from "pg";
 import { onTestFinished } from "vitest";
 
 /** With this set, the suite runs on PostgreSQL, in a database of its own for each test. */
-export const postgresUrl = process.env.TEST_DATABASE_URL;
+const postgresUrl = process.env.TEST_DATABASE_URL;
 
 async function administer(statement: string) {
   const client = new pg.Client(postgresUrl);

@@ -1,4 +1,5 @@
 import type { StatusEvent } from "@staydesk/domain/common/history";
+import { chunksOf } from "#infrastructure/chunksOf";
 import type { CompanyScope } from "#infrastructure/database/scope";
 import type { RecordKind } from "#infrastructure/database/tables/records";
 import { newId } from "#infrastructure/ids";
@@ -26,7 +27,7 @@ export async function recordStatusEvents(
     at: now,
     changes: JSON.stringify(changes),
   }));
-  while (rows.length > 0) await scope.insert("statusEvents", ...rows.splice(0, BATCH)).execute();
+  for (const batch of chunksOf(rows, BATCH)) await scope.insert("statusEvents", ...batch).execute();
 }
 
 export const recordStatusEvent = (context: CompanyContext, event: NewStatusEvent) =>
