@@ -115,4 +115,10 @@ describe("staydesk user", () => {
     const other = await addCompany(server);
     expect((await join(server, other.admin, ana.email)).companyId).toBe(other.id);
   });
+
+  test("release frees even the last admin of a suspended company", async () => {
+    const { server, company, admin } = await startTeam();
+    await staydesk(server, "company", "suspend", company.id);
+    expect((await staydesk(server, "user", "release", admin.email)).code).toBe(0);
+  });
 });

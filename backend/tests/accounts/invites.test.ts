@@ -9,6 +9,7 @@ import {
   logIn,
   NEW_PASSWORD,
   outcome,
+  reset,
   startTeam,
   tokenOf,
 } from "./support";
@@ -67,6 +68,14 @@ describe("an invite", () => {
     expect(outcome(await accept(server, first.inviteUrl))).toBe("409 link_expired");
     expect(outcome(await accept(server, second.inviteUrl))).toBe("200");
     expect(outcome(await accept(server, second.inviteUrl))).toBe("409 link_expired");
+  });
+
+  test("outlives the clean-up of dead links, and is no reset link", async () => {
+    const { server, admin } = await startTeam();
+    const { inviteUrl } = await invite(admin, "ben@x.test");
+    await server.runJobs();
+    expect(outcome(await reset(server, inviteUrl))).toBe("409 link_expired");
+    expect(outcome(await accept(server, inviteUrl))).toBe("200");
   });
 
   test("dies when it is resent or revoked", async () => {

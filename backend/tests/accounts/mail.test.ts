@@ -1,10 +1,10 @@
-import { MINUTE } from "@staydesk/domain/common/dates";
+import { HOUR, MINUTE } from "@staydesk/domain/common/dates";
 import { expect, test } from "vitest";
 import { staydesk } from "../support/command";
 import { addCompany } from "../support/people";
 import { startServer } from "../support/server";
 import { startMailServer } from "./mailServer";
-import { accept, invite, logIn, NEW_PASSWORD, reset } from "./support";
+import { accept, changeUser, invite, logIn, NEW_PASSWORD, reset } from "./support";
 
 async function startWithMail() {
   const mailbox = await startMailServer();
@@ -51,9 +51,29 @@ test("an invite that is revoked in time is not mailed", async () => {
   expect(messages).toEqual([]);
 });
 
-test("a forgotten password gets one reply for everybody, and a mail only for a user", async () => {
-  const { server, agent, messages } = await startWithMail();
-  for (const email of [agent.email, "nobody@x.test"]) {
+test("resending voids the mailed link at once, and twice in a row makes one mail", async () => {
+  const { server, admin, messages } = await startWithMail();
+  const { id } = await invite(admin);
+  await server.runJobs();
+  await admin.post(`/users/${id}/invite`);
+  await admin.post(`/users/${id}/invite`);
+  expect((await accept(server, messages[0].link)).status).toBe(409);
+  await server.runJobs();
+  expect(messages).toHaveLength(2);
+});
+
+test("a link that has expired by the time that mail works is not sent", async () => {
+  const { server, admin, agent, messages } = await startWithMail();
+  await admin.post(`/users/${agent.id}/password-reset`);
+  server.advance(HOUR);
+  await server.runJobs();
+  expect(messages).toEqual([]);
+});
+
+test("a forgotten password gets one reply for everybody, and a mail only for an active user", async () => {
+  const { server, admin, agent, colleague, messages } = await startWithMail();
+  await changeUser(admin, colleague, { status: "deactivated" });
+  for (const email of [agent.email, colleague.email, "nobody@x.test"]) {
     const { body } = await server.nobody.post("/auth/password/forgot", { email });
     expect(body).toEqual({ byMail: true });
   }
@@ -78,5 +98,13 @@ test("the operator's link is printed as well as mailed, also when the mail fails
   mailbox.refusing = true;
   const { code, stdout, stderr } = await staydesk(server, "user", "reset-password", admin.email);
   expect({ code, stderr }).toEqual({ code: 0, stderr: expect.stringContaining("pass it on") });
+  expect((await reset(server, stdout.trim())).status).toBe(204);
+});
+
+test("the operator's link is not replaced by a mail that was still waiting", async () => {
+  const { server, admin } = await startWithMail();
+  await server.nobody.post("/auth/password/forgot", { email: admin.email });
+  const { stdout } = await staydesk(server, "user", "reset-password", admin.email);
+  await server.runJobs();
   expect((await reset(server, stdout.trim())).status).toBe(204);
 });

@@ -1,9 +1,19 @@
 import { DAY, HOUR, MINUTE, SECOND } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
+import { holderOf, lockUnchanged } from "#core/accounts/identities";
 import { provisionIdentity } from "#core/accounts/provision";
 import { hashPassword } from "#infrastructure/passwords";
 import { startServer } from "../support/server";
-import { outcome, logIn, PASSWORD, refresh, sessionOf, startTeam } from "./support";
+import {
+  outcome,
+  logIn,
+  NEW_PASSWORD,
+  PASSWORD,
+  refresh,
+  sessionOf,
+  startTeam,
+  trailOf,
+} from "./support";
 
 describe("signing in", () => {
   test("takes the address in any case, and gives the user, the company and both tokens", async () => {
@@ -44,6 +54,13 @@ describe("signing in", () => {
     expect((await server.nobody.post("/auth/refresh", { client: "web" })).status).toBe(401);
   });
 
+  test("fails if the password is replaced while it is being checked", async () => {
+    const { server, ana } = await startTeam();
+    const checked = await holderOf(server.db, ana.email);
+    await ana.post("/me/password", { currentPassword: PASSWORD, newPassword: NEW_PASSWORD });
+    await expect(lockUnchanged(server.db, checked)).rejects.toThrow("Wrong e-mail or password");
+  });
+
   test("signing out ends both tokens", async () => {
     const { server, ana } = await startTeam();
     expect((await ana.post("/auth/logout")).status).toBe(204);
@@ -79,12 +96,13 @@ describe("refreshing", () => {
     expect((await refresh(server, body.refreshToken)).status).toBe(status);
   });
 
-  test("a token older than that ends the sign-in at once", async () => {
-    const { server, ana } = await startTeam();
+  test("a token older than that ends the sign-in at once, and enters the trail", async () => {
+    const { server, admin, ana } = await startTeam();
     const second = (await refresh(server, ana.refreshToken)).body;
     const third = (await refresh(server, second.refreshToken)).body;
     expect((await refresh(server, ana.refreshToken)).status).toBe(401);
     expect((await server.withToken(third.accessToken).get("/me")).status).toBe(401);
+    expect((await trailOf(admin))[0]).toBe("access.token_reused");
   });
 });
 

@@ -110,6 +110,24 @@ describe("a company's own provider", () => {
     expect(await arrive({ sub: "18", email: ana.email })).toMatchObject(RESTRICTED);
   });
 
+  test("links a new subject once the user is invited afresh", async () => {
+    const { admin, ana, enter } = await startConnected();
+    for (const sub of ["17", "17", "18"]) {
+      await changeUser(admin, ana, { status: "deactivated" });
+      await invite(admin, ana.email);
+      expect(await enter({ sub, email: ana.email })).toMatchObject({ id: ana.id });
+    }
+  });
+
+  test("that is replaced passes none of its subjects on to the next", async () => {
+    const { server, company, page, ana, enter } = await startConnected();
+    await enter({ sub: "17", email: ana.email });
+    const next = await startProvider();
+    await next.connect(server, company.id);
+    const stranger = await page.through(next, { sub: "17", email: "stranger@x.test" });
+    expect(stranger).toMatchObject(RESTRICTED);
+  });
+
   test("accepts a live invite, but not an expired one", async () => {
     const { server, admin, arrive, enter } = await startConnected();
     await invite(admin, "cy@x.test");

@@ -1,4 +1,6 @@
 import { describe, expect, test } from "vitest";
+import { changeColleague } from "#core/accounts/team/changes";
+import { contextOf } from "#core/context";
 import { reserve, startAgency } from "../support/bookings";
 import { addCompany, addUser } from "../support/people";
 import { changeRequest, logRequest, readRequest } from "../support/requests";
@@ -55,6 +57,15 @@ describe("a role", () => {
     }
     await changeUser(admin, ana, { role: "admin" });
     expect((await changeUser(admin, admin, { role: "agent" })).body.role).toBe("agent");
+  });
+
+  test("that is lost while a change waits for the lock stops that change", async () => {
+    const { server, admin, agent, ana } = await startTeam();
+    const onceAdmin = { user: { ...ana.user, role: "admin" }, company: ana.company };
+    const context = contextOf(onceAdmin, server.db, server.platform.clock());
+    const change = changeColleague(context, agent.id, { version: 1, role: "admin" });
+    await expect(change).rejects.toMatchObject({ code: "admin_required" });
+    expect((await admin.get(`/users/${agent.id}`)).body.role).toBe("agent");
   });
 
   test(

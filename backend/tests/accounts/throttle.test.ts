@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from "@staydesk/domain/common/dates";
 import { describe, expect, test } from "vitest";
 import { startServer } from "../support/server";
-import { PASSWORD, reset, startTeam } from "./support";
+import { NEW_PASSWORD, PASSWORD, reset, startTeam, trailOf } from "./support";
 
 const BEHIND_PROXY = { env: { TRUST_PROXY: "127.0.0.1" } };
 
@@ -52,6 +52,14 @@ describe("wrong passwords", () => {
     const statuses = await inTurn(6, (host) => tryPassword(server, "guess", from(host)));
     expect(statuses).toEqual([401, 401, 401, 401, 401, 429]);
     expect((await tryPassword(server, PASSWORD, from(200))).status).toBe(200);
+  });
+
+  test("on a screen that is signed in count too, and enter the trail", async () => {
+    const { admin, ana } = await startTeam();
+    const body = { currentPassword: "guess", newPassword: NEW_PASSWORD };
+    const statuses = await inTurn(6, () => ana.post("/me/password", body));
+    expect(statuses).toEqual([400, 400, 400, 400, 400, 429]);
+    expect(await trailOf(admin, { kind: "access.failed" })).toHaveLength(5);
   });
 
   test("are counted in the database, for every server, until a reset", async () => {

@@ -35,6 +35,13 @@ describe("setting up two-step sign-in", () => {
     expect((await logIn(server, ana.email)).status).toBe(200);
   });
 
+  test("spends its first code, and cannot be started again to replace the secret", async () => {
+    const { server, ana, secret, withCode } = await startEnrolled();
+    expect((await withCode(codeAt(secret, server.platform.clock()))).status).toBe(401);
+    const again = await ana.post("/me/two-step/start", { currentPassword: PASSWORD });
+    expect(outcome(again)).toBe("409 invalid_state");
+  });
+
   test("ends the sign-ins that were made without it", async () => {
     const { server, ana } = await startTeam();
     const elsewhere = sessionOf(server, await logIn(server, ana.email));
@@ -77,6 +84,12 @@ describe("the second step", () => {
     expect((await ana.get("/me/security")).body.recoveryCodesLeft).toBe(9);
   });
 
+  test("does not take a colleague's recovery code", async () => {
+    const { server, admin, withCode } = await startEnrolled();
+    const ben = await enrol(server, await join(server, admin, "ben@x.test"));
+    expect((await withCode(ben.recoveryCodes[0])).status).toBe(401);
+  });
+
   test("backs off after five wrong codes, though the password is right each time", async () => {
     const { withCode, recoveryCodes } = await startEnrolled();
     for (let tries = 0; tries < 5; tries++) expect((await withCode("guess")).status).toBe(401);
@@ -89,6 +102,7 @@ describe("the second step", () => {
     const { body } = await ana.post("/me/two-step/recovery-codes", { code: nextCode() });
     expect((await withCode(recoveryCodes[0])).status).toBe(401);
     expect((await ana.post("/me/two-step/stop", { code: body.recoveryCodes[0] })).status).toBe(204);
+    expect((await ana.get("/me/security")).body.recoveryCodesLeft).toBe(0);
     expect((await logIn(server, ana.email)).status).toBe(200);
   });
 
