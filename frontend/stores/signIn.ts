@@ -102,16 +102,10 @@ async function resumeFromCookie(activeAt: number) {
   }
 }
 
-async function endOnServer({ accessToken, refreshToken }: Tokens) {
-  const end = (token: string) =>
-    reach((client) => client.call(signOut, {}, { accessToken: token }));
-  try {
-    await end(accessToken);
-  } catch (error) {
-    if (!hasCode(error, "token_expired")) throw error;
-    const body = { refreshToken, client: clientKind } as const;
-    await end((await callAsNobody(refreshTokens, { body })).accessToken);
-  }
+function endOnServer({ accessToken, refreshToken }: Tokens) {
+  const body = { refreshToken, client: clientKind } as const;
+  const renewToken = async () => (await callAsNobody(refreshTokens, { body })).accessToken;
+  return reach((client) => client.call(signOut, {}, { accessToken, renewToken }));
 }
 
 /** Signs out at once, even offline: the server then ends the sign-in when it goes idle. */

@@ -1,10 +1,7 @@
-import { lazy, Suspense, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useMe } from "@/hooks/useMe";
 import { setMe } from "@/stores/session";
-
-const TwoStepDueScreen = lazy(async () => ({
-  default: (await import("./TwoStepDueScreen")).TwoStepDueScreen,
-}));
+import { TwoStepDueScreen } from "./TwoStepDueScreen";
 
 /** Holds back the app until a user who must have two-step sign-in has it, and has saved the codes. */
 export function TwoStepGate({ children }: { children: ReactNode }) {
@@ -17,9 +14,5 @@ export function TwoStepGate({ children }: { children: ReactNode }) {
   }
 
   if (!me.twoStepDue && !showingCodes) return children;
-  return (
-    <Suspense>
-      <TwoStepDueScreen onShowCodes={onShowCodes} />
-    </Suspense>
-  );
+  return <TwoStepDueScreen onShowCodes={onShowCodes} />;
 }

@@ -25,7 +25,6 @@ const askWhoIAm = () => callServer(getMe, {}).catch((error) => error);
 
 let server;
 beforeEach(async () => {
-  jest.useFakeTimers();
   server = await startStores();
 });
 
