@@ -1,6 +1,6 @@
 import { useRef, useState, type ComponentType, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import type { View } from "react-native";
+import { View } from "react-native";
 import { useStyles as useChipStyles } from "@/components/common/Chip.styles";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { OptionList, type Option } from "@/components/common/OptionList";
@@ -48,37 +48,53 @@ interface PropertyChipProps<Value> extends Pick<
   tone?: Tone;
   /** The key that opens it. */
   shortcut: string;
-  disabled: boolean;
+  /** Its value stays as legible as ever, which a disabled button's would not. */
+  readOnly: boolean;
   /** For a value that is not one of `options`. */
   picker?: ComponentType<ValuePickerProps<Value>>;
 }
 
 /** One of a request's properties, which a press or a key opens for changing. */
 export function PropertyChip<Value>(props: PropertyChipProps<Value>) {
-  const { label, text, icon, tone = "neutral", shortcut, disabled, picker, ...choice } = props;
+  const { label, text, icon, tone = "neutral", shortcut, readOnly, picker, ...choice } = props;
   const Picker = picker ?? OptionPicker<Value>;
   const { t } = useTranslation();
   const { chip } = useChipStyles();
   const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
-  useShortcuts(disabled ? [] : [{ keys: [shortcut], label, run: () => setOpen(true) }]);
+  useShortcuts(readOnly ? [] : [{ keys: [shortcut], label, run: () => setOpen(true) }]);
 
+  const frame = {
+    "aria-label": t("common.field.named", { label, value: text }),
+    style: [chip, styles.shrinks],
+  };
+  const face = (
+    <>
+      <Icon name={icon} size="sm" tone={tone} />
+      <Text variant="label" tone={tone} numberOfLines={1} style={styles.shrinks}>
+        {text}
+      </Text>
+    </>
+  );
+
+  if (readOnly) {
+    return (
+      <View accessible role="group" {...frame}>
+        {face}
+      </View>
+    );
+  }
   return (
     <>
       <Touchable
         ref={anchor}
-        aria-label={t("common.field.named", { label, value: text })}
         aria-expanded={open}
-        disabled={disabled}
         hitSlop={space.xs}
         onPress={() => setOpen(true)}
-        style={[chip, styles.shrinks]}
+        {...frame}
       >
-        <Icon name={icon} size="sm" tone={tone} />
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.shrinks}>
-          {text}
-        </Text>
-        {!disabled && <Icon name="chevron-down" size="xs" />}
+        {face}
+        <Icon name="chevron-down" size="xs" />
       </Touchable>
       {open && <Picker {...choice} title={label} anchor={anchor} onClose={() => setOpen(false)} />}
     </>

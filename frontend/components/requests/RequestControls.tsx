@@ -32,7 +32,7 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
   const { status, priority, assigneeId, followUpAt } = shown;
 
   const active = isActive(status);
-  const disabled = offline || status === "closed";
+  const locked = offline || status === "closed";
   const overdue = active && request.overdue && followUpAt === request.followUpAt;
   const assignee = assignees.find(({ value }) => value === assigneeId)?.label;
   const followUp = followUpAt && (overdue ? overdueText(followUpAt) : formatDay(followUpAt));
@@ -56,7 +56,7 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
           text={t(`requests.status.${status}`)}
           {...requestLooks[status]}
           shortcut="s"
-          disabled={offline || !canLeave(user, status)}
+          readOnly={offline || !canLeave(user, status)}
           options={statusOptions()}
           value={status}
           onChange={(next) => change({ status: next })}
@@ -67,7 +67,7 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
           icon={priority === "high" ? "flag" : "flag-outline"}
           tone={priority === "high" ? "danger" : "neutral"}
           shortcut="p"
-          disabled={disabled}
+          readOnly={locked}
           options={priorityOptions()}
           value={priority}
           onChange={(next) => change({ priority: next })}
@@ -77,7 +77,7 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
           text={assignee ?? request.assigneeName ?? t("requests.unassigned")}
           icon="person-outline"
           shortcut="a"
-          disabled={disabled}
+          readOnly={locked}
           options={assignees}
           value={assigneeId}
           onChange={(next) => change({ assigneeId: next })}
@@ -88,7 +88,7 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
           icon="alarm-outline"
           tone={overdue ? "danger" : "neutral"}
           shortcut="f"
-          disabled={disabled}
+          readOnly={locked}
           picker={FollowUpPicker}
           value={followUpAt}
           onChange={(next) => change({ followUpAt: next })}
@@ -98,7 +98,8 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
             size="sm"
             tone="accent"
             icon="hand-left-outline"
-            label={t("requests.detail.take")}
+            label={t("requests.detail.takeShort")}
+            aria-label={t("requests.detail.take")}
             disabled={offline}
             onPress={take}
           />

@@ -1,14 +1,15 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
+import { useShortcuts } from "@/hooks/useShortcuts";
 import { CommentBox } from "./CommentBox";
 import { EditRequestButton } from "./EditRequestButton";
 import { RequestControls } from "./RequestControls";
 import { RequestDetail } from "./RequestDetail";
 import { useStyles } from "./RequestPane.styles";
 import { useRequest } from "./useRequest";
+import { useTimelineScroller } from "./useTimelineScroller";
 import { requestByline } from "./wording";
 
 /** Holds the pane's place, so that the list and its search box keep their width. */
@@ -20,9 +21,18 @@ export function EmptyPane() {
 export function RequestPane({ id, onGone }: { id: string; onGone: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scroller = useRef<ScrollView>(null);
   const request = useRequest(id);
-  const { summary } = request;
+  const { query, summary } = request;
+  const scroller = useTimelineScroller(query.data);
+  const toEnd = () => scroller.current?.scrollToEnd();
+  useShortcuts([
+    {
+      keys: ["Home"],
+      label: t("requests.keys.top"),
+      run: () => scroller.current?.scrollTo({ y: 0 }),
+    },
+    { keys: ["End"], label: t("requests.keys.end"), run: toEnd },
+  ]);
 
   return (
     <View role="region" aria-label={t("requests.one")} style={styles.pane}>
@@ -47,7 +57,7 @@ export function RequestPane({ id, onGone }: { id: string; onGone: () => void }) 
       </ScrollView>
       {summary && (
         <View style={styles.footer}>
-          <CommentBox requestId={id} onSent={() => scroller.current?.scrollToEnd()} />
+          <CommentBox requestId={id} onSent={toEnd} />
         </View>
       )}
     </View>

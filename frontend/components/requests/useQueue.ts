@@ -23,7 +23,8 @@ export function useQueue({ view: asked, sort = "urgency", ...filters }: QueueCho
 
   // A view already fixes a status or an assignee, and a search is for any request.
   const acrossViews = filters.q || filters.status || filters.assigneeId;
-  const view = acrossViews ? "all" : (asked ?? opening);
+  const chosenView = asked ?? opening;
+  const view = acrossViews ? "all" : chosenView;
   const choices = { ...filters, sort, view: view ?? "mine" };
   const list = usePagedQuery(
     listRequests,
@@ -31,7 +32,7 @@ export function useQueue({ view: asked, sort = "urgency", ...filters }: QueueCho
     { ...LIGHT_POLLING, keepPrevious: true }
   );
   const isEmpty = view !== undefined && !list.isPrevious && list.data?.items.length === 0;
-  return { choices, counts: counts.data, list, isEmpty };
+  return { choices, chosenView, counts: counts.data, list, isEmpty };
 }
 
 export type Queue = ReturnType<typeof useQueue>;

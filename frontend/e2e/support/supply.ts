@@ -3,7 +3,10 @@ import { join } from "node:path";
 import { addDays, format } from "date-fns";
 import { uniqueWord } from "./company";
 
-export const inDays = (days) => format(addDays(new Date(), days), "yyyy-MM-dd");
+/** Read once, so that midnight cannot move a stay in the middle of a test. */
+const TODAY = new Date();
+
+export const inDays = (days) => format(addDays(TODAY, days), "yyyy-MM-dd");
 
 export const sampleStay = () => ({
   checkIn: inDays(30),

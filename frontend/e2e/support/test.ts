@@ -99,6 +99,9 @@ export async function signIn(page, { id, email, password }, path = "/") {
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to gather their results.
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
     .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
     .analyze();
   const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

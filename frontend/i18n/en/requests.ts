@@ -78,10 +78,11 @@ export const requests = {
     none: "No follow-up",
     on: "Follow up {{day}}",
     dueToday: "Due today",
-    overdue: "Overdue since {{day}}",
+    overdue: "Overdue · {{day}}",
   },
   detail: {
     take: "Take this request",
+    takeShort: "Take",
     reopen: "Reopen",
     closesOn: "Closes by itself on {{date}}",
     closed: "This request is closed",
@@ -150,6 +151,8 @@ export const requests = {
     previous: "Previous request",
     resolve: "Resolve this request",
     comment: "Write a comment",
+    top: "Top of this request",
+    end: "End of its timeline",
     view: "View: {{view}}",
   },
   notices: {

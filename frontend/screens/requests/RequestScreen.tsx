@@ -1,20 +1,19 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
 import { Screen } from "@/components/layout/Screen";
 import { CommentBox } from "@/components/requests/CommentBox";
 import { EditRequestButton } from "@/components/requests/EditRequestButton";
 import { RequestControls } from "@/components/requests/RequestControls";
 import { RequestDetail } from "@/components/requests/RequestDetail";
 import { useRequest } from "@/components/requests/useRequest";
+import { useTimelineScroller } from "@/components/requests/useTimelineScroller";
 import { requestByline } from "@/components/requests/wording";
 import { finishScreen, useParams } from "@/navigation/navigate";
 
 export function RequestScreen() {
   const { t } = useTranslation();
-  const scroller = useRef<ScrollView>(null);
   const request = useRequest(useParams("Request").id);
   const { id, query, summary } = request;
+  const scroller = useTimelineScroller(query.data);
 
   return (
     <Screen

@@ -14,17 +14,15 @@ export function RequestsScreen() {
   const { selected, ...asked } = useParams("Requests");
   const setParams = useSetParams("Requests");
   const queue = useQueue(asked);
-  const choose = (changes: QueueChoices) => setParams({ ...changes, selected: undefined });
+  // The view goes into the URL too, so that a reload cannot open on another.
+  const select = (id: string | undefined) => setParams({ view: queue.chosenView, selected: id });
+  const choose = (changes: QueueChoices) =>
+    setParams({ view: queue.chosenView, ...changes, selected: undefined });
 
   return (
     <Screen scroll={false} title={t("requests.title")} actions={<QueueActions />}>
       {desk ? (
-        <SplitQueue
-          queue={queue}
-          onChange={choose}
-          selectedId={selected}
-          onSelect={(id) => setParams({ selected: id })}
-        />
+        <SplitQueue queue={queue} onChange={choose} selectedId={selected} onSelect={select} />
       ) : (
         <StackedQueue queue={queue} onChange={choose} />
       )}

@@ -9,8 +9,9 @@ import { act, renderHook } from "@testing-library/react-native";
 import { useMutation } from "@/hooks/useMutation";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { useQuery } from "@/hooks/useQuery";
+import { encryptedStorage } from "@/services/encryptedStorage";
 import { signOutByHand } from "@/stores/signIn";
-import { device } from "../support/device";
+import { device, readableStorage } from "../support/device";
 import { advance, setOnline, settle } from "../support/settle";
 import { sampleBooking } from "../support/standIn/reservations";
 import { people } from "../support/standIn/world";
@@ -49,6 +50,14 @@ describe("a query", () => {
     server.heal();
     await advance(5 * SECOND);
     expect(result.current).toMatchObject({ data: { notes: "Late arrival" }, error: undefined });
+  });
+
+  test("draws nothing again for a reload that brings nothing new", async () => {
+    const draw = jest.fn(() => useQuery(getReservation, { params }, { pollEvery: SECOND }));
+    await show(draw);
+    draw.mockClear();
+    await advance(3 * SECOND);
+    expect([server.callsTo(getReservation).length, draw.mock.calls.length]).toEqual([4, 0]);
   });
 
   test("withdraws a record that the user may no longer see", async () => {
@@ -141,14 +150,26 @@ describe("the offline copy", () => {
   });
 
   test("leaves no readable name or token outside the secure store", () => {
-    const stored = [...device.storage.values()].map((text) => text + Buffer.from(text, "base64"));
     const { accessToken, refreshToken } = server.world.signIns[0];
     expect(device.storage.has("staydesk.cache")).toBe(true);
-    expect(stored.join()).not.toMatch(RegExp(`Greta|Agent|Sample|${accessToken}|${refreshToken}`));
+    expect(readableStorage()).not.toMatch(
+      RegExp(`Greta|Agent|Sample|${accessToken}|${refreshToken}`)
+    );
   });
 
   test("counts as absent when damaged", async () => {
     device.storage.set("staydesk.cache", btoa("x".repeat(100)));
+    await restartStores(server);
+    expect((await show(useDetail)).result.current.status).toBe("offline");
+  });
+
+  test.each([
+    ["a record of another shape", people.agent, () => ({ id: 7 })],
+    ["another user's record", people.colleague, (data) => data],
+  ])("does not show %s", async (_, { id: userId }, change) => {
+    const { entries } = JSON.parse(await encryptedStorage.read("cache"));
+    Object.values(entries).forEach((entry) => (entry.data = change(entry.data)));
+    await encryptedStorage.write("cache", JSON.stringify({ userId, entries }));
     await restartStores(server);
     expect((await show(useDetail)).result.current.status).toBe("offline");
   });

@@ -3,9 +3,10 @@ import { MINUTE, SECOND } from "@staydesk/domain/common/dates";
 import { addComment, createRequest } from "@staydesk/domain/requests/endpoints";
 import { Refusal } from "@staydesk/domain/refusal";
 import { queueComment, removeFromQueue, retryComment } from "@/stores/commentDelivery";
+import { setDraft, useCommentDraftsStore } from "@/stores/commentDrafts";
 import { useCommentQueueStore } from "@/stores/commentQueue";
 import { signOutByHand } from "@/stores/signIn";
-import { device } from "../support/device";
+import { device, readableStorage } from "../support/device";
 import { advance, setOnline, settle } from "../support/settle";
 import { sampleRequest } from "../support/standIn/requests";
 import { people } from "../support/standIn/world";
@@ -46,8 +47,7 @@ test.each(["too_many_requests", "service_unavailable"])("all wait out %s", async
 });
 
 test("they are stored unreadably, and survive a restart", async () => {
-  const stored = [...device.storage.values()].map((text) => text + Buffer.from(text, "base64"));
-  expect(stored.join()).not.toContain("Greta");
+  expect(readableStorage()).not.toContain("Greta");
 
   server.force("unreachable");
   await restartStores(server);
@@ -76,6 +76,46 @@ test("signing out by hand drops them", async () => {
   await setOnline(true);
   await signInAs(server, people.agent);
   expect([queued(), posted()]).toEqual([[], []]);
+});
+
+test("one that a full device cannot store is still sent, after the others", async () => {
+  const write = jest.spyOn(device.storage, "set").mockImplementation(() => {
+    throw new Error("The disk is full");
+  });
+  await queueComment(queued()[0].requestId, "She agrees");
+  await settle();
+  write.mockRestore();
+  await setOnline(true);
+  expect([posted(), queued()]).toEqual([[...BOTH, "She agrees"], []]);
+});
+
+describe("a draft", () => {
+  const drafts = useCommentDraftsStore.getState;
+  beforeEach(async () => {
+    setDraft("request", "Greta says");
+    await settle();
+  });
+
+  test("is stored unreadably, and survives a restart", async () => {
+    expect(readableStorage()).not.toContain("Greta");
+    await restartStores(server);
+    expect(drafts()).toEqual({ request: "Greta says" });
+  });
+
+  test("waits through an idle sign-out for its author alone", async () => {
+    jest.setSystemTime(Date.now() + IDLE_LIMIT);
+    await advance(SECOND);
+    await signInAs(server, people.colleague);
+    expect(drafts()).toEqual({});
+    await signInAs(server, people.agent);
+    expect(drafts()).toEqual({ request: "Greta says" });
+  });
+
+  test("is dropped by a sign-out by hand", async () => {
+    await signOutByHand();
+    await signInAs(server, people.agent);
+    expect(drafts()).toEqual({});
+  });
 });
 
 describe("a refused comment", () => {

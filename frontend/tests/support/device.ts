@@ -31,3 +31,7 @@ export const device = {
     AppState.currentState = "active";
   },
 };
+
+/** All that whoever holds the device could read outside the secure store. */
+export const readableStorage = () =>
+  [...device.storage.values()].map((text) => text + Buffer.from(text, "base64")).join();
