@@ -205,7 +205,7 @@ export const reservations = {
     title: "Amend reservation",
     saved: "Changes saved",
     rebookInstead: "Other dates or another room need a rebooking.",
-    conflict: "The form now shows their version. Yours was not saved:",
+    conflict: "{{name}} saved first, and that version is shown now. Yours was not saved:",
     restore: "Use my changes",
   },
   priceDrop: {

@@ -64,8 +64,14 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
       scrollRef={scroller}
       footer={editable && footer}
     >
-      {unsaved && <UnsavedChanges changes={unsaved} onRestore={editable ? restore : undefined} />}
-      {rebookable && (
+      {unsaved && (
+        <UnsavedChanges
+          changes={unsaved}
+          changedBy={reservation.history.at(-1)?.byName}
+          onRestore={editable ? restore : undefined}
+        />
+      )}
+      {rebookable && !unsaved && (
         <Notice
           tone="neutral"
           icon="swap-horizontal"
@@ -80,7 +86,7 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
         <GuestFields
           form={form}
           party={reservation}
-          autoFocus={isBrowser && desk}
+          autoFocus={isBrowser && desk && !unsaved}
           onSubmit={onSubmit}
         />
       )}

@@ -6,12 +6,14 @@ import type { ReservationForm } from "../form/reservationForm";
 
 interface UnsavedChangesProps {
   changes: Partial<ReservationForm>;
+  /** Whoever saved last. Null is the system. */
+  changedBy?: string | null;
   /** Left out once the reservation can no longer be changed. */
   onRestore?: () => void;
 }
 
 /** "Changed by a colleague", with what the user had typed, to read, copy or put back. */
-export function UnsavedChanges({ changes, onRestore }: UnsavedChangesProps) {
+export function UnsavedChanges({ changes, changedBy, onRestore }: UnsavedChangesProps) {
   const { t } = useTranslation();
   const { guests, clientReference, notes, sellingPrice, visibility } = changes;
   const typed = [
@@ -26,7 +28,7 @@ export function UnsavedChanges({ changes, onRestore }: UnsavedChangesProps) {
     <Notice
       tone="warning"
       title={refusalText("version_conflict")}
-      message={t("reservations.amend.conflict")}
+      message={t("reservations.amend.conflict", { name: changedBy ?? t("common.system") })}
       action={onRestore && { label: t("reservations.amend.restore"), onPress: onRestore }}
     >
       {typed.map(

@@ -63,6 +63,7 @@ test("a colleague's change is shown, and what was typed can be put back", async 
   });
   await press("Save");
   await expectText("Changed by a colleague");
+  await expectText(/^Ada Admin saved first/);
   await expectText("Notes: Late arrival");
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Cot needed");
 
