@@ -182,7 +182,7 @@ test("an own reservation is listed for an admin and not for a colleague", async 
   await expect(shown(page, "Greta Guest")).toBeVisible();
 });
 
-test("a hold is confirmed at a re-checked price, then rebooked", async ({
+test("a hold is confirmed at a re-checked price, then rebooked @once", async ({
   page,
   agent,
   server,

@@ -84,7 +84,7 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
       )}
       {amendable && (
         <GuestFields
-          form={form}
+          control={form.control}
           party={reservation}
           autoFocus={isBrowser && desk && !unsaved}
           onSubmit={onSubmit}

@@ -1,19 +1,20 @@
 import type { Party } from "@staydesk/domain/catalog/stay";
-import { Fragment } from "react";
-import { useFieldArray, useWatch, type UseFormReturn } from "react-hook-form";
+import { Fragment, useRef } from "react";
+import { useFieldArray, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card, Divider } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
-import { FormTextField } from "@/components/common/FormTextField";
 import { IconButton } from "@/components/common/IconButton";
 import { styles } from "./GuestFields.styles";
+import { GuestNameField } from "./GuestNameField";
 import type { ReservationForm } from "./reservationForm";
 
 interface GuestFieldsProps {
-  form: UseFormReturn<ReservationForm>;
+  control: Control<ReservationForm>;
   party: Party;
-  /** The name that the first guest was filled in with. It may be a company's. */
+  /** The client of the request that this is booked for. */
   client?: string;
   autoFocus?: boolean;
   /** Enter in the last name. In the others it moves to the next. */
@@ -21,26 +22,25 @@ interface GuestFieldsProps {
 }
 
 /** One lead guest for each room, and the others on demand. */
-export function GuestFields({ form, party, client, autoFocus, onSubmit }: GuestFieldsProps) {
-  const { control } = form;
+export function GuestFields({ control, party, client, autoFocus, onSubmit }: GuestFieldsProps) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: "guests" });
-  const namesClient = useWatch({ control, name: "guests.0.fullName" }) === client;
+  const inputs = useRef(new Map<string, TextInput | null>());
   const context = party.rooms > 1 ? "ofRoom" : undefined;
   const rooms = Array.from({ length: party.rooms }, (_, roomIndex) =>
     fields
       .map((guest, index) => ({ ...guest, index }))
       .filter((guest) => guest.roomIndex === roomIndex)
   );
-  const order = rooms.flat().map(({ index }) => index);
+  const order = rooms.flat().map(({ id }) => id);
 
-  function enterKey(index: number) {
-    const next = order[order.indexOf(index) + 1];
+  function enterKey(id: string) {
+    const next = order[order.indexOf(id) + 1];
     if (next === undefined) return { onSubmitEditing: onSubmit };
     return {
       enterKeyHint: "next",
       submitBehavior: "submit",
-      onSubmitEditing: () => form.setFocus(`guests.${next}.fullName`),
+      onSubmitEditing: () => inputs.current.get(next)?.focus(),
     } as const;
   }
 
@@ -51,7 +51,6 @@ export function GuestFields({ form, party, client, autoFocus, onSubmit }: GuestF
           {roomIndex > 0 && <Divider />}
           <Column gap="sm">
             {guests.map(({ id, index, isLead }, place) => {
-              const isClient = index === 0 && namesClient;
               const label = t(isLead ? "reservations.form.lead" : "reservations.form.other", {
                 context,
                 room: roomIndex + 1,
@@ -60,20 +59,15 @@ export function GuestFields({ form, party, client, autoFocus, onSubmit }: GuestF
               return (
                 <Row key={id} gap="xs" align="flex-start">
                   <Column fill>
-                    <FormTextField
+                    <GuestNameField
                       control={control}
-                      name={`guests.${index}.fullName`}
+                      index={index}
                       label={label}
                       optional={!isLead}
-                      hint={isClient ? t("reservations.form.clientHint") : undefined}
-                      placeholder={t("reservations.form.namePlaceholder")}
-                      selectTextOnFocus={isClient}
+                      client={client}
                       autoFocus={autoFocus && index === 0}
-                      autoCapitalize="words"
-                      autoCorrect={false}
-                      // Autofill would offer the agent's own name.
-                      autoComplete="off"
-                      {...enterKey(index)}
+                      inputRef={(input) => void inputs.current.set(id, input)}
+                      {...enterKey(id)}
                     />
                   </Column>
                   {!isLead && (

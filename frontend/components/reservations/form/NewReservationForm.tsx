@@ -79,7 +79,7 @@ export function NewReservationForm({ hotel, ...picked }: PickedOffer & { hotel: 
       <Panes asideFirst aside={summary}>
         {flow.hasDraft && <Notice message={t("reservations.create.guestsKept")} />}
         <GuestFields
-          form={flow.form}
+          control={flow.form.control}
           party={params}
           client={client}
           autoFocus={isBrowser && desk}
