@@ -15,7 +15,7 @@ export const size = { marker: 28, bar: 12 } as const;
 export const width = {
   /** From here on, tabs become a sidebar, cards become tables and sheets become popovers. */
   wide: 768,
-  /** From here on, there is room beside the sidebar for two panes or a full table. */
+  /** From here on, there is room beside the sidebar for two panes, or a table's minor columns. */
   desk: 1100,
   sidebar: 230,
   content: 1200,
@@ -25,8 +25,6 @@ export const width = {
   menu: 260,
   calendar: 332,
 } as const;
-
-export const duration = { quick: 140, calm: 180 } as const;
 
 export const opacity = { pressed: 0.7, faded: 0.5 } as const;
 

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-export type KeyHandlers = Partial<Record<string, () => void>>;
+type KeyHandlers = Partial<Record<string, () => void>>;
 
 /** Props that make a view answer keys, named as in `KeyboardEvent.key`, while it holds the focus. */
 export function keyProps(handlers: KeyHandlers): object {

@@ -15,7 +15,6 @@ interface DateFieldProps extends FieldProps, DateBounds {
   onClear?: () => void;
   placeholder?: string;
   format?: (date: CalendarDate) => string;
-  disabled?: boolean;
 }
 
 export function DateField(props: DateFieldProps) {

@@ -6,7 +6,7 @@ import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   tone?: Tone;
   title: string;

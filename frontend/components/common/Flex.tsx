@@ -10,13 +10,19 @@ interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
+const layoutOf = ({ gap, align, justify, fill }: FlexProps) => [
+  spacing(gap),
+  alignment(align),
+  justification(justify),
+  fill && styles.fill,
+];
+
 export function Column({ gap, align, justify, fill, style, ...rest }: FlexProps) {
-  const layout = [spacing(gap), alignment(align), justification(justify), fill && styles.fill];
-  return <View style={[layout, style]} {...rest} />;
+  return <View style={[layoutOf({ gap, align, justify, fill }), style]} {...rest} />;
 }
 
-export function Row({ wrap, style, ...rest }: FlexProps & { wrap?: boolean }) {
-  return (
-    <Column gap="sm" align="center" style={[styles.row, wrap && styles.wrap, style]} {...rest} />
-  );
+export function Row(props: FlexProps & { wrap?: boolean }) {
+  const { gap = "sm", align = "center", justify, fill, wrap, style, ...rest } = props;
+  const layout = layoutOf({ gap, align, justify, fill });
+  return <View style={[styles.row, layout, wrap && styles.wrap, style]} {...rest} />;
 }

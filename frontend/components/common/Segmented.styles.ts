@@ -22,5 +22,6 @@ export const useStyles = makeStyles(({ colors, tones }) => ({
     borderColor: "transparent",
     borderRadius: radius.control - space.xxs,
   },
+  stretched: { paddingHorizontal: space.xs },
   checked: { borderColor: tones.accent.mark, backgroundColor: tones.accent.tint },
 }));

@@ -45,7 +45,7 @@ export function Segmented<Value>(props: SegmentedProps<Value>) {
             disabled={disabled}
             hitSlop={{ top: space.sm, bottom: space.sm }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && styles.checked]}
+            style={[styles.segment, field && styles.stretched, checked && styles.checked]}
           >
             <Text variant="label" tone={checked ? "accent" : "muted"} align="center">
               {option.label}

@@ -1,4 +1,5 @@
-import { makeStyles } from "@/theme/makeStyles";
+import { StyleSheet } from "react-native";
+import { makeStyles, stylesBy } from "@/theme/makeStyles";
 import { controlHeight, radius, space } from "@/theme/tokens";
 
 export const useStyles = makeStyles(({ colors }) => ({
@@ -21,3 +22,10 @@ export const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.xs,
   },
 }));
+
+export const fixedCell = stylesBy((width: number) => ({ width }));
+export const sharingCell = stylesBy((flex: number) => ({ flex }));
+export const cells = StyleSheet.create({
+  fit: { maxWidth: "50%" },
+  right: { alignItems: "flex-end" },
+});

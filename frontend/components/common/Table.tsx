@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
 import { Icon } from "./Icon";
-import { useStyles } from "./Table.styles";
+import { cells, fixedCell, sharingCell, useStyles } from "./Table.styles";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useRowKeys } from "./useRowKeys";
@@ -67,10 +67,10 @@ function useShown<Item, Sort>(columns: TableColumn<Item, Sort>[]) {
   return useIsWide(width.desk) ? columns : columns.filter(({ minor }) => !minor);
 }
 
-const cellBox = (column: Omit<TableColumn<never, unknown>, "cell">): ViewStyle => ({
-  ...(column.width ? { width: column.width } : !column.fit && { flex: column.flex ?? 1 }),
-  alignItems: column.right ? "flex-end" : "flex-start",
-});
+const cellBox = (column: Omit<TableColumn<never, unknown>, "cell">) => [
+  column.width ? fixedCell(column.width) : column.fit ? cells.fit : sharingCell(column.flex ?? 1),
+  column.right && cells.right,
+];
 
 export function TableHeader<Item, Sort>(props: TableLayout<Item, Sort>) {
   const { columns, sort, descending, onSort } = props;
@@ -129,7 +129,7 @@ interface TableRowProps<Item, Sort> {
 export function TableRow<Item, Sort>(props: TableRowProps<Item, Sort>) {
   const { item, columns, onPress, hasControls, mark } = props;
   const styles = useStyles();
-  const cells = useShown(columns).map((column) => {
+  const shown = useShown(columns).map((column) => {
     const content = column.cell(item);
     return (
       <View key={column.title} role="cell" style={cellBox(column)}>
@@ -152,11 +152,11 @@ export function TableRow<Item, Sort>(props: TableRowProps<Item, Sort>) {
       onPress={() => onPress(item)}
       style={style}
     >
-      {cells}
+      {shown}
     </Touchable>
   ) : (
     <View role="row" style={style}>
-      {cells}
+      {shown}
     </View>
   );
 }

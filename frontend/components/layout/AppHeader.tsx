@@ -19,7 +19,7 @@ export function AppHeader() {
     <SafeAreaView edges={["top"]} style={styles.header}>
       <View role="banner" style={[styles.bar, wide && styles.wideBar]}>
         {!wide && <Logo size={iconSize.lg} />}
-        <Row fill>
+        <Row style={styles.company}>
           <Text variant="label" numberOfLines={1}>
             {company.legalName}
           </Text>

@@ -1,8 +1,5 @@
 import { makeStyles } from "@/theme/makeStyles";
-import { space, TOUCH_TARGET, typography } from "@/theme/tokens";
-
-/** Centres a control on the title's first line. */
-const OVERHANG = (typography.title.lineHeight - TOUCH_TARGET) / 2;
+import { space } from "@/theme/tokens";
 
 export const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1 },
@@ -10,10 +7,6 @@ export const useStyles = makeStyles(({ colors }) => ({
   wideColumn: { padding: space.xxl },
   openBottom: { paddingBottom: 0, gap: space.md },
   centred: { flexGrow: 1, justifyContent: "center" },
-  title: { flex: 1, lineHeight: typography.title.lineHeight },
-  indented: { marginLeft: TOUCH_TARGET - space.md + space.xs },
-  back: { marginVertical: OVERHANG, marginLeft: -space.md },
-  actions: { minHeight: TOUCH_TARGET, marginVertical: OVERHANG },
   hugging: { flexGrow: 0 },
   aboveFooter: { paddingBottom: space.xs },
   inlineFooter: {

@@ -1,24 +1,14 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactNode, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, View } from "react-native";
-import { Column, Row } from "@/components/common/Flex";
-import { IconButton } from "@/components/common/IconButton";
-import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
-import { parentOf } from "@/navigation/links";
 import { width as widths } from "@/theme/tokens";
 import { useStyles } from "./Screen.styles";
-import { useArrivalFocus } from "./useArrivalFocus";
+import { ScreenHeading, type ScreenHeadingProps } from "./ScreenHeading";
 
-interface ScreenProps {
-  /** The heading, and the title of the browser's tab. */
-  title: string;
-  subtitle?: string;
+interface ScreenProps extends ScreenHeadingProps {
   /** Above the title, such as the logo on a signed-out screen. */
   top?: ReactNode;
-  /** Beside the title. On a phone there is room for two icon buttons or one small button. */
-  actions?: ReactNode;
   /** The main action: always in view, and pinned above the keyboard when narrow. */
   footer?: ReactNode;
   /** `dialog` is a narrow column in the middle, for signed-out screens. */
@@ -46,7 +36,7 @@ export function Screen(props: ScreenProps) {
   const content = (
     <>
       {top}
-      <Heading {...props} />
+      <ScreenHeading {...props} />
       {children}
       {wide && centred && footer && <View style={styles.stackedFooter}>{footer}</View>}
     </>
@@ -72,50 +62,5 @@ export function Screen(props: ScreenProps) {
       {trailingFooter && <View style={[styles.inlineFooter, limit]}>{footer}</View>}
       {!wide && footer && <View style={[styles.stackedFooter, styles.pinned]}>{footer}</View>}
     </View>
-  );
-}
-
-function Heading({ title, subtitle, actions }: ScreenProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const wide = useIsWide();
-  const navigation = useNavigation();
-  const takesFocus = useArrivalFocus();
-  const nested = parentOf(useRoute().name) !== undefined;
-  return (
-    <Column gap="xs">
-      <Row gap="xs" align="flex-start">
-        {nested && (
-          <IconButton
-            icon="arrow-back"
-            label={t("common.back")}
-            onPress={navigation.goBack}
-            style={styles.back}
-          />
-        )}
-        <Text
-          variant={nested && !wide ? "heading" : "title"}
-          level={1}
-          style={styles.title}
-          {...takesFocus}
-        >
-          {title}
-        </Text>
-        {actions && (
-          <Row gap={wide ? "sm" : "xs"} style={styles.actions}>
-            {actions}
-          </Row>
-        )}
-      </Row>
-      {!!subtitle && (
-        <Text
-          variant={wide ? "body" : "small"}
-          tone="muted"
-          style={nested && wide && styles.indented}
-        >
-          {subtitle}
-        </Text>
-      )}
-    </Column>
   );
 }

@@ -15,13 +15,11 @@ interface BestOffersProps {
   today: CalendarDate;
   /** Names the currency, because offers in another may be cheaper. */
   oneOfSeveral: boolean;
-  /** One above the other, sharing the height that they are given. */
-  stacked: boolean;
   onPick: (offer: Offer) => void;
 }
 
 /** The two offers that most clients choose between, and what free cancellation costs. */
-export function BestOffers({ group, today, oneOfSeveral, stacked, onPick }: BestOffersProps) {
+export function BestOffers({ group, today, oneOfSeveral, onPick }: BestOffersProps) {
   const { t } = useTranslation();
   const { currency, cheapest, cheapestRefundable } = group;
   const cheapestTitle = oneOfSeveral
@@ -31,7 +29,7 @@ export function BestOffers({ group, today, oneOfSeveral, stacked, onPick }: Best
   function card(offer: Offer, title: string, tone: "accent" | "success") {
     const more = surcharge(offer, group);
     return (
-      <Card onPress={() => onPick(offer)} style={[styles.card, !stacked && styles.inRow]}>
+      <Card onPress={() => onPick(offer)} style={styles.card}>
         <Row justify="space-between" gap="xxs">
           <Text variant="tag" tone={tone}>
             {title}
@@ -56,21 +54,12 @@ export function BestOffers({ group, today, oneOfSeveral, stacked, onPick }: Best
     );
   }
 
-  const cards = (
-    <>
+  return (
+    <Row wrap align="stretch">
       {card(cheapest, cheapestTitle, "accent")}
       {cheapestRefundable &&
         cheapestRefundable !== cheapest &&
         card(cheapestRefundable, t("search.offers.cheapestRefundable"), "success")}
-    </>
-  );
-  return stacked ? (
-    <Column fill gap="md">
-      {cards}
-    </Column>
-  ) : (
-    <Row wrap align="stretch">
-      {cards}
     </Row>
   );
 }

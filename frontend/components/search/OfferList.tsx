@@ -50,7 +50,7 @@ export function OfferList({ offers, rooms, today, onPick, extra }: OfferListProp
   const supplier: OfferColumn = {
     title: t("search.offers.supplier"),
     sort: "supplier",
-    flex: desk ? 1.7 : 1,
+    flex: desk ? 1.5 : 1,
     cell: (row) => (
       <Column gap="xs">
         <Text variant="strong">{row.offer.supplier}</Text>
@@ -94,13 +94,13 @@ export function OfferList({ offers, rooms, today, onPick, extra }: OfferListProp
     {
       title: t("search.offers.cancellation"),
       sort: "cancellation",
-      flex: 1.8,
+      flex: 2,
       cell: ({ offer }) => <CancellationTerms offer={offer} today={today} />,
     },
     {
-      title: t("search.offers.nightlyRate", { count: rooms }),
+      title: t("search.offers.nightlyRate"),
       right: true,
-      flex: 0.8,
+      flex: 0.9,
       cell: ({ offer }) => formatAmount(offer.nightlyRate),
     },
     { ...total, flex: 1.2, cell: (row) => <OfferTotal {...row} /> },

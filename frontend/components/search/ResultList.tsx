@@ -61,7 +61,7 @@ export function ResultList({ stay, sort, onSort, ...list }: ResultListProps) {
       width: STARS_COLUMN,
       cell: ({ stars }) => <Stars count={stars} />,
     },
-    { title: t("search.results.advisory"), minor: true, flex: 1.1, cell: advisory },
+    { title: t("search.results.advisory"), minor: true, flex: 1.3, cell: advisory },
     { title: t("search.results.suppliers"), minor: true, flex: 0.9, cell: suppliers },
     {
       title: t("search.results.currency"),
@@ -72,7 +72,7 @@ export function ResultList({ stay, sort, onSort, ...list }: ResultListProps) {
     {
       title: t("search.results.lowest"),
       sort: "price",
-      flex: 1.2,
+      flex: 1.5,
       right: true,
       cell: (hotel) => <LowestPrice hotel={hotel} stay={stay} />,
     },

@@ -7,7 +7,7 @@ import { Column } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
 
 /** One chart per currency, of each supplier's lowest total. */
-export function SupplierCharts({ groups, fill }: { groups: Comparison[]; fill?: boolean }) {
+export function SupplierCharts({ groups, fill }: { groups: Comparison[]; fill: boolean }) {
   const { t } = useTranslation();
   const several = groups.length > 1;
 

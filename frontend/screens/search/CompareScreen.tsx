@@ -2,10 +2,10 @@ import { getOffers } from "@staydesk/domain/catalog/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
-import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { ClientInMind } from "@/components/search/ClientInMind";
 import { OfferComparison } from "@/components/search/OfferComparison";
+import { PricesView } from "@/components/search/PricesView";
 import { StayDialog } from "@/components/search/StayDialog";
 import { ShortlistToggle } from "@/components/workflow/ShortlistToggle";
 import { useQuery } from "@/hooks/useQuery";
@@ -18,6 +18,7 @@ export function CompareScreen() {
   const setParams = useSetParams("Compare");
   const query = useQuery(getOffers, { params: { id: hotelId }, query: stay });
   const [changingStay, setChangingStay] = useState(false);
+  const edit = { label: t("search.compare.changeStay"), onPress: () => setChangingStay(true) };
 
   return (
     <Screen
@@ -29,13 +30,13 @@ export function CompareScreen() {
           size="sm"
           icon="create-outline"
           label={t("common.edit")}
-          aria-label={t("search.compare.changeStay")}
-          onPress={() => setChangingStay(true)}
+          aria-label={edit.label}
+          onPress={edit.onPress}
         />
       }
     >
       <ClientInMind requestId={requestId} />
-      <QueryView query={query}>
+      <PricesView edit={edit} query={query}>
         {({ hotel, offers }) => (
           <OfferComparison
             hotel={hotel}
@@ -48,13 +49,13 @@ export function CompareScreen() {
                 ? (offer) => <ShortlistToggle requestId={requestId} offer={offer} stay={stay} />
                 : undefined
             }
-            onChangeStay={() => setChangingStay(true)}
+            edit={edit}
             onPick={({ id }) =>
               openScreen("NewReservation", { hotelId, offerId: id, ...stay, requestId })
             }
           />
         )}
-      </QueryView>
+      </PricesView>
       {changingStay && (
         <StayDialog stay={stay} onChange={setParams} onClose={() => setChangingStay(false)} />
       )}

@@ -4,12 +4,12 @@ import type { HotelResult } from "@staydesk/domain/catalog/schemas";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
-import { QueryView } from "@/components/connection/QueryView";
 import { RefreshFailure } from "@/components/connection/RefreshFailure";
 import { Screen } from "@/components/layout/Screen";
 import { ClientInMind } from "@/components/search/ClientInMind";
 import { NoAvailability } from "@/components/search/NoAvailability";
 import { NO_OFFER_FILTER } from "@/components/search/OfferFilters";
+import { PricesView } from "@/components/search/PricesView";
 import { ResultControls } from "@/components/search/ResultControls";
 import { ResultList } from "@/components/search/ResultList";
 import { SearchEditor } from "@/components/search/SearchEditor";
@@ -83,7 +83,7 @@ export function ResultsScreen() {
           </>
         }
         empty={
-          <QueryView query={results}>
+          <PricesView edit={edit} query={results}>
             {() => (
               <NoAvailability
                 onClearFilters={filtered ? clearFilters : undefined}
@@ -91,7 +91,7 @@ export function ResultsScreen() {
                 action={edit}
               />
             )}
-          </QueryView>
+          </PricesView>
         }
       />
     </Screen>

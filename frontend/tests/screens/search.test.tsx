@@ -21,7 +21,12 @@ describe("Search", () => {
     await press("4+", "radio");
     await press("Search");
     await expectText("EUR 200.00");
-    expect(lastQuery(server)).toMatchObject({ hotelId: hotels.grand.id, checkOut: inDays(31) });
+    expect(lastQuery(server)).toMatchObject({
+      hotelId: hotels.grand.id,
+      checkOut: inDays(31),
+      rooms: 2,
+      stars: 4,
+    });
   });
 
   test("it asks for a destination, and allows 30 nights but not 31", async () => {
@@ -50,6 +55,7 @@ describe("Results", () => {
   test("a filter changes the lowest total, and Compare keeps it", async () => {
     await renderApp({ url: resultsUrl("Paris") });
     await expectText("Low risk 2.1");
+    await expectText("Paris, France");
     await press("Refundable", "checkbox");
     await expectText("EUR 360.00");
     await press("Grand Cœur");

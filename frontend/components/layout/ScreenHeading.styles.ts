@@ -1,0 +1,12 @@
+import { StyleSheet } from "react-native";
+import { space, TOUCH_TARGET, typography } from "@/theme/tokens";
+
+/** Centres a control on the title's first line. */
+const OVERHANG = (typography.title.lineHeight - TOUCH_TARGET) / 2;
+
+export const styles = StyleSheet.create({
+  title: { flex: 1, lineHeight: typography.title.lineHeight },
+  indented: { marginLeft: TOUCH_TARGET - space.md + space.xs },
+  back: { marginVertical: OVERHANG, marginLeft: -space.md },
+  actions: { minHeight: TOUCH_TARGET, marginVertical: OVERHANG },
+});
