@@ -1,5 +1,8 @@
 import { getOffers, searchHotels } from "@staydesk/domain/catalog/endpoints";
-import { screen, within } from "@testing-library/react-native";
+import { CHECK_IN_PASSED } from "@staydesk/domain/catalog/stay";
+import { Refusal } from "@staydesk/domain/refusal";
+import { render, screen, within } from "@testing-library/react-native";
+import { AdvisoryBadge } from "@/components/search/Advisory";
 import { pathTo } from "@/navigation/links";
 import { renderApp } from "../support/renderApp";
 import { createStandIn } from "../support/standIn/standIn";
@@ -69,6 +72,27 @@ describe("Results", () => {
     await type("Destination", "Paris");
     await press("Search");
     await expectText("Petit Jardin");
+  });
+
+  test("a link whose check-in has passed offers other dates", async () => {
+    const server = createStandIn();
+    server.on(searchHotels, () => {
+      throw new Refusal("invalid_input", { fields: { checkIn: CHECK_IN_PASSED } });
+    });
+    await renderApp({ server, url: resultsUrl("Paris") });
+    await expectText("This stay can no longer be booked");
+    await press("Edit search");
+    expect(screen.getByLabelText("Destination")).toHaveDisplayValue("Paris");
+  });
+
+  test.each([
+    [2.4, "Low risk 2.4"],
+    [2.5, "Medium risk 2.5"],
+    [3.5, "High risk 3.5"],
+    [4.5, "Extreme risk 4.5"],
+  ])("an advisory of %s is put into words", (score, words) => {
+    render(<AdvisoryBadge advisory={{ score, message: "" }} />);
+    expect(screen.getByText(words)).toBeOnTheScreen();
   });
 });
 
