@@ -67,9 +67,14 @@ export const spawnTwoServers = (environment, command) =>
 /** 100 confirms at once, from two companies through two servers. Counts the answers. */
 export async function raceForRooms({ server, agent, offer }, servers) {
   const rivals = [agent, (await addCompany(server)).agent];
+  // On a slow machine a turn can take so long that the server says to come back, which is no answer.
+  async function answerTo(client, key = randomUUID()) {
+    const reply = await client.confirm(offer, key);
+    return reply.status === 503 ? answerTo(client, key) : reply;
+  }
   const replies = await Promise.all(
     Array.from({ length: 100 }, (_, index) =>
-      servers[index % 2].as(rivals[Math.floor(index / 2) % 2]).confirm(offer)
+      answerTo(servers[index % 2].as(rivals[Math.floor(index / 2) % 2]))
     )
   );
   const counts = {};

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { lockHotel } from "#core/catalog/hotels";
 import { FROM_SOURCE } from "../../bench/harness/serverProcess";
@@ -10,7 +11,19 @@ test("without the hotel's lock, the race for five rooms oversells", PROCESS_TEST
   const command = FROM_SOURCE.toSpliced(-1, 0, "--import", sabotage);
   const servers = await spawnTwoServers(agency.server.environment, command);
 
-  expect((await raceForRooms(agency, servers)).confirmed).toBeGreaterThan(5);
+  // Holding the stock makes six confirms see five rooms before any of them takes one.
+  const { db } = agency.server;
+  const holder = await db.startTransaction().execute();
+  await holder.selectFrom("nightlyRates").select("night").forUpdate().execute();
+  const race = raceForRooms(agency, servers);
+  const waiting = sql`select pid from pg_stat_activity where datname = current_database()
+    and wait_event_type = 'Lock' and query like 'update "nightly_rates"%'`;
+  await expect
+    .poll(async () => (await waiting.execute(db)).rows.length, { timeout: 60_000 })
+    .toBeGreaterThan(5);
+  await holder.commit().execute();
+
+  expect((await race).confirmed).toBeGreaterThan(5);
 });
 
 test("search sees a change that commits after a later one", async () => {
