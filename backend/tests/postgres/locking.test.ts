@@ -18,10 +18,12 @@ test("without the hotel's lock, the race for five rooms oversells", PROCESS_TEST
   const race = raceForRooms(agency, servers);
   const waiting = sql`select pid from pg_stat_activity where datname = current_database()
     and wait_event_type = 'Lock' and query like 'update "nightly_rates"%'`;
-  await expect
-    .poll(async () => (await waiting.execute(db)).rows.length, { timeout: 60_000 })
-    .toBeGreaterThan(5);
-  await holder.commit().execute();
+  try {
+    const count = async () => (await waiting.execute(db)).rows.length;
+    await expect.poll(count, { timeout: 60_000 }).toBeGreaterThan(5);
+  } finally {
+    await holder.commit().execute();
+  }
 
   expect((await race).confirmed).toBeGreaterThan(5);
 });
