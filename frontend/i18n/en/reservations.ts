@@ -148,7 +148,7 @@ export const reservations = {
     noShowNoted: "No-show noted",
     noShowUndone: "No-show taken back",
     bookAgain: "Book again",
-    pickAgain: "Pick an offer. The guests come with you",
+    pickAgain: "Pick an offer. The guests carry over",
     holdExpired: "This hold expired, free of charge",
     cancelledFree: "Cancelled free of charge",
     cancelledCharged: "Cancelled with a charge of {{charge}}",

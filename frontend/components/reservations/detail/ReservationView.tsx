@@ -40,7 +40,7 @@ export function ReservationView({ reservation, query }: ReservationViewProps) {
   const [cancelling, setCancelling] = useState(false);
   const calls = useReservationCalls(reservation);
   const actions = useReservationActions(reservation, calls, () => setCancelling(true));
-  const hasButtons = actions.buttons.some(Boolean);
+  const hasButtons = actions.buttons.length > 0;
 
   const price = <PriceCard reservation={reservation} />;
   const buttons = <ActionBar buttons={actions.buttons} />;

@@ -114,5 +114,9 @@ export function useReservationActions(
       .map(([key, { label, onPress }]) => ({ keys: [key], label, run: onPress }))
   );
 
-  return { buttons, menu, tooLateToCancel: cancellation.outcome === "too_late" };
+  return {
+    buttons: buttons.filter((button) => button !== false),
+    menu,
+    tooLateToCancel: cancellation.outcome === "too_late",
+  };
 }

@@ -1,7 +1,7 @@
 import { editReservation, noteNoShow } from "@staydesk/domain/reservations/endpoints";
 import { screen } from "@testing-library/react-native";
 import { device } from "../../support/device";
-import { setOnline } from "../../support/renderApp";
+import { advance, setOnline } from "../../support/settle";
 import { findRecord, moveTo } from "../../support/standIn/reservations";
 import { inDays, people } from "../../support/standIn/world";
 import { button, expectText, press, type } from "../../support/steps";
@@ -38,8 +38,10 @@ test("offline, a reservation stays readable and cannot be changed", async () => 
 
 test("a hold counts down, has no voucher, is released free, and is booked again untyped", async () => {
   const { server } = await openReservation({ booking: { hold: true, clientReference: "PO-7" } });
-  await expectText(/^Held for another \d+ h \d+ min$/);
+  await expectText("Held for another 24 h 0 min");
   expect(screen.queryByRole("button", { name: "Voucher" })).toBeNull();
+  await advance(90_000);
+  await expectText("Held for another 23 h 58 min");
   await press("Release");
   await press("Release hold");
   await expectText("Cancelled free of charge");
