@@ -19,7 +19,7 @@ export interface ScreenHeadingProps {
 
 const LONG_TITLE = 30;
 /** Already large, a title would otherwise fill a phone's screen under the largest text. */
-const LARGEST_TITLE_SCALE = 1.4;
+const LARGEST_TITLE_SCALE = 1.3;
 
 export function ScreenHeading({ title, subtitle, actions }: ScreenHeadingProps) {
   const { t } = useTranslation();
