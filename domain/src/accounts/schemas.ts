@@ -6,7 +6,7 @@ export type Role = (typeof roles)[number];
 export const userStatuses = ["invited", "active", "deactivated"] as const;
 export type UserStatus = (typeof userStatuses)[number];
 
-export const companyStatuses = ["active", "suspended"] as const;
+const companyStatuses = ["active", "suspended"] as const;
 export type CompanyStatus = (typeof companyStatuses)[number];
 
 export const userSchema = z.object({

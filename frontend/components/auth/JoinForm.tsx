@@ -1,4 +1,3 @@
-import { MIN_PASSWORD_LENGTH } from "@staydesk/domain/accounts/fields";
 import { acceptInvite } from "@staydesk/domain/accounts/linkEndpoints";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
@@ -10,6 +9,7 @@ import { clientKind } from "@/services/platform";
 import { beginSession, callAsNobody } from "@/stores/signIn";
 import { fieldKinds } from "./fieldKinds";
 import { FormError } from "./FormError";
+import { NewPasswordField } from "./NewPasswordField";
 import { SubmitButton } from "./SubmitButton";
 
 const schema = acceptInvite.body.pick({ fullName: true, password: true });
@@ -44,12 +44,10 @@ export function JoinForm({ token, email }: { token: string; email: string }) {
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus("password")}
         />
-        <FormTextField
+        <NewPasswordField
           control={control}
           name="password"
           label={t("accounts.fields.password")}
-          hint={t("accounts.fields.passwordHint", { count: MIN_PASSWORD_LENGTH })}
-          {...fieldKinds.newPassword}
           onSubmitEditing={submit}
         />
         <SubmitButton label={t("accounts.join.action")} busy={busy} onPress={submit} />

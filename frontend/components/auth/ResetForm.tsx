@@ -1,16 +1,15 @@
-import { MIN_PASSWORD_LENGTH } from "@staydesk/domain/accounts/fields";
 import { resetPassword } from "@staydesk/domain/accounts/linkEndpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { Column } from "@/components/common/Flex";
-import { FormTextField } from "@/components/common/FormTextField";
 import { TextField } from "@/components/common/TextField";
 import { showToast } from "@/components/common/Toast";
 import { useServerForm } from "@/hooks/useServerForm";
 import { callAsNobody, signInWith, type Credentials } from "@/stores/signIn";
 import { fieldKinds } from "./fieldKinds";
 import { FormError } from "./FormError";
+import { NewPasswordField } from "./NewPasswordField";
 import { SecondStep } from "./SecondStep";
 import { SubmitButton } from "./SubmitButton";
 
@@ -51,13 +50,11 @@ export function ResetForm({ token, email, onLeave }: ResetFormProps) {
           value={email}
           {...fieldKinds.email}
         />
-        <FormTextField
+        <NewPasswordField
           autoFocus
           control={control}
           name="password"
           label={t("accounts.fields.newPassword")}
-          hint={t("accounts.fields.passwordHint", { count: MIN_PASSWORD_LENGTH })}
-          {...fieldKinds.newPassword}
           onSubmitEditing={submit}
         />
         <SubmitButton label={t("accounts.reset.action")} busy={busy} onPress={submit} />

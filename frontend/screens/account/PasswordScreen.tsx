@@ -1,8 +1,8 @@
-import { MIN_PASSWORD_LENGTH } from "@staydesk/domain/accounts/fields";
 import { changePassword } from "@staydesk/domain/accounts/myAccountEndpoints";
 import { useTranslation } from "react-i18next";
 import { fieldKinds } from "@/components/auth/fieldKinds";
 import { FormError } from "@/components/auth/FormError";
+import { NewPasswordField } from "@/components/auth/NewPasswordField";
 import { SubmitButton } from "@/components/auth/SubmitButton";
 import { Card } from "@/components/common/Card";
 import { FormTextField } from "@/components/common/FormTextField";
@@ -42,12 +42,10 @@ export function PasswordScreen() {
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus("newPassword")}
         />
-        <FormTextField
+        <NewPasswordField
           control={control}
           name="newPassword"
           label={t("accounts.fields.newPassword")}
-          hint={t("accounts.fields.passwordHint", { count: MIN_PASSWORD_LENGTH })}
-          {...fieldKinds.newPassword}
           onSubmitEditing={submit}
         />
       </Card>

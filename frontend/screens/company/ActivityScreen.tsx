@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { PagedList } from "@/components/common/PagedList";
 import type { TableColumn } from "@/components/common/Table";
+import { Text } from "@/components/common/Text";
 import { actorOf, TrailEntryCard, WhatHappened } from "@/components/company/TrailEntry";
 import { TrailFilters } from "@/components/company/TrailFilters";
 import { QueryView } from "@/components/connection/QueryView";
@@ -36,7 +37,11 @@ export function ActivityScreen() {
 
   const columns: TableColumn<TrailEntry>[] = [
     { title: t("accounts.trail.when"), flex: 1.3, cell: ({ at }) => formatDateTime(at) },
-    { title: t("accounts.trail.who"), flex: 1.3, cell: actorOf },
+    {
+      title: t("accounts.trail.who"),
+      flex: 1.6,
+      cell: (entry) => <Text numberOfLines={2}>{actorOf(entry)}</Text>,
+    },
     { title: t("accounts.trail.what"), flex: 3, cell: (entry) => <WhatHappened {...entry} /> },
     { title: t("accounts.trail.address"), flex: 1.2, minor: true, cell: (it) => it.address ?? "" },
   ];

@@ -13,7 +13,7 @@ const LONGEST_RETRY = 30 * MINUTE;
 const wording: Record<LinkKind, (company: string, url: string) => Omit<Mail, "to">> = {
   invite: (company, url) => ({
     subject: `Join ${company} on Staydesk`,
-    text: `${company} has invited you to Staydesk, where it searches and books hotels.
+    text: `${company} has invited you to Staydesk, to compare hotel prices and make reservations for its clients.
 
 Open this link to set up your account. It works once, for 7 days.
 

@@ -180,7 +180,7 @@ export const company = {
       done: "Your account is deactivated",
     },
     leftBehind: "Nobody has taken over their work",
-    none: "There are no upcoming reservations or open requests to hand over.",
+    none: "There are no upcoming reservations or open requests.",
     reservations_one: "{{count}} upcoming reservation",
     reservations_other: "{{count}} upcoming reservations",
     requests_one: "{{count}} open request",
