@@ -7,12 +7,14 @@ import { Column, Row } from "@/components/common/Flex";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { showToast } from "@/components/common/Toast";
+import { useIsWide } from "@/hooks/useIsWide";
 import { contactLinks } from "@/utils/contactLinks";
 import { OtherRequests } from "./OtherRequests";
 
 /** Who asked, how to reach them, and what they asked for. */
 export function ClientCard({ request }: { request: RequestSummary }) {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const { clientName, clientContact, description } = request;
   const { call, mail } = contactLinks(clientContact);
   const open = (url: string) =>
@@ -20,8 +22,8 @@ export function ClientCard({ request }: { request: RequestSummary }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={clientName} />
+      <Row gap="md" align="flex-start">
+        {wide && <Avatar name={clientName} />}
         <Column fill>
           <Text variant="strong" selectable>
             {clientName}

@@ -7,6 +7,7 @@ import { Row } from "@/components/common/Flex";
 import { SummaryCard } from "@/components/common/SummaryCard";
 import { i18n } from "@/i18n/i18n";
 import { openScreen } from "@/navigation/navigate";
+import { styles } from "./OverviewFigures.styles";
 
 function formatDuration(seconds: number | null) {
   if (seconds === null) return i18n.t("requests.overview.noFigure");
@@ -25,31 +26,35 @@ export function OverviewFigures({ overview }: { overview: Overview }) {
   return (
     <>
       <Row wrap align="stretch">
-        <SummaryCard
-          icon="chatbubbles-outline"
-          figure={overview.open}
-          caption={t("requests.overview.open")}
-          onPress={() => openScreen("Requests", { view: "all" })}
-        />
-        <SummaryCard
-          icon="alarm-outline"
-          tone={overview.overdue > 0 ? "danger" : "neutral"}
-          figure={overview.overdue}
-          caption={t("requests.overview.overdue")}
-          onPress={() => openScreen("Requests", { view: "overdue" })}
-        />
-        <SummaryCard
-          icon="checkmark-done-outline"
-          tone="success"
-          figure={overview.resolved}
-          caption={t("requests.overview.resolved", { days: OVERVIEW_DAYS })}
-        />
-        <SummaryCard
-          icon="stopwatch-outline"
-          tone="info"
-          figure={formatDuration(overview.medianSecondsToResolve)}
-          caption={t("requests.overview.median")}
-        />
+        <Row align="stretch" style={styles.pair}>
+          <SummaryCard
+            icon="chatbubbles-outline"
+            figure={overview.open}
+            caption={t("requests.overview.open")}
+            onPress={() => openScreen("Requests", { view: "all" })}
+          />
+          <SummaryCard
+            icon="alarm-outline"
+            tone={overview.overdue > 0 ? "danger" : "neutral"}
+            figure={overview.overdue}
+            caption={t("requests.overview.overdue")}
+            onPress={() => openScreen("Requests", { view: "overdue" })}
+          />
+        </Row>
+        <Row align="stretch" style={styles.pair}>
+          <SummaryCard
+            icon="checkmark-done-outline"
+            tone="success"
+            figure={overview.resolved}
+            caption={t("requests.overview.resolved", { days: OVERVIEW_DAYS })}
+          />
+          <SummaryCard
+            icon="stopwatch-outline"
+            tone="info"
+            figure={formatDuration(overview.medianSecondsToResolve)}
+            caption={t("requests.overview.median")}
+          />
+        </Row>
       </Row>
       <Card title={t("requests.overview.perAgent")}>
         <BarChart

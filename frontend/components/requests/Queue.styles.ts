@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
-  assignee: { maxWidth: "35%" },
+  assignee: { marginLeft: "auto", maxWidth: "100%" },
   list: { width: "37%" },
 });

@@ -45,20 +45,16 @@ export function QueueRow({ request }: { request: RequestSummary }) {
           {request.subject}
         </Text>
       </Column>
-      <Row align="flex-end">
-        <Row fill wrap gap="xs">
-          <RequestStatusPill status={status} />
-          {active && request.priority === "high" && (
-            <Pill icon="flag" tone="danger" label={t("requests.priority.high")} />
-          )}
-          {active && followUpAt && (
-            <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />
-          )}
-          {request.visibility === "own" && (
-            <Pill icon="lock-closed-outline" label={t("requests.private")} />
-          )}
-          {hasDraft && <Pill icon="create-outline" label={t("requests.comment.draft")} />}
-        </Row>
+      <Row wrap gap="xs">
+        <RequestStatusPill status={status} />
+        {active && request.priority === "high" && (
+          <Pill icon="flag" tone="danger" label={t("requests.priority.high")} />
+        )}
+        {active && followUpAt && <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />}
+        {request.visibility === "own" && (
+          <Pill icon="lock-closed-outline" label={t("requests.private")} />
+        )}
+        {hasDraft && <Pill icon="create-outline" label={t("requests.comment.draft")} />}
         <Text variant="small" tone="muted" numberOfLines={1} style={styles.assignee}>
           {assigneeName?.split(" ")[0] ?? t("requests.unassigned")}
         </Text>

@@ -3,6 +3,7 @@ import type { RequestSummary } from "@staydesk/domain/requests/schemas";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { Column, Row } from "@/components/common/Flex";
+import { Pill } from "@/components/common/Pill";
 import { ActionError } from "@/components/connection/ActionError";
 import { OfflineHint } from "@/components/connection/OfflineHint";
 import { useMe } from "@/hooks/useMe";
@@ -93,6 +94,9 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
           value={followUpAt}
           onChange={(next) => change({ followUpAt: next })}
         />
+        {request.visibility === "own" && (
+          <Pill icon="lock-closed-outline" label={t("requests.private")} />
+        )}
         {active && assigneeId !== user.id && (
           <Button
             size="sm"

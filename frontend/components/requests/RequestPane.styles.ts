@@ -2,12 +2,8 @@ import { makeStyles } from "@/theme/makeStyles";
 import { radius, space } from "@/theme/tokens";
 
 export const useStyles = makeStyles(({ colors }) => {
-  const bar = {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  };
+  const bar = { borderColor: colors.border, backgroundColor: colors.card };
+  const padding = { paddingHorizontal: space.lg, paddingVertical: space.md };
   return {
     pane: {
       flex: 1,
@@ -17,8 +13,10 @@ export const useStyles = makeStyles(({ colors }) => {
       borderRadius: radius.card,
       backgroundColor: colors.recessed,
     },
-    heading: { ...bar, borderBottomWidth: 1 },
-    content: { gap: space.md, padding: space.md },
-    footer: { ...bar, borderTopWidth: 1 },
+    // Large text or a low window must leave room for the rest of the request.
+    heading: { ...bar, flexGrow: 0, flexShrink: 0, maxHeight: "45%", borderBottomWidth: 1 },
+    headingContent: { ...padding, gap: space.sm },
+    content: { padding: space.md },
+    footer: { ...bar, ...padding, borderTopWidth: 1 },
   };
 });

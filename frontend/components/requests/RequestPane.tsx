@@ -37,7 +37,7 @@ export function RequestPane({ id, onGone }: { id: string; onGone: () => void }) 
   return (
     <View role="region" aria-label={t("requests.one")} style={styles.pane}>
       {summary && (
-        <Column gap="sm" style={styles.heading}>
+        <ScrollView style={styles.heading} contentContainerStyle={styles.headingContent}>
           <Row>
             <Column fill>
               <Text variant="small" tone="muted" numberOfLines={1}>
@@ -50,7 +50,7 @@ export function RequestPane({ id, onGone }: { id: string; onGone: () => void }) 
             {summary.status !== "closed" && <EditRequestButton id={id} />}
           </Row>
           <RequestControls key={id} request={summary} onGone={onGone} />
-        </Column>
+        </ScrollView>
       )}
       <ScrollView key={id} ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
         <RequestDetail {...request} />
