@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
+import { MINUTE } from "@staydesk/domain/common/dates";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { startAgency } from "../support/bookings";
 import { startServer } from "../support/server";
@@ -28,6 +29,16 @@ describe("the API", () => {
     const confirm = paths["/reservations"].post;
     expect(confirm.requestBody.content["application/json"].schema.required).toContain("offerId");
     expect(Object.keys(confirm.responses)).toEqual(["201", "default"]);
+  });
+
+  test("honours an access token that it has seen for 10 minutes, and no longer", async () => {
+    const { server, agent } = await startAgency();
+    const bearer = server.withToken(await agent.token());
+    expect((await bearer.get("/me")).status).toBe(200);
+    server.advance(10 * MINUTE - 1);
+    expect((await bearer.get("/me")).status).toBe(200);
+    server.advance(1);
+    expect((await bearer.get("/me")).body.code).toBe("token_expired");
   });
 
   test("checks access before it looks at the input", async () => {
