@@ -3,9 +3,11 @@ import type pg from "pg";
 const MAX_STATEMENTS = 500;
 const MAX_VALUES = 100;
 
-/** The best plan for a page depends on the company's size and the filters, so it is made afresh. */
+/** The best plan for a page depends on the company's size and the filters, unless it lists its ids. */
+const needsFreshPlan = (text: string) => text.includes(" limit ") && !text.includes('."id" = any(');
+
 const isWorthKeeping = (text: string, values: unknown[]) =>
-  values.length > 0 && values.length <= MAX_VALUES && !text.includes(" limit ");
+  values.length > 0 && values.length <= MAX_VALUES && !needsFreshPlan(text);
 
 /** Has a connection parse and plan each statement once, which for most costs more than running it. */
 export function keepPlans(client: pg.PoolClient) {
