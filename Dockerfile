@@ -1,4 +1,4 @@
-# Untested: no Docker engine was at hand. Its steps are those of installing the package.
+# Untested: never built. Its steps are those of installing the package.
 
 FROM node:22-bookworm AS build
 WORKDIR /source

@@ -1,4 +1,4 @@
-# Untested: no Docker engine was at hand. Settings come from a .env file; see docs/operating.md.
+# Untested: never run. Settings come from a .env file; see docs/operating.md.
 #
 #   docker compose up -d                       SQLite, on http://localhost:8080
 #   docker compose --profile postgres up -d    with POSTGRES_PASSWORD and DATABASE_URL set
