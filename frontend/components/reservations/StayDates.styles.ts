@@ -2,6 +2,7 @@ import { makeStyles } from "@/theme/makeStyles";
 import { radius, space } from "@/theme/tokens";
 
 export const useStyles = makeStyles(({ colors }) => ({
+  end: { flexGrow: 1, flexShrink: 1 },
   band: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -120,7 +120,7 @@ export const reservations = {
   },
   attention: {
     label: "Needs attention",
-    holds: "Holds ending within 24 h",
+    holds: "Holds ending within 24\u00a0h",
     deadlines: "Free cancellation ending",
     arrivals: "Arrivals this week",
     priceDrops: "Price drops",
