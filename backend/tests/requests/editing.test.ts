@@ -49,9 +49,12 @@ describe("logging a request", () => {
       ["subject", " "],
       ["subject", "x".repeat(121)],
       ["clientName", "a\u0000b"],
+      ["clientName", "x".repeat(121)],
+      ["clientContact", "x".repeat(201)],
       ["description", "x".repeat(4001)],
       ["priority", "urgent"],
       ["followUpAt", "2027-02-30T09:00:00Z"],
+      ["followUpAt", "2200-01-01T09:00:00Z"],
       ["assigneeId", gone.id],
       ["assigneeId", (await addCompany(server)).agent.id],
     ];
@@ -60,7 +63,13 @@ describe("logging a request", () => {
       expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
     }
     expect(await subjectsListed(agent)).toEqual([]);
-    await logRequest(agent, { subject: "x".repeat(120), description: "x".repeat(4000) });
+    await logRequest(agent, {
+      clientName: "x".repeat(120),
+      clientContact: "x".repeat(200),
+      subject: "x".repeat(120),
+      description: "x".repeat(4000),
+      followUpAt: "2199-12-31T09:00:00Z",
+    });
   });
 });
 

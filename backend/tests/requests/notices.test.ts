@@ -78,6 +78,13 @@ test("marks are the reader's own, for one record or for all", async () => {
   expect([await unreadOf(colleague), await unreadOf(agent)]).toEqual([0, 1]);
 });
 
+test("changing a request reads its notices", async () => {
+  const { agent, colleague } = await startAgency();
+  const request = await logRequest(agent, { assigneeId: colleague.id });
+  await changeRequest(colleague, request, { status: "in_progress" });
+  expect(await unreadOf(colleague)).toBe(0);
+});
+
 test("a notice is kept for 90 days", async () => {
   const { server, agent, colleague } = await startAgency();
   await logRequest(agent, { assigneeId: colleague.id });

@@ -66,10 +66,14 @@ describe("a private request", () => {
     await changeRequest(admin, request, { visibility: "company" });
   });
 
-  test("shows on a shared reservation without any detail", async () => {
+  test("shows on a shared reservation without any detail, and keeps its link", async () => {
     const { agent, colleague, offer } = await startAgency();
     const { id } = await reserve(agent, offer);
-    await logRequest(agent, { visibility: "own", reservationId: id });
+    const request = await logRequest(agent, { visibility: "own", reservationId: id });
+    const links = `/requests/${request.id}/reservations`;
+
+    expect((await colleague.post(links, { reservationId: id })).status).toBe(404);
+    expect((await colleague.delete(`${links}/${id}`)).status).toBe(404);
     expect((await colleague.get(`/reservations/${id}`)).body.requests).toEqual([{ private: true }]);
   });
 });

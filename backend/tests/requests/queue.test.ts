@@ -37,6 +37,21 @@ describe("the queue", () => {
     );
   });
 
+  test("puts the longest overdue first, and the last resolved first", async () => {
+    const { server, agent } = await startAgency();
+    for (const [subject, fields] of [
+      ["yesterday", { followUpAt: "2027-02-28T09:00:00Z" }],
+      ["weeks", { followUpAt: "2027-02-01T09:00:00Z" }],
+      ["earlier", { status: "resolved" }],
+      ["latest", { status: "resolved" }],
+    ]) {
+      await changeRequest(agent, await logRequest(agent, { subject }), fields);
+      server.advance(HOUR);
+    }
+    const listed = await subjectsListed(agent, { sort: "urgency" });
+    expect(listed.join(" ")).toBe("weeks yesterday latest earlier");
+  });
+
   test("filters, searches and raises what was last touched", async () => {
     const { server, agent, colleague } = await startAgency();
     const first = await logRequest(agent, { subject: "Łódź fair", assigneeId: colleague.id });
@@ -152,4 +167,19 @@ test("the overview gives each agent's load, and the median of the last 30 days",
     resolved: 4,
     medianSecondsToResolve: 3 * 3600,
   });
+});
+
+test("the time to resolve ends before closing, and a reopened request has none", async () => {
+  const { server, admin, agent } = await startAgency();
+  const [closed, reopened] = [await logRequest(agent), await logRequest(agent)];
+  server.advance(HOUR);
+  for (const request of [closed, reopened]) {
+    await changeRequest(agent, request, { status: "resolved" });
+  }
+  server.advance(DAY);
+  await changeRequest(agent, closed, { status: "closed" });
+  await changeRequest(agent, reopened, { status: "open" });
+
+  const { body } = await admin.get("/requests/overview");
+  expect(body).toMatchObject({ resolved: 1, medianSecondsToResolve: 3600 });
 });
