@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorState } from "@/components/common/ErrorState";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import type { Query } from "@/hooks/useQuery";
-import { translateMessage } from "@/i18n/i18n";
+import { refusalText, translateMessage } from "@/i18n/i18n";
 import { RefreshFailure } from "./RefreshFailure";
 
 interface QueryViewProps<Data> {
@@ -40,11 +40,14 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
   }
   if (!error) return skeleton ?? <SkeletonRows />;
 
-  const faults = Object.values(fieldFaults(error));
+  const faults = fieldFaults(error);
+  // A mistyped link is refused for its id.
+  if (error.code === "not_found" || faults.id) {
+    return <ErrorState title={t("connection.notFound")} message={refusalText("not_found")} />;
+  }
   return (
     <ErrorState
-      title={error.code === "not_found" ? t("connection.notFound") : undefined}
-      message={translateMessage(faults[0] ?? error.message)}
+      message={translateMessage(Object.values(faults)[0] ?? error.message)}
       onRetry={isDefinite(error) ? undefined : refresh}
     />
   );

@@ -59,6 +59,11 @@ test("an unreachable server counts as offline, and the screen loads when it is b
   expect(screen.queryByText("Offline")).toBeNull();
 });
 
+test("a mistyped link is not found", async () => {
+  await renderApp({ server, url: "/requests/nope" });
+  await expectText("Not found");
+});
+
 test("a 403 signs out with the reason", async () => {
   server.force("restricted", { on: getReservation });
   await renderApp({ server, url: detailUrl });

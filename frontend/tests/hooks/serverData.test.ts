@@ -1,3 +1,4 @@
+import { refreshTokens } from "@staydesk/domain/accounts/signInEndpoints";
 import { SECOND } from "@staydesk/domain/common/dates";
 import {
   createReservation,
@@ -13,6 +14,7 @@ import { encryptedStorage } from "@/services/encryptedStorage";
 import { signOutByHand } from "@/stores/signIn";
 import { device, readableStorage } from "../support/device";
 import { advance, setOnline, settle } from "../support/settle";
+import { expireAccessTokens } from "../support/standIn/accounts";
 import { sampleBooking } from "../support/standIn/reservations";
 import { people } from "../support/standIn/world";
 import { restartStores, signInAs, startStores } from "../support/startStores";
@@ -60,6 +62,16 @@ describe("a query", () => {
     expect([server.callsTo(getReservation).length, draw.mock.calls.length]).toEqual([4, 0]);
   });
 
+  test("whose 401 comes after the token was renewed does not renew it again", async () => {
+    expireAccessTokens(server.world);
+    const late = (answer) => new Promise((go) => setTimeout(go, SECOND)).then(answer);
+    server.force(late, { on: getReservation, times: 1 });
+    const { result } = await show(useDetail);
+    await show(() => useQuery(listReservations, { query: {} }));
+    await advance(SECOND);
+    expect([result.current.status, server.callsTo(refreshTokens).length]).toEqual(["ready", 1]);
+  });
+
   test("withdraws a record that the user may no longer see", async () => {
     const { result } = await show(useDetail);
     server.world.reservations.length = 0;
@@ -73,8 +85,10 @@ describe("a query", () => {
     expect([result.current.status, result.current.error.code]).toEqual(["error", "bad_reply"]);
   });
 
-  test("polls without counting as activity", async () => {
+  test("polls without counting as activity, and not in the background", async () => {
     await show(() => useQuery(getReservation, { params }, { pollEvery: SECOND }));
+    await advance(SECOND);
+    device.setAppState("background");
     await advance(SECOND);
     const inBackground = server.callsTo(getReservation).map(({ background }) => background);
     expect(inBackground).toEqual([false, true]);
@@ -112,9 +126,17 @@ describe("a save", () => {
     };
     server.force(delayed, { on: getReservation, times: 1 });
     act(() => void result.current.detail.refresh());
+    await settle();
     await saveNotes(result, "Mine");
     await advance(SECOND);
     expect(result.current.detail.data.notes).toBe("Mine");
+  });
+
+  test("that is tapped twice is sent once", async () => {
+    const { result } = await show(useEditor);
+    const input = { params, body: { version: 1, notes: "Mine" } };
+    await act(() => Promise.all([input, input].map(result.current.edit.run)));
+    expect(server.callsTo(editReservation)).toHaveLength(1);
   });
 
   test("that meets a colleague's change reloads the record", async () => {

@@ -1,7 +1,9 @@
 import { IDLE_LIMIT } from "@staydesk/domain/accounts/signInLimits";
 import { MINUTE, SECOND } from "@staydesk/domain/common/dates";
-import { addComment, createRequest } from "@staydesk/domain/requests/endpoints";
+import { addComment, createRequest, getRequest } from "@staydesk/domain/requests/endpoints";
 import { Refusal } from "@staydesk/domain/refusal";
+import { urlOf } from "@/api/wire";
+import { cachedReply, putInCache } from "@/stores/cache";
 import { queueComment, removeFromQueue, retryComment } from "@/stores/commentDelivery";
 import { setDraft, useCommentDraftsStore } from "@/stores/commentDrafts";
 import { useCommentQueueStore } from "@/stores/commentQueue";
@@ -118,9 +120,17 @@ describe("a draft", () => {
   });
 });
 
-describe("a refused comment", () => {
+test("a sent one is in its thread before that has loaded again", async () => {
+  const params = { id: queued()[0].requestId };
+  const url = urlOf(getRequest, { params });
+  putInCache(url, await server.as(people.agent)(getRequest, { params }));
+  await setOnline(true);
+  expect(cachedReply(getRequest, url).comments.map(({ body }) => body)).toEqual(BOTH);
+});
+
+describe.each(["not_found", "internal_error"])("a comment refused with %s", (code) => {
   beforeEach(async () => {
-    refuseNext("not_found");
+    refuseNext(code);
     await setOnline(true);
     await advance(MINUTE);
   });
