@@ -1,14 +1,14 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
-  Platform,
   StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { isBrowser } from "@/services/platform";
 import { useStyles } from "./Overlay.styles";
 
 interface OverlayProps {
@@ -19,11 +19,24 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** The Modal does this too, but notes the opener only after a field inside has taken the focus. */
+function useFocusReturn() {
+  const [opener] = useState(() => (isBrowser ? document.activeElement : null));
+  useEffect(() => {
+    if (!opener || !(opener instanceof HTMLElement)) return;
+    return () =>
+      queueMicrotask(() => {
+        if (document.activeElement === document.body) opener.focus();
+      });
+  }, [opener]);
+}
+
 /** The layer under dialogs and popovers. It keeps the focus, and closes on Esc, Back or a tap outside. */
 export function Overlay({ label, onClose, dimmed = true, style, children }: OverlayProps) {
   const styles = useStyles();
+  useFocusReturn();
   // Browsers fade it in from public/index.html: the Modal's own fade delays its focus trap.
-  const still = useReducedMotion() || Platform.OS === "web";
+  const still = useReducedMotion() || isBrowser;
   return (
     <Modal
       transparent

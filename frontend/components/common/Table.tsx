@@ -83,7 +83,11 @@ export function TableHeader<Item, Sort>(props: TableLayout<Item, Sort>) {
         const order = column.sort;
         const sorted = order !== undefined && order === sort;
         const title = (
-          <Text variant="overline" tone={sorted ? "accent" : "muted"}>
+          <Text
+            variant="overline"
+            tone={sorted ? "accent" : "muted"}
+            align={column.right ? "right" : undefined}
+          >
             {column.title}
           </Text>
         );

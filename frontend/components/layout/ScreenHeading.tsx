@@ -6,7 +6,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
 import { parentOf } from "@/navigation/links";
-import { styles } from "./ScreenHeading.styles";
+import { onFirstLine, styles } from "./ScreenHeading.styles";
 import { useArrivalFocus } from "./useArrivalFocus";
 
 export interface ScreenHeadingProps {
@@ -28,6 +28,7 @@ export function ScreenHeading({ title, subtitle, actions }: ScreenHeadingProps) 
   const takesFocus = useArrivalFocus();
   const nested = parentOf(useRoute().name) !== undefined;
   const phoneVariant = title.length > LONG_TITLE ? "subheading" : "heading";
+  const variant = nested && !wide ? phoneVariant : "title";
   return (
     <Column gap="xs">
       <Row gap="xs" align="flex-start">
@@ -40,10 +41,10 @@ export function ScreenHeading({ title, subtitle, actions }: ScreenHeadingProps) 
           />
         )}
         <Text
-          variant={nested && !wide ? phoneVariant : "title"}
+          variant={variant}
           maxFontSizeMultiplier={LARGEST_TITLE_SCALE}
           level={1}
-          style={styles.title}
+          style={[styles.title, onFirstLine(variant)]}
           {...takesFocus}
         >
           {title}

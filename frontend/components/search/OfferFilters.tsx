@@ -11,8 +11,6 @@ export interface OfferFilter {
 
 export const NO_OFFER_FILTER: OfferFilter = { refundable: undefined, board: undefined };
 
-export const STAR_MINIMUMS = [2, 3, 4, 5];
-
 interface OfferFiltersProps {
   filter: OfferFilter;
   onChange: (changes: OfferFilter) => void;

@@ -7,7 +7,8 @@ import { Segmented } from "@/components/common/Segmented";
 import { Select } from "@/components/common/Select";
 import { Text } from "@/components/common/Text";
 import { useIsWide } from "@/hooks/useIsWide";
-import { OfferFilters, STAR_MINIMUMS, type OfferFilter } from "./OfferFilters";
+import { OfferFilters, type OfferFilter } from "./OfferFilters";
+import { STAR_MINIMUMS } from "./useSearchForm";
 
 interface Refinements extends OfferFilter {
   stars?: number;

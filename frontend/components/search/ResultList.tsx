@@ -40,7 +40,7 @@ export function ResultList({ stay, sort, onSort, ...list }: ResultListProps) {
     {
       title: t("search.results.hotel"),
       sort: "name",
-      flex: 2,
+      flex: desk ? 2 : 2.6,
       cell: (hotel) => (
         <>
           <Text variant="strong">{hotel.name}</Text>

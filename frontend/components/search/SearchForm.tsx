@@ -4,10 +4,9 @@ import { Column, Row } from "@/components/common/Flex";
 import { Segmented } from "@/components/common/Segmented";
 import { OfflineHint } from "@/components/connection/OfflineHint";
 import { DestinationField } from "./DestinationField";
-import { STAR_MINIMUMS } from "./OfferFilters";
 import { styles } from "./SearchForm.styles";
 import { DateFields, PartyFields } from "./StayFields";
-import type { SearchFormState } from "./useSearchForm";
+import { STAR_MINIMUMS, type SearchFormState } from "./useSearchForm";
 
 interface SearchFormProps {
   form: SearchFormState;

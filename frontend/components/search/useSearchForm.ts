@@ -7,6 +7,8 @@ import { deviceToday } from "@/utils/dates";
 import { hasValidDates } from "./stayFaults";
 import type { Destination } from "./useSuggestions";
 
+export const STAR_MINIMUMS = [2, 3, 4, 5];
+
 export function blankSearch(): Search {
   const checkIn = plusDays(deviceToday(), 1);
   return { destination: "", checkIn, checkOut: plusDays(checkIn, 1), rooms: 1, adults: 2 };

@@ -1,9 +1,9 @@
 import { getOffers } from "@staydesk/domain/catalog/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/common/Button";
 import { Screen } from "@/components/layout/Screen";
 import { ClientInMind } from "@/components/search/ClientInMind";
+import { EditButton } from "@/components/search/EditButton";
 import { OfferComparison } from "@/components/search/OfferComparison";
 import { PricesView } from "@/components/search/PricesView";
 import { StayDialog } from "@/components/search/StayDialog";
@@ -25,15 +25,7 @@ export function CompareScreen() {
       title={query.data?.hotel.name ?? t("search.compare.title")}
       subtitle={stayText(stay)}
       pull={query}
-      actions={
-        <Button
-          size="sm"
-          icon="create-outline"
-          label={t("common.edit")}
-          aria-label={edit.label}
-          onPress={edit.onPress}
-        />
-      }
+      actions={<EditButton {...edit} />}
     >
       <ClientInMind requestId={requestId} />
       <PricesView edit={edit} query={query}>

@@ -3,10 +3,10 @@ import { searchHotels } from "@staydesk/domain/catalog/endpoints";
 import type { HotelResult } from "@staydesk/domain/catalog/schemas";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/common/Button";
 import { RefreshFailure } from "@/components/connection/RefreshFailure";
 import { Screen } from "@/components/layout/Screen";
 import { ClientInMind } from "@/components/search/ClientInMind";
+import { EditButton } from "@/components/search/EditButton";
 import { NoAvailability } from "@/components/search/NoAvailability";
 import { NO_OFFER_FILTER } from "@/components/search/OfferFilters";
 import { PricesView } from "@/components/search/PricesView";
@@ -48,11 +48,8 @@ export function ResultsScreen() {
       subtitle={stayText(stay)}
       scroll={false}
       actions={
-        <Button
-          size="sm"
-          icon="create-outline"
-          label={t("common.edit")}
-          aria-label={edit.label}
+        <EditButton
+          label={edit.label}
           aria-expanded={editing}
           onPress={() => setEditing(!editing)}
         />
