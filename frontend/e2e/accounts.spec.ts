@@ -73,7 +73,7 @@ test("a company is onboarded, invites a colleague, promotes and deactivates them
   await expect(otherPage.getByText(RESTRICTED)).toBeVisible();
 });
 
-test("an account with no company is told that access is restricted, and sees nothing", async ({
+test("an account with no company is told that access is restricted, and sees nothing @once", async ({
   server,
   page,
 }) => {
@@ -95,7 +95,7 @@ test("the only admin cannot become an agent, and is told why", async ({ company,
   expect((await company.admin.api.get("/me")).user.role).toBe("admin");
 });
 
-test("a private reservation is listed for the admin, and for a colleague only once handed over", async ({
+test("a private reservation is listed for the admin, and for a colleague only once handed over @once", async ({
   company,
   agent,
   hotel,

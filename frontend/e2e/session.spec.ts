@@ -29,21 +29,24 @@ test("tabs share a sign-in whose tokens no script can read @once", async ({ cont
   await Promise.all(tabs.map((tab) => expect(signInForm(tab)).toBeVisible()));
 });
 
-test("an idle user is warned, signed out, and then back where they were", async ({
+test("an idle user is warned, signed out, and then back where they were @once", async ({
   page,
   agent,
 }) => {
-  await page.clock.install();
+  // The clock stands still between the steps, so that a slow machine cannot outlast the warning.
+  const start = Date.now();
+  const goToMinute = (minute) => page.clock.setFixedTime(start + minute * 60_000);
+  await goToMinute(0);
   await signIn(page, agent, "/requests");
   await expect(companyName(page)).toBeVisible();
 
-  await page.clock.fastForward("29:01");
+  await goToMinute(29);
   await expect(page.getByText("Still there?")).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("button", { name: "Stay signed in" }).click();
   await expect(page.getByText("Still there?")).toBeHidden();
 
-  await page.clock.fastForward("30:00");
+  await goToMinute(59);
   await signInByForm(page, agent);
   await expect(page).toHaveURL("/requests");
 });
