@@ -24,6 +24,12 @@ test("a known code updates its hotel, and columns that are left out keep their v
   ]);
 });
 
+test("a dry run counts the hotels, and stores none", async () => {
+  const server = await startServer();
+  expect((await load(server, "hotels", HOTELS, "--dry-run")).stdout).toContain("2 added");
+  expect(await stored(server)).toEqual([]);
+});
+
 test("faults are reported together, and no hotel is loaded", async () => {
   const server = await serverWithHotels();
   const rows = [

@@ -109,6 +109,23 @@ test("every fault is reported by line, column and value, and nothing is loaded",
   expect(await storedNights(server)).toEqual([]);
 });
 
+test("a second price is found under a long row, past a short one that agrees with it", async () => {
+  const sheet = rateSheet(
+    { to: "2027-03-31" },
+    { from: "2027-03-12", to: "2027-03-12" },
+    { from: "2027-03-20", to: "2027-03-20", nightly_rate: "90" }
+  );
+  const { stderr } = await load(await serverWithHotels(), "rates", sheet);
+  expect(stderr).toContain("Two prices for the night of 2027-03-20: line 2 has 100.00");
+});
+
+test("a room type in another case is the same offer", async () => {
+  const server = await serverWithHotels();
+  await load(server, "rates", rateSheet({}));
+  const { stdout } = await load(server, "rates", rateSheet({ room_type: "DOUBLE" }));
+  expect(stdout).toContain("0 added, 0 changed, 2 unchanged");
+});
+
 test("a file that is not a whole rate sheet is refused with the cause", async () => {
   const server = await serverWithHotels();
   const shifted = toText(rateTable({}, { nightly_rate: "100,50", max_adults: "" }), ",");
