@@ -31,26 +31,47 @@ function ownRoomsOn(offerId: string, night: number, own?: TakenRooms) {
 type Night = [night: number, rate: MinorUnits, left: number, maxAdults: number, freeDays: number];
 
 /** One round trip, and one row to an offer, with its nights as the inside of a JSON list. */
-const offersBy = (column: "id" | "hotelId") =>
-  prepared((db, id: string, from: number, until: number) => {
-    const night = sql`concat_ws(',', night, rate, granted - sold, max_adults, free_cancel_days)`;
-    return db
-      .selectFrom("offers")
-      .select(["id", "hotelId", "supplier", "roomType", "board", "refundable", "currency"])
-      .select((offer) =>
-        offer
-          .selectFrom("nightlyRates")
-          .select(sql<string>`string_agg('[' || ${night} || ']', ',')`.as("nights"))
-          .whereRef("offerKey", "=", "offers.key")
-          .where("night", ">=", from)
-          .where("night", "<", until)
-          .as("nights")
-      )
-      .where(column, "=", id);
-  });
+function offersWithNights(db: Database, from: number, until: number) {
+  const night = sql`concat_ws(',', night, rate, granted - sold, max_adults, free_cancel_days)`;
+  return db
+    .selectFrom("offers")
+    .select(["id", "hotelId", "supplier", "roomType", "board", "refundable", "currency"])
+    .select((offer) =>
+      offer
+        .selectFrom("nightlyRates")
+        .select(sql<string>`string_agg('[' || ${night} || ']', ',')`.as("nights"))
+        .whereRef("offerKey", "=", "offers.key")
+        .where("night", ">=", from)
+        .where("night", "<", until)
+        .as("nights")
+    );
+}
 
-const offerById = offersBy("id");
-const offersOfHotel = offersBy("hotelId");
+const offerById = prepared((db, from: number, until: number, id: string) =>
+  offersWithNights(db, from, until).where("id", "=", id)
+);
+
+const offersOfHotel = prepared((db, from: number, until: number, hotelId: string) =>
+  offersWithNights(db, from, until).where("hotelId", "=", hotelId)
+);
+
+const refundableOffers = prepared(
+  (db, from: number, until: number, hotelId: string, board: Board, currency: string) =>
+    offersWithNights(db, from, until).where((row) =>
+      row.and({ hotelId, board, currency, refundable: 1 })
+    )
+);
+
+type Which =
+  { id: string } | { hotelId: string; refundableIn?: { board: Board; currency: string } };
+
+function readOffers(db: Database, which: Which, from: number, until: number) {
+  if ("id" in which) return offerById(db, from, until, which.id);
+  const { hotelId, refundableIn: terms } = which;
+  return terms
+    ? refundableOffers(db, from, until, hotelId, terms.board, terms.currency)
+    : offersOfHotel(db, from, until, hotelId);
+}
 
 /**
  * The offers that can sell the whole stay, read from the nightly rows, which are the truth.
@@ -58,14 +79,12 @@ const offersOfHotel = offersBy("hotelId");
  */
 export async function priceOffers(
   db: Database,
-  which: { hotelId: string } | { id: string },
+  which: Which,
   stay: Stay,
   own?: TakenRooms
 ): Promise<PricedOffer[]> {
   const [from, until] = [toDayNumber(stay.checkIn), toDayNumber(stay.checkOut)];
-  const offers = await ("id" in which
-    ? offerById(db, which.id, from, until)
-    : offersOfHotel(db, which.hotelId, from, until));
+  const offers = await readOffers(db, which, from, until);
 
   return offers.flatMap(({ nights: listed, refundable, ...offer }) => {
     const nights = (JSON.parse(`[${listed ?? ""}]`) as Night[]).sort(([a], [b]) => a - b);

@@ -40,10 +40,9 @@ const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 async function findPriceDrop(db: Database, stay: WatchedStay): Promise<PriceDrop | null> {
   const { hotelId, currency, totalPrice, freeCancelUntil: promised } = stay;
-  const offers = await priceOffers(db, { hotelId }, stay, stay);
+  const offers = await priceOffers(db, { hotelId, refundableIn: stay }, stay, stay);
   for (const { freeCancelUntil, total, ...offer } of offers.sort((a, b) => a.total - b.total)) {
-    const isSameRoom = fold(offer.roomType) === fold(stay.roomType) && offer.board === stay.board;
-    if (!isSameRoom || offer.currency !== currency || total >= totalPrice) continue;
+    if (total >= totalPrice || fold(offer.roomType) !== fold(stay.roomType)) continue;
     if (!freeCancelUntil || !promised || freeCancelUntil < promised) continue;
     return {
       offerId: offer.id,

@@ -1,6 +1,7 @@
 import { join } from "node:path";
-import { CamelCasePlugin, Kysely } from "kysely";
+import { Kysely } from "kysely";
 import type { Settings } from "../settings";
+import { columnNames } from "./columnNames";
 import { postgresDialect, sqliteDialect } from "./dialects";
 import type { AccountCompanyTables, AccountPlatformTables } from "./tables/accounts";
 import type { CatalogCompanyTables, CatalogPlatformTables } from "./tables/catalog";
@@ -31,5 +32,5 @@ export const openDatabase = (settings: Pick<Settings, "dataDir" | "databaseUrl">
     dialect: settings.databaseUrl
       ? postgresDialect(settings.databaseUrl)
       : sqliteDialect(sqlitePath(settings.dataDir)),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [columnNames],
   });

@@ -11,6 +11,7 @@ import {
   type SqlBool,
 } from "kysely";
 import pg from "pg";
+import { PostgresCompiler, SqliteCompiler } from "./columnNames";
 import { keepPlans } from "./postgresPlans";
 import { LOCK_WAIT_MS, SharedFileDriver } from "./sqliteDriver";
 
@@ -98,6 +99,7 @@ export function sqliteDialect(path: string): Dialect {
   file.pragma("foreign_keys = on");
   return Object.assign(new SqliteDialect({ database: file }), {
     createDriver: () => new SharedFileDriver(file),
+    createQueryCompiler: () => new SqliteCompiler(),
     createAdapter: () => new TransactionalDdlAdapter(),
   });
 }
@@ -117,7 +119,9 @@ export function postgresDialect(connectionString: string): Dialect {
     onConnect: (client) => client.on("error", ignore).query("set random_page_cost = 1.1"),
   });
   pool.on("error", ignore).on("connect", keepPlans);
-  return new PostgresDialect({ pool });
+  return Object.assign(new PostgresDialect({ pool }), {
+    createQueryCompiler: () => new PostgresCompiler(),
+  });
 }
 
 const OUTAGE_CODE =

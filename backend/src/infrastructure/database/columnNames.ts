@@ -1,0 +1,33 @@
+import {
+  CamelCasePlugin,
+  PostgresQueryCompiler,
+  SqliteQueryCompiler,
+  type PluginTransformQueryArgs,
+} from "kysely";
+
+// Names are camelCase in code and snake_case in the database. Kysely's plugin copies a query's whole
+// tree to rename them, which costs more than many queries do, so the compilers rename as they write.
+
+class ColumnNames extends CamelCasePlugin {
+  override transformQuery({ node }: PluginTransformQueryArgs) {
+    return node;
+  }
+
+  inDatabase(name: string) {
+    return this.snakeCase(name);
+  }
+}
+
+export const columnNames = new ColumnNames({ maintainNestedObjectKeys: true });
+
+export class SqliteCompiler extends SqliteQueryCompiler {
+  protected override sanitizeIdentifier(name: string) {
+    return super.sanitizeIdentifier(columnNames.inDatabase(name));
+  }
+}
+
+export class PostgresCompiler extends PostgresQueryCompiler {
+  protected override sanitizeIdentifier(name: string) {
+    return super.sanitizeIdentifier(columnNames.inDatabase(name));
+  }
+}
