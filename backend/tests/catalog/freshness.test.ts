@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { lockHotel } from "#core/catalog/hotels";
 import { reserve } from "../support/bookings";
@@ -49,7 +50,11 @@ test("no search is stale while others run and rates change", async () => {
   const { offers } = await sell({});
   const finished = new AbortController();
   const others = ["2027-03-12", "2027-03-15", "2027-03-20"].map(async (checkOut) => {
-    while (!finished.signal.aborted) await resultsOf(colleague, { checkOut });
+    while (!finished.signal.aborted) {
+      await resultsOf(colleague, { checkOut });
+      // Without a socket, a search on SQLite never leaves the event loop's turn.
+      await nextTurn();
+    }
   });
 
   const seen = [];
