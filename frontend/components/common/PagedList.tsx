@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useTheme } from "@/theme/useTheme";
@@ -36,6 +36,8 @@ export interface PagedListProps<Item, Sort> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+const DRAWN_AHEAD = 250;
+
 const idOf = ({ id }: { id: string }) => id;
 
 /** A long list, for a `<Screen scroll={false}>`: cards when narrow, and a table when wide. */
@@ -47,11 +49,14 @@ export function PagedList<Item extends { id: string }, Sort = never>(
   const { tones } = useTheme();
   const wide = useIsWide();
   const rowMark = useRowKeys(onPress !== undefined);
+  // The rows in view are painted first, and those just beyond them afterwards.
+  const painted = useDeferredValue(query.items.length > 0, false);
 
   const paging = {
     ref,
     data: query.items,
     keyExtractor: idOf,
+    drawDistance: painted ? DRAWN_AHEAD : 0,
     onEndReached: () => void query.loadMore(),
     onEndReachedThreshold: 1,
     refreshing: query.refreshing,
