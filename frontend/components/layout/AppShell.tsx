@@ -1,6 +1,6 @@
 import type { BottomTabBarProps, BottomTabNavigatorProps } from "@react-navigation/bottom-tabs";
 import { CommonActions } from "@react-navigation/native";
-import { memo, useEffect } from "react";
+import { memo, useEffect, useMemo } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { ConnectionBanner } from "@/components/connection/ConnectionBanner";
@@ -34,16 +34,19 @@ export function AppShell({ state, navigation, children }: LayoutProps) {
     [dispatch]
   );
 
-  function open(index: number) {
-    const route = state.routes[index];
-    if (!route) return;
-    // A stack answers this event, on its own tab, by going back to its first screen.
-    const { emit } = navigation as BottomTabBarProps["navigation"];
-    emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name);
-  }
+  const selected = state.index;
+  const tabBar = useMemo(() => {
+    function open(index: number) {
+      const route = navigation.getState().routes[index];
+      if (!route) return;
+      // A stack answers this event, on its own tab, by going back to its first screen.
+      const { emit } = navigation as BottomTabBarProps["navigation"];
+      emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+      if (index !== selected) navigation.navigate(route.name);
+    }
+    return <TabBar selected={selected} onOpen={open} />;
+  }, [navigation, selected]);
 
-  const tabBar = <TabBar selected={state.index} onOpen={open} />;
   return (
     <View style={[styles.fill, wide && styles.withSidebar]}>
       {wide && tabBar}
