@@ -1,4 +1,4 @@
-import { setImmediate as yieldToRequests, setTimeout as pause } from "node:timers/promises";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { Stay, StayDates } from "@staydesk/domain/catalog/stay";
 import { earliestToday, plusDays, toDayNumber } from "@staydesk/domain/common/dates";
 import { LRUCache } from "lru-cache";
@@ -17,7 +17,7 @@ const MAX_BYTES = 150 * 2 ** 20;
 const HOTELS_PER_STEP = 200;
 
 /** Where a search spans this many hotels, those that it had to read get the rest of their year. */
-const READ_AHEAD = { fromHotels: 100, days: 366, afterQuietMs: 20 };
+const READ_AHEAD = { fromHotels: 100, days: 366 };
 
 const isCurrent = (hotel: ListedHotel) => hotel.offers.version === hotel.version;
 
@@ -33,7 +33,6 @@ export class RateIndex {
   private readonly inTurn = oneAtATime();
   private places = 0;
   private readings = 0;
-  private searchedAt = 0;
 
   constructor(
     private readonly platform: Pick<Platform, "db" | "clock">,
@@ -47,7 +46,6 @@ export class RateIndex {
    * it needs in memory does not wait for those that are loading.
    */
   async read<Result>(hotels: ListedHotel[], stay: Stay, price: (rates: StayRates) => Result) {
-    this.searchedAt = performance.now();
     const weeks = this.weeksOf(stay);
     const missing = hotels.filter((hotel) => !isCurrent(hotel) || !isIn(weeks, hotel.offers));
     if (missing.length === 0) return price(new StayRates(stay, weeks));
@@ -55,7 +53,6 @@ export class RateIndex {
     const result = await this.inTurn(async () =>
       price(new StayRates(stay, await this.load(hotels, stay)))
     );
-    this.searchedAt = performance.now();
     if (hotels.length >= READ_AHEAD.fromHotels) void this.readAhead(missing);
     return result;
   }
@@ -103,13 +100,7 @@ export class RateIndex {
     }
   }
 
-  private async untilQuiet() {
-    await yieldToRequests();
-    const { afterQuietMs } = READ_AHEAD;
-    while (performance.now() - this.searchedAt < afterQuietMs) await pause(afterQuietMs);
-  }
-
-  /** Gives way to searches, and stops before it would push out what they have asked for. */
+  /** Stops before it would push out what searches have asked for. */
   private async readAhead(hotels: ListedHotel[]) {
     const isUnderWay = this.toReadAhead.size > 0;
     for (const hotel of hotels) this.toReadAhead.add(hotel);
@@ -119,7 +110,7 @@ export class RateIndex {
     const year = { checkIn, checkOut: plusDays(checkIn, READ_AHEAD.days) };
     try {
       for (const hotel of this.toReadAhead) {
-        await this.untilQuiet();
+        await yieldToRequests();
         if (this.weeks.calculatedSize > 0.75 * this.weeks.maxSize) break;
         await this.inTurn(() => this.load([hotel], year));
         this.toReadAhead.delete(hotel);

@@ -1,7 +1,7 @@
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 import { chunksOf } from "#infrastructure/chunksOf";
 import type { Database } from "#infrastructure/database/database";
-import { isAnyOf } from "#infrastructure/database/dialects";
+import { commaList, isAnyOf } from "#infrastructure/database/dialects";
 import type { HotelOffers, OfferKind } from "./listedHotel";
 import { WEEK, type Week } from "./week";
 
@@ -16,9 +16,9 @@ const knownKinds = new Map<string, OfferKind>();
 
 /** Parsing also interns the short strings, so that comparing currencies is comparing pointers. */
 function sharedKind(kind: OfferKind) {
-  const json = JSON.stringify(kind);
-  if (!knownKinds.has(json)) knownKinds.set(json, JSON.parse(json));
-  return knownKinds.get(json)!;
+  const key = `${kind.refundable} ${kind.board} ${kind.currency} ${kind.supplier}`;
+  if (!knownKinds.has(key)) knownKinds.set(key, JSON.parse(JSON.stringify(kind)));
+  return knownKinds.get(key)!;
 }
 
 /** Each hotel's offers, by hotel id. */
@@ -39,20 +39,18 @@ export async function readOffers(db: Database, hotelIds: string[]) {
   return offers;
 }
 
-const listOf = (number: RawBuilder<unknown>) =>
-  sql<string | null>`string_agg(cast(${number} as text), ',')`;
-
 const parsed = (list: string | null): number[] => JSON.parse(`[${list ?? ""}]`);
 
 /** The nights on sale as three lists in step, which are far quicker to fetch than a row for each. */
 async function readNights(db: Database, offerKeys: number[], from: number, until: number) {
-  const offerAndNight = sql`cast(offer_key as bigint) * ${sql.lit(NIGHT_RADIX)} + night - cast(${from} as integer)`;
+  const offer = sql`cast(offer_key as bigint) * ${sql.lit(NIGHT_RADIX)}`;
+  const offerAndNight = sql`${offer} + night - cast(${from} as integer)`;
   const roomsAndAdults = sql`(granted - sold) * ${sql.lit(ADULTS_RADIX)} + max_adults`;
   const { places, rates, room } = await db
     .selectFrom("nightlyRates")
-    .select(listOf(offerAndNight).as("places"))
-    .select(listOf(sql`rate`).as("rates"))
-    .select(listOf(roomsAndAdults).as("room"))
+    .select(commaList(db, offerAndNight).as("places"))
+    .select(commaList(db, sql`rate`).as("rates"))
+    .select(commaList(db, roomsAndAdults).as("room"))
     .where(isAnyOf(db, "offerKey", offerKeys))
     .where("night", ">=", from)
     .where("night", "<", until)
