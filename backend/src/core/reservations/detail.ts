@@ -22,6 +22,7 @@ async function rebookingLink(context: Context, id: string | null) {
 
 export async function reservationDetail(context: Context, id: string): Promise<Reservation> {
   const row = await reservationSummaries(context)
+    .select(["nightlyRates", "markup", "notes", "rebookedFrom", "rebookedTo"])
     .select(["hotels.address", "hotels.timezone"])
     .$narrowType<{ address: string; timezone: string }>()
     .where("reservations.id", "=", id)

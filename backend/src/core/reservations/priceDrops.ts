@@ -66,7 +66,8 @@ async function findPriceDrops(db: Database, stays: WatchedStay[]) {
 
 export async function currentPriceDrop(
   { db, now }: Context,
-  stay: ReservationRow & { checkedAt: Instant | null }
+  stay: WatchedStay &
+    Pick<ReservationRow, "freeCancelEndsAt" | "dueAt"> & { checkedAt: Instant | null }
 ): Promise<PriceDrop | null> {
   if (![stay.freeCancelEndsAt, stay.dueAt].every((end) => end && end > now)) return null;
   if (!stay.checkedAt) return findPriceDrop(db, stay);

@@ -3,7 +3,9 @@ import {
   PostgresQueryCompiler,
   SqliteQueryCompiler,
   type PluginTransformQueryArgs,
+  type PluginTransformResultArgs,
 } from "kysely";
+import { rowMaker } from "./rowMaker";
 
 // Names are camelCase in code and snake_case in the database. Kysely's plugin copies a query's whole
 // tree to rename them, which costs more than many queries do, so the compilers rename as they write.
@@ -13,12 +15,19 @@ class ColumnNames extends CamelCasePlugin {
     return node;
   }
 
+  override async transformResult({ result }: PluginTransformResultArgs) {
+    const [first] = result.rows;
+    if (!first) return result;
+    const toRow = rowMaker(Object.keys(first).map((name) => this.camelCase(name)));
+    return { ...result, rows: result.rows.map((row) => toRow(Object.values(row))) };
+  }
+
   inDatabase(name: string) {
     return this.snakeCase(name);
   }
 }
 
-export const columnNames = new ColumnNames({ maintainNestedObjectKeys: true });
+export const columnNames = new ColumnNames();
 
 export class SqliteCompiler extends SqliteQueryCompiler {
   protected override sanitizeIdentifier(name: string) {

@@ -8,6 +8,7 @@ import {
   type SqliteStatement,
 } from "kysely";
 import { LRUCache } from "lru-cache";
+import { rowMaker } from "./rowMaker";
 
 export const LOCK_WAIT_MS = 3000;
 /** A load leaves gaps of only a few milliseconds, which a writer that backed off would keep missing. */
@@ -21,15 +22,15 @@ function statementOf(file: Sqlite.Database, text: string): SqliteStatement {
   const statement = file.prepare<[readonly unknown[]], unknown[]>(text);
   if (!statement.reader) return statement;
 
-  let names: string[] = [];
-  function toRow(values: unknown[]) {
+  let [width, toRow] = [0, rowMaker([])];
+  function all(parameters: readonly unknown[]) {
+    const rows = statement.raw().all(parameters);
     // A migration by another process can add columns to `select *`.
-    if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
-    const row: Record<string, unknown> = {};
-    for (let at = 0; at < names.length; at++) row[names[at]!] = values[at];
-    return row;
+    if (rows[0] && rows[0].length !== width) {
+      [width, toRow] = [rows[0].length, rowMaker(statement.columns().map(({ name }) => name))];
+    }
+    return rows.map(toRow);
   }
-  const all = (parameters: readonly unknown[]) => statement.raw().all(parameters).map(toRow);
   return {
     reader: true,
     all,
