@@ -79,7 +79,7 @@ test("two colleagues take a request from logging to closing and reopening", asyn
   await choose(otherPage, "Status", "Waiting on client");
   await expect(text(otherPage, "Status: Waiting on client")).toBeVisible();
   await choose(otherPage, "Status", "Resolved");
-  await expect(otherPage.getByText(/^Closes by itself on/)).toBeVisible();
+  await expect(text(otherPage, /^Closes by itself on/)).toBeVisible();
   await expectAccessible(otherPage);
 
   ageResolvedRequests(server, company);
@@ -91,7 +91,7 @@ test("two colleagues take a request from logging to closing and reopening", asyn
 
   await page.reload();
   await expect(text(page, "Three options sent.")).toBeVisible();
-  await expect(page.getByText(/^System · /)).toBeVisible();
+  await expect(text(page, /^System · /)).toBeVisible();
   await button(page, "Reopen").click();
   await expect(button(page, "Status: Open")).toBeVisible();
 });
