@@ -11,5 +11,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each test has its own database, so files can share loaded modules.
     isolate: false,
+    // The default keeps a core free, which is half of a small machine.
+    maxWorkers: "100%",
   },
 });

@@ -21,4 +21,6 @@ module.exports = {
   projects: [project("ios"), project("android", "api", "hooks", "navigation", "stores", "utils")],
   // For a test that hangs. The first in a file may have to compile much of React Native.
   testTimeout: 240_000,
+  // The default keeps a core free, which is half of a small machine.
+  maxWorkers: "100%",
 };
