@@ -56,7 +56,7 @@ describe("the queue", () => {
     const { server, agent, colleague } = await startAgency();
     const first = await logRequest(agent, { subject: "Łódź fair", assigneeId: colleague.id });
     await logRequest(agent, { subject: "Retreat", clientName: "Grand Cœur", priority: "high" });
-    await changeRequest(agent, first, { status: "in_progress" });
+    await changeRequest(agent, first, { status: "in_progress", clientContact: "ewa@targi.test" });
     server.advance(HOUR);
     await commentOn(agent, first);
 
@@ -66,6 +66,7 @@ describe("the queue", () => {
       [{ assigneeId: colleague.id }, ["Łódź fair"]],
       [{ priority: "high" }, ["Retreat"]],
       [{ q: "lodz acme" }, ["Łódź fair"]],
+      [{ q: "Ewa@targi.test" }, ["Łódź fair"]],
       [{ q: "#1002" }, ["Retreat"]],
       [{ q: "air" }, []],
       [{ client: "GRAND COEUR" }, ["Retreat"]],

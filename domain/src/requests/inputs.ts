@@ -61,7 +61,7 @@ export const requestFiltersSchema = z.object({
   priority: priority.optional(),
   assigneeId: id.optional(),
   client: line(120).optional().describe("A client's whole name"),
-  q: searchText.optional().describe("The client, the subject or the number"),
+  q: searchText.optional().describe("The client's name or contact, the subject or the number"),
   sort: z.enum(queueSorts).default("updated"),
 });
 

@@ -27,7 +27,7 @@ export const requests = {
   },
   filters: {
     search: "Search requests",
-    searchHint: "Client, subject or number",
+    searchHint: "Client, contact, subject or number",
     anyStatus: "Any status",
     anyPriority: "Any priority",
     anyAssignee: "Anyone",

@@ -22,7 +22,7 @@ export function derivedColumns(request: RequestFacts, now: Instant): Pick<Reques
   const overdue = isOverdue(request, now);
   return {
     clientKey: clientKeyOf(clientName),
-    searchText: searchTextOf(String(number), clientName, subject),
+    searchText: searchTextOf(String(number), clientName, request.clientContact, subject),
     overdue: toFlag(overdue),
     urgency: urgencyOf({ ...request, overdue }),
     secondsToResolve: resolvedAt ? secondsBetween(createdAt, resolvedAt) : null,

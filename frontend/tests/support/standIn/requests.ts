@@ -121,7 +121,7 @@ function list(context) {
         (field) => (query[field] ?? r[field]) === r[field]
       ) &&
       fold(query.client ?? r.clientName) === fold(r.clientName) &&
-      matches(query.q ?? "", `${r.number} ${r.clientName} ${r.subject}`)
+      matches(query.q ?? "", `${r.number} ${r.clientName} ${r.clientContact} ${r.subject}`)
   );
   if (query.sort === "urgency") found.sort((a, b) => urgencyOf(a) - urgencyOf(b));
   return pageOf(found, query);
