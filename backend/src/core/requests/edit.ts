@@ -1,8 +1,14 @@
 import { Refusal } from "@staydesk/domain/refusal";
 import type { RequestEdit } from "@staydesk/domain/requests/inputs";
-import { canChangeVisibility, canLeave, closingTime } from "@staydesk/domain/requests/rules";
+import {
+  canChangeVisibility,
+  canLeave,
+  closingTime,
+  isActive,
+} from "@staydesk/domain/requests/rules";
 import type { RequestRow } from "#infrastructure/database/tables/requests";
 import { lockCompany } from "../accounts/lockCompany";
+import { findUserRow } from "../accounts/members";
 import type { Context } from "../context";
 import { markRead } from "../notices/inbox";
 import { announceAssignment, findAssignee } from "./assignees";
@@ -30,6 +36,13 @@ function requireAllowed({ user, now }: Context, row: RequestRow, changes: Change
   }
 }
 
+/** A finished request keeps an assignee who has left. Reopened so, it would be in nobody's queue. */
+async function reopensForLeaver(context: Context, row: RequestRow, changes: Changes) {
+  const reopens = !isActive(row.status) && isActive(changes.status ?? row.status);
+  if (!reopens || !row.assigneeId || changes.assigneeId) return false;
+  return (await findUserRow(context, row.assigneeId)).status !== "active";
+}
+
 async function recordChanges(context: Context, id: string, changes: Changes) {
   const { status, assigneeId, priority, followUpAt, visibility, ...wording } = changes;
   if (priority) await recordRequestEvent(context, id, { kind: "priority", value: priority });
@@ -51,6 +64,7 @@ export async function edit(context: Context, id: string, input: RequestEdit) {
   const changes = changesTo(row, fields);
   if (!relinked && Object.keys(changes).length === 0) return false;
 
+  if (await reopensForLeaver(context, row, changes)) changes.assigneeId = null;
   const assignee = changes.assigneeId ? await findAssignee(context, changes.assigneeId) : null;
   requireAllowed(context, row, changes);
   const after = await changeRequest(context, row, changes);

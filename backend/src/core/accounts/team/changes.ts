@@ -2,7 +2,6 @@ import type { UserChange } from "@staydesk/domain/accounts/userEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
 import type { UserRow } from "#infrastructure/database/tables/accounts";
 import type { CompanyContext, Context } from "../../context";
-import { handOverRequests } from "../../requests/handOver";
 import type { Link } from "../links";
 import { lockCompany } from "../lockCompany";
 import { findUserRow } from "../members";
@@ -58,8 +57,6 @@ export async function changeColleague(
   if (handOverTo) await handOverWork(context, id, handOverTo);
   if (after.status === "deactivated" && before.status !== "deactivated") {
     await deactivate(context, id);
-    // Requests that nobody took over go back to the queue, where somebody will see them.
-    await handOverRequests(context, id, null);
   }
   if (after.status !== "active" || before.status === "active") return undefined;
   if (before.status === "invited") throw new Refusal("invalid_state");

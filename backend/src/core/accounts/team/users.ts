@@ -7,6 +7,7 @@ import { z } from "zod";
 import { fetchPage, type Order } from "#infrastructure/database/paging";
 import type { UserRow } from "#infrastructure/database/tables/accounts";
 import type { CompanyContext, Context } from "../../context";
+import { handOverRequests } from "../../requests/handOver";
 import { endSignIns } from "../signIns";
 
 export const updateUser = ({ scope }: CompanyContext, id: string, columns: Partial<UserRow>) =>
@@ -16,9 +17,12 @@ export const updateUser = ({ scope }: CompanyContext, id: string, columns: Parti
     .where("id", "=", id)
     .execute();
 
+/** The company must be locked. */
 export async function deactivate(context: CompanyContext, id: string) {
   await updateUser(context, id, { status: "deactivated", inviteExpiresAt: null });
   await endSignIns(context, id);
+  // Requests that nobody took over go back to the queue, where somebody will see them.
+  await handOverRequests(context, id, null);
 }
 
 const colleagues = ({ scope }: Context) =>
