@@ -84,6 +84,15 @@ describe("rebooking", () => {
     expect(body.rebookedFrom).toEqual({ private: true });
   });
 
+  test("takes a selling price only from the owner or an admin", async () => {
+    const { agent, colleague, offer } = await startAgency();
+    const old = await reserve(agent, offer);
+    const priced = { sellingPrice: "230" };
+
+    expect((await rebook(colleague, old, priced)).body.code).toBe("admin_required");
+    expect((await rebook(agent, old, priced)).body.sellingPrice).toBe("230.00");
+  });
+
   test("works only where Cancel would", async () => {
     const { server, agent, offer } = await startAgency({ offer: { refundable: false } });
     const [first, second] = [await reserve(agent, offer), await reserve(agent, offer)];

@@ -1,8 +1,9 @@
 import type { StayDates } from "@staydesk/domain/catalog/stay";
 import { dayIn } from "@staydesk/domain/common/dates";
 import { toAmount } from "@staydesk/domain/common/money";
+import { Refusal } from "@staydesk/domain/refusal";
 import type { Rebooking } from "@staydesk/domain/reservations/inputs";
-import { hasEnded, keepsQuote } from "@staydesk/domain/reservations/rules";
+import { canManage, hasEnded, keepsQuote } from "@staydesk/domain/reservations/rules";
 import { lockCompany } from "../accounts/lockCompany";
 import { findHotel, lockHotel } from "../catalog/hotels";
 import { hotelOffers } from "../catalog/offers";
@@ -26,10 +27,11 @@ export async function rebookOffers(context: Context, id: string, dates: StayDate
  * by a hold: trying other dates must not commit the agency.
  */
 export async function rebook(context: Context, id: string, input: Rebooking) {
-  const { db, scope, now } = context;
+  const { db, scope, user, now } = context;
   const old = await findForChange(context, id, input.version);
   const offer = await findOffer(db, input.offerId);
   requireLive(old, context);
+  if (input.sellingPrice && !canManage(user, old)) throw new Refusal("admin_required");
   const hold = old.status === "pending";
 
   if (hold) await lockCompany(context);
