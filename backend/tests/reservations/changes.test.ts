@@ -86,7 +86,7 @@ describe("amending", () => {
 
 describe("cancelling", () => {
   test("records the event and gives the rooms back, once", async () => {
-    const { agent, offer } = await startAgency();
+    const { agent, colleague, offer } = await startAgency();
     const booked = await reserve(agent, offer, { rooms: 2, expectedTotal: "400.00" });
     const { body: cancelled } = await cancel(agent, booked);
 
@@ -95,7 +95,8 @@ describe("cancelling", () => {
       fromStatus: "confirmed",
       toStatus: "cancelled",
     });
-    expect((await cancel(agent, booked)).body.code).toBe("version_conflict");
+    expect((await cancel(colleague, booked)).body.code).toBe("version_conflict");
+    expect((await cancel(agent, booked)).body.code).toBe("invalid_state");
     expect((await cancel(agent, cancelled)).body.code).toBe("invalid_state");
     for (const change of [{ notes: "x" }, { clientReference: "x" }]) {
       expect((await amend(agent, cancelled, change)).body.code).toBe("invalid_state");

@@ -88,6 +88,21 @@ describe("a hold", () => {
     expect(await roomsLeft(agent, offer)).toBe(5);
   });
 
+  test("that has expired is not said to be changed by a colleague", async () => {
+    const { server, agent, offer } = await startAgency();
+    const { id, version } = await hold(agent, offer);
+    server.advance(DAY);
+    await server.runJobs();
+
+    const body = { ...STAY, version, offerId: offer.id, expectedTotal: "200.00" };
+    for (const action of ["confirm", "cancel", "rebook"]) {
+      const refused = await agent.post(`/reservations/${id}/${action}`, body);
+      expect(refused.body.code).toBe("invalid_state");
+    }
+    const edited = await agent.patch(`/reservations/${id}`, { version, clientReference: "PO-7" });
+    expect(edited.body.code).toBe("invalid_state");
+  });
+
   test("has its price checked again: a markup follows the net, and a quoted price stays", async () => {
     const { server, agent, offer } = await startAgency({ company: { defaultMarkup: 1000 } });
     const markedUp = await hold(agent, offer);

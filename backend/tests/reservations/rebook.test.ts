@@ -93,6 +93,16 @@ describe("rebooking", () => {
     expect((await rebook(agent, old, priced)).body.sellingPrice).toBe("230.00");
   });
 
+  test.each([{ checkIn: "2027-02-28" }, { sellingPrice: "230.001" }])(
+    "names the fault in %o before any rule refuses",
+    async (fault) => {
+      const { agent, offer } = await startAgency({ offer: { refundable: false } });
+      const { body } = await rebook(agent, await reserve(agent, offer), fault);
+      expect(body.code).toBe("invalid_input");
+      expect(Object.keys(body.fields)).toEqual(Object.keys(fault));
+    }
+  );
+
   test("works only where Cancel would", async () => {
     const { server, agent, offer } = await startAgency({ offer: { refundable: false } });
     const [first, second] = [await reserve(agent, offer), await reserve(agent, offer)];

@@ -7,7 +7,8 @@ import type { ReservationRow } from "#infrastructure/database/tables/reservation
 import { lockHotel } from "../catalog/hotels";
 import { releaseRooms } from "../catalog/stock";
 import type { CompanyContext, Context } from "../context";
-import { changeReservation, findForChange } from "./change";
+import { changeReservation, requireCurrent } from "./change";
+import { findReservationRow } from "./visibility";
 
 /** What cancelling costs now. Refuses if it cannot be done, or if the cost was not accepted. */
 export function agreedCharge(
@@ -44,7 +45,8 @@ export async function endAsCancelled(
 }
 
 export async function cancel(context: Context, id: string, input: Cancellation) {
-  const row = await findForChange(context, id, input.version);
+  const row = await findReservationRow(context, id);
+  await requireCurrent(row, input.version, context);
   const { timezone } = await lockHotel(context.db, row.hotelId);
   await endAsCancelled(context, row, agreedCharge(row, dayIn(timezone, context.now), input));
 }

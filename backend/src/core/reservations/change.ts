@@ -1,21 +1,25 @@
 import { Refusal } from "@staydesk/domain/refusal";
-import { canBecome } from "@staydesk/domain/reservations/rules";
+import { canBecome, hasEnded } from "@staydesk/domain/reservations/rules";
 import type { ReservationChange } from "@staydesk/domain/reservations/schemas";
 import type { ReservationRow } from "#infrastructure/database/tables/reservations";
 import type { CompanyContext, Context } from "../context";
 import { notify } from "../notices/notify";
-import { recordStatusEvent } from "../records/history";
-import { findReservationRow } from "./visibility";
+import { historyOf, recordStatusEvent } from "../records/history";
 
 export function requireVersion(row: ReservationRow, version: number) {
   if (row.version !== version) throw new Refusal("version_conflict");
 }
 
-/** The reservation that the user means to change, provided that they saw its latest version. */
-export async function findForChange(context: Context, id: string, version: number) {
-  const row = await findReservationRow(context, id);
+/**
+ * For a change that an ended reservation cannot take. If the system or this same user ended it, a
+ * stale version is not the fault to name, since no colleague changed anything.
+ */
+export async function requireCurrent(row: ReservationRow, version: number, context: Context) {
+  if (hasEnded(row.status)) {
+    const lastChanger = (await historyOf(context.scope, row.id)).at(-1)?.byUser;
+    if (!lastChanger || lastChanger === context.user.id) throw new Refusal("invalid_state");
+  }
   requireVersion(row, version);
-  return row;
 }
 
 /** A hold past its time, or a stay past its check-out, has ended even before the job says so. */

@@ -9,7 +9,7 @@ import { toFlag } from "#infrastructure/database/tables/columns";
 import { findHotel } from "../catalog/hotels";
 import type { Context } from "../context";
 import { indexWords } from "../records/wordSearch";
-import { changeReservation, findForChange, requireLive, requireVersion } from "./change";
+import { changeReservation, requireCurrent, requireLive, requireVersion } from "./change";
 import { guestsOf, listColumns, replaceGuests } from "./guests";
 import { quotedSelling } from "./terms";
 import { findReservationRow } from "./visibility";
@@ -22,7 +22,7 @@ export async function edit(context: Context, id: string, input: ReservationEdit)
   const fault = input.guests && guestListFault(input.guests, row);
   if (fault) throw invalidField("guests", fault);
   const quoted = quotedSelling(input.sellingPrice, row.currency);
-  requireVersion(row, input.version);
+  await requireCurrent(row, input.version, context);
   requireLive(row, context);
 
   const before = { ...row, guests: await guestsOf(scope, id) };
@@ -57,7 +57,8 @@ export async function edit(context: Context, id: string, input: ReservationEdit)
 }
 
 export async function setNoShow(context: Context, id: string, { version, noShow }: NoShowNote) {
-  const row = await findForChange(context, id, version);
+  const row = await findReservationRow(context, id);
+  requireVersion(row, version);
   if (!isBooked(row.status)) throw new Refusal("invalid_state");
   const { timezone } = await findHotel(context.db, row.hotelId);
   if (!canNoteNoShow(row, dayIn(timezone, context.now))) throw new Refusal("not_started");

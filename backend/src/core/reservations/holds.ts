@@ -7,8 +7,9 @@ import type { ReservationChange } from "@staydesk/domain/reservations/schemas";
 import { deadlineReminder } from "@staydesk/domain/workflow/attention";
 import { lockHotel } from "../catalog/hotels";
 import type { Context } from "../context";
-import { changeReservation, findForChange, requireLive } from "./change";
+import { changeReservation, requireCurrent, requireLive } from "./change";
 import { frozenTerms, markedUpSelling, priceAsShown, quotedSelling } from "./terms";
+import { findReservationRow } from "./visibility";
 
 export function expiryOfNewHold(
   { freeCancelEndsAt }: { freeCancelEndsAt: Instant | null },
@@ -30,8 +31,9 @@ export async function requireHoldAllowance({ scope, now }: Context) {
 }
 
 export async function confirmHold(context: Context, id: string, input: HoldConfirmation) {
-  const row = await findForChange(context, id, input.version);
+  const row = await findReservationRow(context, id);
   const quoted = quotedSelling(input.sellingPrice, row.currency);
+  await requireCurrent(row, input.version, context);
   if (row.status !== "pending") throw new Refusal("invalid_state");
   requireLive(row, context);
   if (quoted && !canManage(context.user, row)) throw new Refusal("admin_required");

@@ -5,15 +5,15 @@ import { Refusal } from "@staydesk/domain/refusal";
 import type { Rebooking } from "@staydesk/domain/reservations/inputs";
 import { canManage, hasEnded, keepsQuote } from "@staydesk/domain/reservations/rules";
 import { lockCompany } from "../accounts/lockCompany";
-import { findHotel, lockHotel } from "../catalog/hotels";
+import { findHotel, lockHotel, requireCheckInAhead } from "../catalog/hotels";
 import { hotelOffers } from "../catalog/offers";
 import type { Context } from "../context";
 import { carryLinksOver } from "../requests/links";
 import { book } from "./book";
 import { agreedCharge, endAsCancelled } from "./cancel";
-import { findForChange, requireLive } from "./change";
+import { requireCurrent, requireLive } from "./change";
 import { guestsOf } from "./guests";
-import { findOffer } from "./terms";
+import { findOffer, quotedSelling } from "./terms";
 import { findReservationRow } from "./visibility";
 
 export async function rebookOffers(context: Context, id: string, dates: StayDates) {
@@ -28,10 +28,13 @@ export async function rebookOffers(context: Context, id: string, dates: StayDate
  */
 export async function rebook(context: Context, id: string, input: Rebooking) {
   const { db, scope, user, now } = context;
-  const old = await findForChange(context, id, input.version);
+  const old = await findReservationRow(context, id);
   const offer = await findOffer(db, input.offerId);
+  const quoted = quotedSelling(input.sellingPrice, offer.currency);
+  requireCheckInAhead((await findHotel(db, offer.hotelId)).timezone, input.checkIn, now);
+  await requireCurrent(old, input.version, context);
   requireLive(old, context);
-  if (input.sellingPrice && !canManage(user, old)) throw new Refusal("admin_required");
+  if (quoted && !canManage(user, old)) throw new Refusal("admin_required");
   const hold = old.status === "pending";
 
   if (hold) await lockCompany(context);
