@@ -144,6 +144,19 @@ test("a file that is not a whole rate sheet is refused with the cause", async ()
   expect(await storedNights(server)).toEqual([]);
 });
 
+test("an unquoted decimal comma is refused, also where the last cell is empty", async () => {
+  const server = await serverWithHotels();
+  const shifted = { nightly_rate: "100,50" };
+  for (const table of [
+    rateTable({ ...shifted, max_adults: "" }),
+    rateTable({ ...shifted, notes: "" }, {}),
+  ]) {
+    const { stderr } = await load(server, "rates", toText(table, ","));
+    expect.soft(stderr).toContain("Line 2: This row has 12 cells");
+  }
+  expect(await storedNights(server)).toEqual([]);
+});
+
 test.each([
   [MAX_DAYS_AHEAD, 0],
   [MAX_DAYS_AHEAD + 1, 1],

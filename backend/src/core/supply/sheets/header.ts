@@ -14,6 +14,8 @@ export interface Header<Column extends string> {
   positions: Map<Column, number>;
   /** Headings that name no column of ours. */
   ignored: string[];
+  /** Its last column is one that a row must fill. */
+  endsInRequired: boolean;
 }
 
 const MAX_ROWS_ABOVE = 50;
@@ -21,20 +23,24 @@ const MAX_ROWS_ABOVE = 50;
 /** `Hotel Code`, `hotelCode` and `hotel_code` are one heading. */
 const keyOf = (heading: Cell) => foldedWords(String(heading)).join("");
 
-function readHeadings<Column extends string>(cells: Cell[], names: Column[]) {
+function readHeadings<Column extends string>(
+  cells: Cell[],
+  { required, optional }: Columns<Column>
+) {
   const keys = cells.map(keyOf);
-  const named = names.filter((name) => keys.includes(keyOf(name)));
+  const named = [...required, ...optional].filter((name) => keys.includes(keyOf(name)));
   const positions = new Map(named.map((name) => [name, keys.indexOf(keyOf(name))]));
   const others = cells.filter((cell, at) => cell !== "" && ![...positions.values()].includes(at));
-  return { cells, positions, ignored: others.map(String) };
+  const endsInRequired = required.some((name) => positions.get(name) === cells.length - 1);
+  return { cells, positions, ignored: others.map(String), endsInRequired };
 }
 
 /** The row near the top of the grid that names the most columns. */
-async function likeliestHeader<Column extends string>(grid: Grid, names: Column[]) {
-  let best: Header<Column> = { grid, rowsAbove: 0, ...readHeadings([], names) };
+async function likeliestHeader<Column extends string>(grid: Grid, columns: Columns<Column>) {
+  let best: Header<Column> = { grid, rowsAbove: 0, ...readHeadings([], columns) };
   let rowsAbove = 0;
   for await (const cells of grid.rows()) {
-    const headings = readHeadings(cells, names);
+    const headings = readHeadings(cells, columns);
     if (headings.positions.size > best.positions.size) best = { grid, rowsAbove, ...headings };
     if (++rowsAbove > MAX_ROWS_ABOVE) break;
   }
@@ -51,12 +57,12 @@ function gridsNamed(grids: Grid[], sheetName: string | undefined) {
 /** The header also decides the delimiter of a text file, and the sheet of a workbook. */
 export async function findHeader<Column extends string>(
   grids: Grid[],
-  { required, optional }: Columns<Column>,
+  columns: Columns<Column>,
   sheetName?: string
 ): Promise<Header<Column>> {
-  const names = [...required, ...optional];
+  const { required } = columns;
   const headers = await Promise.all(
-    gridsNamed(grids, sheetName).map((grid) => likeliestHeader(grid, names))
+    gridsNamed(grids, sheetName).map((grid) => likeliestHeader(grid, columns))
   );
   const missingFrom = (header: Header<Column>) =>
     required.filter((name) => !header.positions.has(name));
@@ -72,7 +78,8 @@ export async function findHeader<Column extends string>(
   if (missingFrom(header).length > 0) {
     throw new Error(`${at}: the header lacks ${missingFrom(header).join(", ")}.`);
   }
-  const twice = header.ignored.find((heading) => names.map(keyOf).includes(keyOf(heading)));
+  const found = [...header.positions.keys()].map(keyOf);
+  const twice = header.ignored.find((heading) => found.includes(keyOf(heading)));
   if (twice) throw new Error(`${at}: the header has ${twice} twice.`);
   if (rival && missingFrom(rival).length === 0) {
     const both = `"${header.grid.sheetName}" and "${rival.grid.sheetName}"`;

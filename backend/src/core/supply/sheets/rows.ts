@@ -66,11 +66,12 @@ export async function forEachRow<Column extends string>(
 ) {
   const width = header.cells.length;
   const repeatsHeader = (cells: Cell[]) => header.cells.every((cell, at) => cell === cells[at]);
-  let [nextLine, index, count, firstWidth] = [1, 0, 0, 0];
+  let [nextLine, index, count] = [1, 0, 0];
 
-  // An unquoted "120,50" shifts the cells after it. A delimiter that ends every row does not.
+  // An unquoted "120,50" shifts the cells after it. A spare delimiter at the row's end does not,
+  // but the two look alike where the last cell may be empty.
   const overflows = (cells: Cell[]) =>
-    cells.length > width && (cells.length !== firstWidth || !cells.slice(width).every(isBlank));
+    cells.length > width && !(header.endsInRequired && cells.slice(width).every(isBlank));
 
   for await (const cells of header.grid.rows()) {
     const line = nextLine;
@@ -81,10 +82,10 @@ export async function forEachRow<Column extends string>(
     if (++count > maxRows) {
       throw new Error(`A file holds at most ${maxRows.toLocaleString("en")} rows. Split it.`);
     }
-    firstWidth ||= cells.length;
     if (overflows(cells)) {
       const counts = `This row has ${cells.length} cells, and the header ${width}.`;
-      faults.add({ line }, `${counts} Put quotes around a value that holds the delimiter.`);
+      const fix = "Put quotes around a value that holds the delimiter, or remove a spare one.";
+      faults.add({ line }, `${counts} ${fix}`);
     } else if (visit(new Row(line, cells, header, faults)) === "stop") return;
   }
   if (count === 0) throw new Error("The file has no rows under its header.");
