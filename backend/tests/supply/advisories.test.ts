@@ -50,6 +50,21 @@ test("the source is asked once at a time, and again after 24 hours", async () =>
   expect([source.calls, advisories.of("FR")]).toEqual([2, FRANCE]);
 });
 
+test("a restart reads the source again, and shows what is stored until it answers", async () => {
+  const { server, source, advisories } = await startWithSource();
+  await advisories.refresh();
+
+  source.answer = (response) => response.writeHead(500).end();
+  const restarted = advisoriesOf({ ...server.platform });
+  await restarted.refresh();
+  expect(restarted.of("FR")).toEqual(FRANCE);
+
+  source.answer = (response) => response.end(LIST.replace("2.1", "4.8"));
+  server.advance(5 * MINUTE);
+  await restarted.refresh();
+  expect(restarted.of("FR")).toMatchObject({ score: 4.8 });
+});
+
 test("stale data is hidden while the source fails, and returns with it", async () => {
   const { server, source, advisories } = await startWithSource();
   const working = source.answer;

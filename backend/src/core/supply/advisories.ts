@@ -12,6 +12,8 @@ type Stored = Advisory & { fetchedAt: Instant };
 class Advisories {
   private byCountry = new Map<string, Stored>();
   private nextFetchAt: Instant = "";
+  /** What an earlier run stored may come from another source, or from before a correction. */
+  private hasFetched = false;
   private running: Promise<void> | undefined;
 
   constructor(private readonly platform: Platform) {}
@@ -35,14 +37,16 @@ class Advisories {
     const source = settings.advisorySource;
     if (!source) return;
     await this.load();
-    if ([...this.byCountry.values()].some(this.isFresh) || clock() < this.nextFetchAt) return;
+    const isCurrent = this.hasFetched && [...this.byCountry.values()].some(this.isFresh);
+    if (isCurrent || clock() < this.nextFetchAt) return;
 
     this.nextFetchAt = plusTime(clock(), RETRY_AFTER);
     const fetched = await fetchAdvisories(source).catch((error: Error) =>
-      log.warn({ reason: error.message }, "ADVISORY_SOURCE failed, so advisories are hidden")
+      log.warn({ reason: error.message }, "ADVISORY_SOURCE failed, so stale advisories are hidden")
     );
     if (!fetched) return;
     await this.store(fetched);
+    this.hasFetched = true;
     await this.load();
   }
 
