@@ -11,6 +11,16 @@ const wholeNumber = (min: number, max: number) => {
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
+const proxies = z.array(
+  z.union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(["loopback", "linklocal", "uniquelocal"]),
+  ])
+);
+
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumber(1, 65_535).default(8080),
@@ -29,7 +39,13 @@ const environmentSchema = z.object({
     .regex(/^(https?:\/\/.|(?!\w+:\/\/))/i, "must be a file's path or an http(s) address")
     .optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => proxies.safeParse(list.split(",").map((it) => it.trim())).success,
+      "must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8"
+    )
+    .optional(),
   WEB_APP_DIR: z.string().optional(),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info")

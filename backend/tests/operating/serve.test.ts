@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:net";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { runCommand } from "#cli/program";
+import { readSettings } from "#infrastructure/settings";
 import { staydesk, testShell } from "../support/command";
 import { emptyDatabase } from "../support/database";
 
@@ -35,9 +36,15 @@ test("every bad setting is named before anything starts", async () => {
     PUBLIC_URL: "https://example.com/staydesk",
     DATABASE_URL: "mysql://x",
     ADVISORY_SOURCE: "ftp://example.com/advisories.json",
+    TRUST_PROXY: "1",
   };
   const { code, stderr } = await staydesk({ environment }, "serve");
   expect([code, stderr.match(/^\w+/gm)]).toEqual([1, Object.keys(environment)]);
+});
+
+test("TRUST_PROXY takes a list of addresses, ranges and named ranges", () => {
+  const TRUST_PROXY = "192.0.2.1, 10.0.0.0/8,::1, fd00::/8, uniquelocal";
+  expect(readSettings({ TRUST_PROXY }).trustProxy).toBe(TRUST_PROXY);
 });
 
 test("help succeeds, with examples, and an unknown command fails", async () => {
