@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import type { Command } from "commander";
 import { backUp, restore } from "#infrastructure/database/backups";
@@ -28,7 +28,9 @@ export function addBackupCommands(program: Command, shell: Shell) {
       if (!existsSync(database))
         throw new Error(`There is no database at ${database}. Check DATA_DIR.`);
       if (resolve(file) === database) throw new Error("That is the database itself.");
-      if (existsSync(file) && !force) throw new Error(`${file} exists. Add --force to replace it.`);
+      const existing = statSync(file, { throwIfNoEntry: false });
+      if (existing?.isDirectory()) throw new Error(`${file} is a folder. Name a file in it.`);
+      if (existing && !force) throw new Error(`${file} exists. Add --force to replace it.`);
       await backUp(database, resolve(file));
       print(
         shell,

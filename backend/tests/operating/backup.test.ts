@@ -1,5 +1,5 @@
 import { readFileSync, statSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { expect, test } from "vitest";
 import { reserve, startAgency } from "../support/bookings";
@@ -43,6 +43,11 @@ test("nothing is overwritten unasked, and nothing under a running server", async
   await staydesk(elsewhere, "restore", file);
   expect((await staydesk(elsewhere, "restore", file)).stderr).toContain("--force");
   expect((await staydesk(elsewhere, "restore", file, "--force")).stdout).toContain(".replaced-");
+});
+
+test("a folder is not taken for a backup to replace", async () => {
+  const { server, file } = await startBackedUp();
+  expect((await staydesk(server, "backup", dirname(file))).stderr).toContain("is a folder");
 });
 
 test("a damaged backup, or one from a newer release, restores nothing", async () => {
