@@ -140,4 +140,14 @@ describe("a value that can be read in two ways", () => {
     await load(server, "rates", rateSheet(dinars, yen));
     expect(await storedNights(server)).toMatchObject([{ rate: 42_755 }, { rate: 10_000 }]);
   });
+
+  test.each([
+    ["12.000", "99.50"],
+    ["12,000", "99,50"],
+  ])("%s yen is twelve thousand, also beside %s euros", async (yen, euros) => {
+    const server = await serverWithHotels();
+    const rows = [{ nightly_rate: euros }, { currency: "JPY", nightly_rate: yen }];
+    await load(server, "rates", rateSheet(...rows.map((row) => oneNight("2027-03-10", row))));
+    expect(await storedNights(server)).toMatchObject([{ rate: 9950 }, { rate: 12_000 }]);
+  });
 });

@@ -19,6 +19,7 @@ function numberPattern(decimal: string, thousands: string) {
 
 const PATTERNS = { point: numberPattern(".", ","), comma: numberPattern(",", ".") };
 const DIGITS = /^\d+$/;
+const THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function plainDecimal(text: string, mark: DecimalMark) {
   const match = PATTERNS[mark].exec(text);
@@ -71,7 +72,12 @@ export function rateReader(
   }
 
   return (cell, place) => {
-    const decimal = decimalOf(withoutLabel(cell), digits, notation, place);
+    const amount = withoutLabel(cell);
+    // No room costs twelve yen, whatever mark the file's other currencies use.
+    if (digits === 0 && typeof amount === "string" && THOUSANDS.test(amount)) {
+      return Number(amount.replace(/\D/, ""));
+    }
+    const decimal = decimalOf(amount, digits, notation, place);
     if (decimal === undefined) {
       const mark = notation.given ? ` with a decimal ${notation.given}` : "";
       throw new CellFault(`This is not an amount in ${currency}${mark}.`);
