@@ -43,5 +43,5 @@ await runTogether([
     command: "npx tsx watch --clear-screen=false backend/src/cli/main.ts demo",
     env: { HOST, PORT: apiPort, PUBLIC_URL: `http://${HOST}:${port}` },
   },
-  { command: `npx expo start --port ${metroPort}`, cwd: "frontend", env: EXPO_ENV },
+  { command: `npx expo start --localhost --port ${metroPort}`, cwd: "frontend", env: EXPO_ENV },
 ]);
