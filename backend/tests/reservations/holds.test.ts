@@ -6,8 +6,8 @@ import { addHotel, addOffer, setRates } from "../support/catalog";
 
 const hold = (user, offer, overrides = {}) => reserve(user, offer, { hold: true, ...overrides });
 
-const confirm = (user, { id, version }, expectedTotal = "200.00") =>
-  user.post(`/reservations/${id}/confirm`, { version, expectedTotal });
+const confirm = (user, { id, version }, expectedTotal = "200.00", expectedFreeCancelUntil) =>
+  user.post(`/reservations/${id}/confirm`, { version, expectedTotal, expectedFreeCancelUntil });
 
 describe("a hold", () => {
   test("takes its rooms, which then count as available to it alone", async () => {
@@ -54,7 +54,7 @@ describe("a hold", () => {
     const held = await hold(agent, offer);
     await setRates(server, offer, { rates: ["110", "110"], freeCancelDays: 3 });
 
-    const { body } = await confirm(agent, held, "220.00");
+    const { body } = await confirm(agent, held, "220.00", "2027-03-07");
     expect(body).toMatchObject({ totalPrice: "220.00", freeCancelUntil: "2027-03-07" });
     expect(body.history.at(-1).changes).toEqual(["totalPrice"]);
     expect((await confirm(agent, body)).body.code).toBe("invalid_state");
@@ -115,6 +115,18 @@ describe("a hold", () => {
     });
     expect((await confirm(agent, markedUp, "220.00")).body.sellingPrice).toBe("242.00");
     expect((await confirm(agent, quoted, "220.00")).body.sellingPrice).toBe("250.00");
+  });
+
+  test("is not confirmed on stricter terms that the caller has not named", async () => {
+    const { server, agent, offer } = await startAgency();
+    const held = await hold(agent, offer);
+    await setRates(server, offer, { freeCancelDays: 7 });
+
+    expect((await confirm(agent, held)).body).toMatchObject({
+      code: "price_changed",
+      total: "200.00",
+      freeCancelUntil: "2027-03-03",
+    });
   });
 
   test("takes a new selling price on confirming only from its owner or an admin", async () => {

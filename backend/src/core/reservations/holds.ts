@@ -39,7 +39,8 @@ export async function confirmHold(context: Context, id: string, input: HoldConfi
   if (quoted && !canManage(context.user, row)) throw new Refusal("admin_required");
 
   const { timezone } = await lockHotel(context.db, row.hotelId);
-  const offer = await priceAsShown(context.db, { ...row, ...input }, row);
+  const shown = { ...row, expectedFreeCancelUntil: row.freeCancelUntil, ...input };
+  const offer = await priceAsShown(context.db, shown, row);
   const terms = frozenTerms(offer, timezone);
   const changes: ReservationChange[] = [];
   if (offer.total !== row.totalPrice) changes.push("totalPrice");
