@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 import { getMe, refreshTokens, signIn, signOut } from "@staydesk/domain/accounts/signInEndpoints";
 import { changeUser, getUser } from "@staydesk/domain/accounts/userEndpoints";
 import { getOffers, searchHotels } from "@staydesk/domain/catalog/endpoints";
-import { addComment, createRequest, getRequest } from "@staydesk/domain/requests/endpoints";
+import {
+  addComment,
+  createRequest,
+  getRequest,
+  unlinkReservation,
+} from "@staydesk/domain/requests/endpoints";
 import {
   cancelReservation,
   createReservation,
@@ -114,7 +119,9 @@ const scenarios = {
     });
     const { history } = await cancel({ version: 2, acceptCharge: true });
     expect(history.map(({ toStatus }) => toStatus)).toEqual(["confirmed", "amended", "cancelled"]);
-    expect((await cancel({ version: 3, acceptCharge: true })).code).toBe("invalid_state");
+    for (const version of [2, 3]) {
+      expect((await cancel({ version, acceptCharge: true })).code).toBe("invalid_state");
+    }
     expect((await offers())[0].roomsLeft).toBe(5);
   },
 
@@ -139,7 +146,10 @@ const scenarios = {
       status: "open",
       reservationId,
       comments: [comment.body],
+      version: 1,
     });
+    const unlinked = await agent(unlinkReservation, { params: { ...params, reservationId } });
+    expect(unlinked).toMatchObject({ reservationId: null, version: 2 });
   },
 
   async "the last admin"({ admin }) {

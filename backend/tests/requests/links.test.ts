@@ -13,7 +13,7 @@ test("a request starts linked, and each record shows the other", async () => {
   await agent.post(`/reservations/${id}/cancel`, { version: 1 });
 
   expect((await agent.get("/requests")).body.items).toMatchObject([
-    { status: "open", priority: "high", reservationId: id },
+    { status: "open", priority: "high", reservationId: id, version: 1 },
   ]);
   expect((await readRequest(agent, request)).reservations).toMatchObject([
     { id, number, history: [{ toStatus: "confirmed" }, { toStatus: "cancelled" }] },
@@ -35,7 +35,7 @@ test("the first link is the main one, until another is chosen or it is unlinked"
   expect(await changeRequest(agent, request, { reservationId: second.id })).toMatchObject({
     reservationId: second.id,
     reservations: [{ id: first.id }, { id: second.id }],
-    version: 2,
+    version: 3,
   });
   expect(await mainAfter(unlink(agent, request, second))).toBe(first.id);
 
@@ -49,4 +49,14 @@ test("the first link is the main one, until another is chosen or it is unlinked"
       { kind: "unlinked", value: first.number },
     ],
   });
+});
+
+test("a save from before a colleague booked for the request does not unlink their booking", async () => {
+  const { agent, colleague, offer } = await startAgency();
+  const request = await logRequest(agent);
+  const { id } = await reserve(colleague, offer, { requestId: request.id });
+
+  const stale = { version: request.version, reservationId: null };
+  expect((await agent.patch(`/requests/${request.id}`, stale)).body.code).toBe("version_conflict");
+  expect((await readRequest(agent, request)).reservationId).toBe(id);
 });

@@ -5,6 +5,7 @@ import { lockCompany } from "../accounts/lockCompany";
 import type { Context } from "../context";
 import { recordStatusEvent } from "../records/history";
 import { indexWords } from "../records/wordSearch";
+import { findReservationRow } from "../reservations/visibility";
 import { announceAssignment, findAssignee } from "./assignees";
 import { derivedColumns, type RequestFacts } from "./columns";
 import { link } from "./links";
@@ -25,6 +26,7 @@ export async function logRequest(context: Context, fields: RequestFields) {
   const { scope, user, now } = context;
   await lockCompany(context);
   const assignee = fields.assigneeId && (await findAssignee(context, fields.assigneeId));
+  if (fields.reservationId) await findReservationRow(context, fields.reservationId);
 
   const id = newId();
   const facts: RequestFacts = {
@@ -33,7 +35,6 @@ export async function logRequest(context: Context, fields: RequestFields) {
     number: await nextNumber(context),
     createdBy: user.id,
     status: "open",
-    reservationId: null,
     resolvedAt: null,
     version: 1,
     createdAt: now,

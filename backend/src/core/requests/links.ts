@@ -1,13 +1,19 @@
 import type { LinkedRequest } from "@staydesk/domain/requests/schemas";
 import type { RequestRow } from "#infrastructure/database/tables/requests";
+import { lockCompany } from "../accounts/lockCompany";
 import type { CompanyContext, Context } from "../context";
 import { findReservationRow, visibleReservations } from "../reservations/visibility";
 import { touchRequest } from "./change";
 import { recordRequestEvent } from "./events";
 import { findRequestRow, requestVisibleTo } from "./visibility";
 
+/** The main reservation is a field of the request, so a change of it makes a new version. */
 const setMain = ({ scope }: CompanyContext, requestId: string, reservationId: string | null) =>
-  scope.update("requests").set({ reservationId }).where("id", "=", requestId).execute();
+  scope
+    .update("requests")
+    .set((request) => ({ reservationId, version: request("version", "+", 1) }))
+    .where("id", "=", requestId)
+    .execute();
 
 /** The reservation becomes the main one if there is none, or if that is the one it `replaces`. */
 async function addLink(
@@ -29,6 +35,7 @@ async function addLink(
 
 /** Links two records, both of which the user must be able to see. Says whether that is new. */
 export async function link(context: Context, requestId: string, reservationId: string) {
+  await lockCompany(context);
   await findRequestRow(context, requestId);
   await findReservationRow(context, reservationId);
   return addLink(context, requestId, reservationId);
@@ -47,6 +54,7 @@ async function promoteLatestLink(context: Context, requestId: string) {
 
 /** Says whether there was such a link. */
 export async function unlink(context: Context, requestId: string, reservationId: string) {
+  await lockCompany(context);
   await findRequestRow(context, requestId);
   await findReservationRow(context, reservationId);
   const { reservationId: main } = await touchRequest(context, requestId);

@@ -17,11 +17,11 @@ import { findOffer, frozenTerms, markedUpSelling, priceAsShown, quotedSelling } 
 /** Confirms or holds an offer, and returns the new id. `replaces` is the reservation being rebooked. */
 export async function book(context: Context, booking: NewReservation, replaces?: ReservationRow) {
   const { db, scope, user, company, now } = context;
-  const { offerId, checkIn, checkOut, rooms, adults, hold } = booking;
+  const { offerId, checkIn, checkOut, rooms, adults, hold, requestId } = booking;
   const { hotelId, currency } = await findOffer(db, offerId);
   const quoted = quotedSelling(booking.sellingPrice, currency);
 
-  if (hold) await lockCompany(context);
+  if (hold || requestId) await lockCompany(context);
   const { timezone } = await lockHotel(db, hotelId);
   requireCheckInAhead(timezone, checkIn, now);
   const offer = await priceAsShown(db, booking, replaces);
@@ -69,6 +69,6 @@ export async function book(context: Context, booking: NewReservation, replaces?:
     toStatus: status,
     changes: replaces ? ["rebooked"] : [],
   });
-  if (booking.requestId) await link(context, booking.requestId, id);
+  if (requestId) await link(context, requestId, id);
   return id;
 }

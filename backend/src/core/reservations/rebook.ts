@@ -35,14 +35,14 @@ export async function rebook(context: Context, id: string, input: Rebooking) {
   await requireCurrent(old, input.version, context);
   requireLive(old, context);
   if (quoted && !canManage(user, old)) throw new Refusal("admin_required");
-  const hold = old.status === "pending";
 
-  if (hold) await lockCompany(context);
+  await lockCompany(context);
   for (const hotelId of [old.hotelId, offer.hotelId].sort()) await lockHotel(db, hotelId);
   const { timezone } = await findHotel(db, old.hotelId);
   const charge = agreedCharge(old, dayIn(timezone, now), input);
 
   const { rooms, adults, visibility, clientReference, notes } = old;
+  const hold = old.status === "pending";
   const carried = { rooms, adults, visibility, clientReference, notes, hold };
   const standingQuote = keepsQuote({ ...old, quoted: old.markup === null }, { ...offer, ...input })
     ? toAmount(old.sellingPrice, old.currency)

@@ -64,7 +64,9 @@ function viewOf({ world, user }, request) {
 function setLinked(context, request, id, isLinked) {
   const reservation = findRecord(context.world.reservations, { ...context, params: { id } });
   const others = reservation.requests.filter((linked) => linked.id !== request.id);
+  const main = viewOf(context, request).reservationId;
   reservation.requests = isLinked ? [...others, request] : others;
+  if (request.version && viewOf(context, request).reservationId !== main) request.version++;
 }
 
 function create(context) {

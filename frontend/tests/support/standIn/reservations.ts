@@ -12,7 +12,7 @@ import {
 } from "@staydesk/domain/reservations/endpoints";
 import { inRoomOrder } from "@staydesk/domain/reservations/guests";
 import { holdExpiry } from "@staydesk/domain/reservations/holds";
-import { canBecome, cancellationOutcome } from "@staydesk/domain/reservations/rules";
+import { canBecome, cancellationOutcome, hasEnded } from "@staydesk/domain/reservations/rules";
 import { matches, priced } from "./catalog";
 import { byId, inDays, offers, pageOf } from "./world";
 
@@ -46,6 +46,15 @@ export function findRecord(records, { user, params, body }) {
   if (!record) throw notFound();
   if ((body?.version ?? record.version) !== record.version) throw new Refusal("version_conflict");
   return record;
+}
+
+/** No colleague is to blame for a stale version of what the caller has ended. */
+function findToChange(context) {
+  const { status, history } = findRecord(context.world.reservations, { ...context, body: {} });
+  if (hasEnded(status) && history.at(-1).byUser === context.user.id) {
+    throw new Refusal("invalid_state");
+  }
+  return findRecord(context.world.reservations, context);
 }
 
 export function moveTo(record, toStatus, user, changes = []) {
@@ -97,7 +106,7 @@ export function book({ world, user, body }) {
 }
 
 export function cancel(context) {
-  const reservation = findRecord(context.world.reservations, context);
+  const reservation = findToChange(context);
   const { hotel, totalPrice, currency } = reservation;
   const outcome = cancellationOutcome(reservation, dayIn(hotel.timezone, now()));
   if (outcome === "ended") throw new Refusal("invalid_state");
@@ -112,7 +121,7 @@ export function cancel(context) {
 }
 
 function edit(context) {
-  const reservation = findRecord(context.world.reservations, context);
+  const reservation = findToChange(context);
   const { version, ...changes } = context.body;
   const amends = "guests" in changes || "notes" in changes;
   if (amends && !canBecome(reservation.status, "amended")) throw new Refusal("invalid_state");
@@ -141,7 +150,7 @@ export const reservationHandlers = new Map()
   .set(editReservation, edit)
   .set(cancelReservation, cancel)
   .set(confirmHold, (context) => {
-    const hold = findRecord(context.world.reservations, context);
+    const hold = findToChange(context);
     if (hold.status !== "pending") throw new Refusal("invalid_state");
     return moveTo(Object.assign(hold, { holdExpiresAt: null }), "confirmed", context.user);
   })
