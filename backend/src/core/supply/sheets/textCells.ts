@@ -6,6 +6,7 @@ import type { CellReader } from "./rows";
 const UNDECODED = /[\uFFFD\p{Cc}\p{Cs}]/u;
 /** UTF-8 that was once read as Windows-1252: `Ã´` for `ô`. */
 const MISDECODED = /[ÂÃ][\u00A1-\u00BF‚ƒ„…†‡ˆ‰Š‹Œ]|â€/;
+const FAILED_FORMULA = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 /** One line of text, with its spacing and its accents in a single form. */
 export const textReader =
@@ -19,6 +20,7 @@ export const textReader =
       );
     }
     if (!text) throw new CellFault("This cell is empty.");
+    if (FAILED_FORMULA.test(text)) throw new CellFault("This cell's formula has failed.");
     if (text.length > maxLength) throw new CellFault(`Use at most ${maxLength} characters.`);
     // A copy, since a slice would keep its whole chunk of the file in memory.
     return structuredClone(text);
