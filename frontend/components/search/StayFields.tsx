@@ -12,7 +12,7 @@ import { DateField } from "@/components/common/DateField";
 import { Column, Row } from "@/components/common/Flex";
 import { Stepper } from "@/components/common/Stepper";
 import { deviceToday, formatDay } from "@/utils/dates";
-import { stayFaults } from "./stayFaults";
+import { hasValidDates, stayFaults } from "./stayFaults";
 
 interface FieldsProps<Value> {
   value: Value;
@@ -30,9 +30,11 @@ export function DateFields({ value, onChange }: FieldsProps<StayDates>) {
     format: formatDay,
   };
 
-  // Check-out follows check-in, keeping the stay's length, until the user has picked it.
-  const pickCheckIn = (checkIn: CalendarDate) =>
-    onChange(checkOutPicked ? { checkIn } : { checkIn, checkOut: plusDays(checkIn, nights) });
+  // Check-out follows, keeping the stay's length, unless the user picked one that still fits.
+  function pickCheckIn(checkIn: CalendarDate) {
+    const stays = faults.checkOut || (checkOutPicked && hasValidDates({ ...value, checkIn }));
+    onChange(stays ? { checkIn } : { checkIn, checkOut: plusDays(checkIn, nights) });
+  }
 
   function pickCheckOut(checkOut: CalendarDate) {
     setCheckOutPicked(true);

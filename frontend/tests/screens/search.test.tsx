@@ -32,6 +32,19 @@ describe("Search", () => {
     });
   });
 
+  test.each([
+    { checkIn: 3, checkOut: 4 },
+    { checkIn: 4, checkOut: 7 },
+  ])("a picked check-out moves only once check-in reaches it: %o", async (days) => {
+    const { server } = await renderApp();
+    await type("Destination", "Paris");
+    await pickDate("Check-out", inDays(4));
+    await pickDate("Check-in", inDays(days.checkIn));
+    await press("Search");
+    await expectText("2 hotels");
+    expect(lastQuery(server).checkOut).toBe(inDays(days.checkOut));
+  });
+
   test("it asks for a destination, and allows 30 nights but not 31", async () => {
     const { server } = await renderApp();
     await press("Search");
