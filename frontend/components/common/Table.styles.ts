@@ -27,5 +27,6 @@ export const fixedCell = stylesBy((width: number) => ({ width }));
 export const sharingCell = stylesBy((flex: number) => ({ flex }));
 export const cells = StyleSheet.create({
   fit: { maxWidth: "50%" },
+  top: { alignSelf: "flex-start" },
   right: { alignItems: "flex-end" },
 });

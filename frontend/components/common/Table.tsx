@@ -18,6 +18,8 @@ export interface TableColumn<Item, Sort = never> {
   width?: number;
   /** As wide as its content, for the last of two columns. */
   fit?: boolean;
+  /** Starts at the top of its row, to line up with a neighbour of several lines. */
+  top?: boolean;
   /** For money and counts. */
   right?: boolean;
   /** Makes its header a button that asks for this order. */
@@ -136,7 +138,7 @@ export function TableRow<Item, Sort>(props: TableRowProps<Item, Sort>) {
   const shown = useShown(columns).map((column) => {
     const content = column.cell(item);
     return (
-      <View key={column.title} role="cell" style={cellBox(column)}>
+      <View key={column.title} role="cell" style={[cellBox(column), column.top && cells.top]}>
         {typeof content === "string" || typeof content === "number" ? (
           <Text tabular={column.right} align={column.right ? "right" : undefined}>
             {content}

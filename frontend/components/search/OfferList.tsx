@@ -77,7 +77,7 @@ export function OfferList({ offers, rooms, today, onPick, extra }: OfferListProp
     supplier,
     ...(wide ? [{ ...room, cell: terms }] : []),
     { ...total, fit: !wide, cell: priceAndControls },
-  ];
+  ].map((column) => ({ ...column, top: true }));
 
   const allColumns: OfferColumn[] = [
     supplier,
