@@ -20,7 +20,9 @@ export function hotelRoutes(routes: Routes, platform: Platform) {
   function withAdvisories<Hotel extends { countryCode: string }>(hotels: Hotel[]) {
     const countries = new Set(hotels.map((hotel) => hotel.countryCode));
     const byCountry = new Map([...countries].map((code) => [code, advisories.of(code)]));
-    return hotels.map((hotel) => ({ ...hotel, advisory: byCountry.get(hotel.countryCode) }));
+    return hotels.map((hotel) =>
+      Object.assign(hotel, { advisory: byCountry.get(hotel.countryCode) })
+    );
   }
 
   routes.read(searchHotels, "member", async (context, { query }, { reply }) => {

@@ -1,6 +1,7 @@
 import { plusTime, SECOND, type Instant } from "@staydesk/domain/common/dates";
 import { Refusal } from "@staydesk/domain/refusal";
 import type { Database } from "#infrastructure/database/database";
+import { prepared } from "#infrastructure/database/prepared";
 import type { Platform } from "../platform";
 import { admit, memberships, type Member } from "./members";
 import { isLive } from "./signIns";
@@ -12,9 +13,8 @@ export interface SignedInCaller extends Member {
   signInId: string;
 }
 
-/** A user who may no longer enter is told so (403), even if the sign-in has also ended (401). */
-export async function liveSignIn(db: Database, signInId: string, now: Instant) {
-  const row = await memberships(db)
+const signInById = prepared((db, signInId: string) =>
+  memberships(db)
     .innerJoin("signIns", (join) =>
       join
         .onRef("signIns.companyId", "=", "users.companyId")
@@ -22,7 +22,12 @@ export async function liveSignIn(db: Database, signInId: string, now: Instant) {
     )
     .select(["startedAt", "lastActiveAt", "endedAt"])
     .where("signIns.id", "=", signInId)
-    .executeTakeFirstOrThrow(() => new Refusal("token_expired"));
+);
+
+/** A user who may no longer enter is told so (403), even if the sign-in has also ended (401). */
+export async function liveSignIn(db: Database, signInId: string, now: Instant) {
+  const [row] = await signInById(db, signInId);
+  if (!row) throw new Refusal("token_expired");
   const { startedAt, lastActiveAt, endedAt, ...membership } = row;
   const member = admit(membership);
   if (!isLive(row, now)) throw new Refusal("token_expired");

@@ -16,10 +16,14 @@ class ColumnNames extends CamelCasePlugin {
   }
 
   override async transformResult({ result }: PluginTransformResultArgs) {
-    const [first] = result.rows;
-    if (!first) return result;
-    const toRow = rowMaker(Object.keys(first).map((name) => this.camelCase(name)));
+    const names = Object.keys(result.rows[0] ?? {});
+    if (names.every((name) => name === this.inCode(name))) return result;
+    const toRow = rowMaker(names.map((name) => this.inCode(name)));
     return { ...result, rows: result.rows.map((row) => toRow(Object.values(row))) };
+  }
+
+  inCode(name: string) {
+    return this.camelCase(name);
   }
 
   inDatabase(name: string) {

@@ -8,6 +8,7 @@ import {
   type SqliteStatement,
 } from "kysely";
 import { LRUCache } from "lru-cache";
+import { columnNames } from "./columnNames";
 import { rowMaker } from "./rowMaker";
 
 export const LOCK_WAIT_MS = 3000;
@@ -27,7 +28,8 @@ function statementOf(file: Sqlite.Database, text: string): SqliteStatement {
     const rows = statement.raw().all(parameters);
     // A migration by another process can add columns to `select *`.
     if (rows[0] && rows[0].length !== width) {
-      [width, toRow] = [rows[0].length, rowMaker(statement.columns().map(({ name }) => name))];
+      width = rows[0].length;
+      toRow = rowMaker(statement.columns().map(({ name }) => columnNames.inCode(name)));
     }
     return rows.map(toRow);
   }
