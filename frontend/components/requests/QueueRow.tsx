@@ -52,7 +52,7 @@ export function QueueRow({ request }: { request: RequestSummary }) {
         )}
         {active && followUpAt && <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />}
         {request.visibility === "own" && (
-          <Pill icon="lock-closed-outline" label={t("requests.private")} />
+          <Pill icon="lock-closed-outline" label={t("common.visibility.own")} />
         )}
         {hasDraft && <Pill icon="create-outline" label={t("requests.comment.draft")} />}
         <Text variant="small" tone="muted" numberOfLines={1} style={styles.assignee}>

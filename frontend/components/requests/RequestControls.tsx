@@ -95,7 +95,7 @@ export function RequestControls({ request, onGone }: RequestControlsProps) {
           onChange={(next) => change({ followUpAt: next })}
         />
         {request.visibility === "own" && (
-          <Pill icon="lock-closed-outline" label={t("requests.private")} />
+          <Pill icon="lock-closed-outline" label={t("common.visibility.own")} />
         )}
         {active && assigneeId !== user.id && (
           <Button

@@ -60,7 +60,7 @@ export function RequestHandlingCard({ control, existing }: RequestHandlingCardPr
         hint={visibility.value === "own" ? t("requests.fields.privateHint") : undefined}
         options={(["company", "own"] as const).map((value) => ({
           value,
-          label: t(`requests.visibility.${value}`),
+          label: t(`common.visibility.${value}`),
         }))}
         disabled={existing && !canChangeVisibility(user, existing)}
         {...visibility}

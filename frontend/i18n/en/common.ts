@@ -14,6 +14,7 @@ export const common = {
   save: "Save",
   system: "System",
   roles: { agent: "Agent", admin: "Admin" },
+  visibility: { company: "Whole company", own: "Private" },
   nights_one: "{{count}} night",
   nights_other: "{{count}} nights",
   rooms_one: "{{count}} room",

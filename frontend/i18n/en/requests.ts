@@ -7,7 +7,6 @@ export const requests = {
   unread: "Unread",
   unassigned: "Unassigned",
   me: "You",
-  private: "Private",
   status: {
     open: "Open",
     in_progress: "In progress",
@@ -16,7 +15,6 @@ export const requests = {
     closed: "Closed",
   },
   priority: { low: "Low", normal: "Normal", high: "High" },
-  visibility: { company: "Whole company", own: "Private" },
   views: {
     label: "View",
     all: "All",

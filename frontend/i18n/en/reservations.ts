@@ -26,8 +26,6 @@ export const reservations = {
     owner: "Owner",
     created: "Created",
   },
-  visibility: { company: "Company", own: "Only me" },
-  visibleTo: { company: "Whole company", own: "Owner and admins" },
   room: "Room {{number}}",
   noShow: "No-show",
   none: "None",

@@ -21,7 +21,7 @@ export function UnsavedChanges({ changes, changedBy, onRestore }: UnsavedChanges
     ["clientReference", clientReference],
     ["notes", notes],
     ["sellingPrice", sellingPrice],
-    ["visibility", visibility && t(`reservations.visibility.${visibility}`)],
+    ["visibility", visibility && t(`common.visibility.${visibility}`)],
   ] as const;
 
   return (

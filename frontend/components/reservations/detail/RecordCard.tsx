@@ -17,7 +17,7 @@ export function RecordCard({ reservation }: { reservation: Reservation }) {
         </DetailRow>
         <DetailRow label={t("reservations.field.owner")}>{ownerName}</DetailRow>
         <DetailRow label={t("reservations.field.visibility")}>
-          {t(`reservations.visibleTo.${visibility}`)}
+          {t(`common.visibility.${visibility}`)}
         </DetailRow>
         <DetailRow label={t("reservations.field.created")}>{formatDateTime(createdAt)}</DetailRow>
         <DetailRow label={t("reservations.field.notes")} stacked={notes !== ""}>

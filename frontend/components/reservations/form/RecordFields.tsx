@@ -81,7 +81,7 @@ export function RecordFields({ show, ...field }: RecordFieldsProps) {
           hint={t(`reservations.form.visibilityHint.${visibility.value}`)}
           options={VISIBILITIES.map((value) => ({
             value,
-            label: t(`reservations.visibility.${value}`),
+            label: t(`common.visibility.${value}`),
           }))}
           value={visibility.value}
           onChange={visibility.onChange}
