@@ -2,6 +2,6 @@ import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
-  assignee: { marginLeft: "auto", maxWidth: "100%" },
+  assignee: { maxWidth: "40%" },
   list: { width: "37%" },
 });

@@ -45,16 +45,20 @@ export function QueueRow({ request }: { request: RequestSummary }) {
           {request.subject}
         </Text>
       </Column>
-      <Row wrap gap="xs">
-        <RequestStatusPill status={status} />
-        {active && request.priority === "high" && (
-          <Pill icon="flag" tone="danger" label={t("requests.priority.high")} />
-        )}
-        {active && followUpAt && <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />}
-        {request.visibility === "own" && (
-          <Pill icon="lock-closed-outline" label={t("common.visibility.own")} />
-        )}
-        {hasDraft && <Pill icon="create-outline" label={t("requests.comment.draft")} />}
+      <Row align="flex-start">
+        <Row fill wrap gap="xs">
+          <RequestStatusPill status={status} />
+          {active && request.priority === "high" && (
+            <Pill icon="flag" tone="danger" label={t("requests.priority.high")} />
+          )}
+          {active && followUpAt && (
+            <FollowUpPill followUpAt={followUpAt} overdue={request.overdue} />
+          )}
+          {request.visibility === "own" && (
+            <Pill icon="lock-closed-outline" label={t("common.visibility.own")} />
+          )}
+          {hasDraft && <Pill icon="create-outline" label={t("requests.comment.draft")} />}
+        </Row>
         <Text variant="small" tone="muted" numberOfLines={1} style={styles.assignee}>
           {assigneeName?.split(" ")[0] ?? t("requests.unassigned")}
         </Text>

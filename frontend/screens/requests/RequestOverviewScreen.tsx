@@ -10,7 +10,6 @@ export function RequestOverviewScreen() {
   const query = useQuery(getRequestOverview, {});
   return (
     <Screen
-      width="form"
       title={t("requests.overview.title")}
       subtitle={t("requests.overview.subtitle")}
       pull={query}
