@@ -7,8 +7,8 @@ import { isOnline } from "./connection";
 import { callServer } from "./server";
 import { endSession, leaveSession, signedInUserId, storedPresence } from "./session";
 
-export const WARNING_LENGTH = MINUTE;
-export const HEARTBEAT_INTERVAL = MINUTE;
+const WARNING_LENGTH = MINUTE;
+const HEARTBEAT_INTERVAL = MINUTE;
 const STAMP_INTERVAL = SECOND;
 
 interface Activity {

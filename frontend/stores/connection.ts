@@ -33,7 +33,7 @@ function probeSoon() {
 }
 
 /** Asks the server whether it is there, and keeps asking until it is. */
-export async function probe() {
+async function probe() {
   try {
     await reach((client) => client.call(getHealth, {}));
   } catch {
