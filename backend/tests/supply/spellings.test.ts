@@ -127,6 +127,12 @@ describe("a value that can be read in two ways", () => {
     ]);
   });
 
+  test("is not settled by the decimal mark of an allotment", async () => {
+    const row = oneNight("2027-03-10", { nightly_rate: "1.350", allotment: "5.0" });
+    const { stderr } = await load(await serverWithHotels(), "rates", rateSheet(row));
+    expect(stderr).toMatch(/^Line 2, column nightly_rate.*--decimal/);
+  });
+
   test("is not settled by a column that uses both", async () => {
     const rows = ["25/03/2028", "03/04/2028", "03/26/2028"].map((date) => oneNight(date));
     const { stderr } = await load(await serverWithHotels(), "rates", rateSheet(...rows));

@@ -7,7 +7,6 @@ import { offerColumns, SheetOffers, type Catalogue, type SheetOffer } from "./sh
 import { dateNotation, dateReader, type DateOrder } from "./sheets/dateCells";
 import { Faults } from "./sheets/faults";
 import type { Header } from "./sheets/header";
-import type { Notation } from "./sheets/notation";
 import {
   numberNotation,
   rateReader,
@@ -34,14 +33,21 @@ export const MAX_DAYS_BACK = 2 * 366;
 const MAX_NIGHTS_PER_FILE = 50_000_000;
 const MAX_ALLOTMENT = 1_000_000;
 
-function spanReader(dates: Notation<DateOrder>, numbers: Notation<DecimalMark>, today: number) {
+/** A program that writes an allotment as `5.0` says nothing about how a price was typed. */
+const notationsOf = ({ dateOrder, decimal }: RateOptions) => ({
+  dates: dateNotation(dateOrder),
+  prices: numberNotation(decimal),
+  counts: numberNotation(decimal),
+});
+
+function spanReader({ dates, prices, counts }: ReturnType<typeof notationsOf>, today: number) {
   const readDate = dateReader(dates);
-  const readAllotment = wholeNumberReader(0, MAX_ALLOTMENT, numbers);
-  const readAdults = wholeNumberReader(1, 20, numbers);
-  const readCancelDays = wholeNumberReader(0, 365, numbers);
+  const readAllotment = wholeNumberReader(0, MAX_ALLOTMENT, counts);
+  const readAdults = wholeNumberReader(1, 20, counts);
+  const readCancelDays = wholeNumberReader(0, 365, counts);
   const rateReaders = new LRUCache<string, CellReader<MinorUnits>>({
     max: 200,
-    memoMethod: (currency) => rateReader(currency, numbers),
+    memoMethod: (currency) => rateReader(currency, prices),
   });
 
   function checkDates(row: Row<Column>, from: number, to: number) {
@@ -60,7 +66,7 @@ function spanReader(dates: Notation<DateOrder>, numbers: Notation<DecimalMark>, 
     // After a guess the file is read again or refused, so nothing is concluded from it.
     if (from === undefined || to === undefined || dates.isGuessed) return undefined;
     checkDates(row, from, to);
-    if (!row.isSound || !rate || granted === undefined || numbers.isGuessed) return undefined;
+    if (!row.isSound || !rate || granted === undefined || prices.isGuessed) return undefined;
     const maxAdults = sleeps && Math.min(sleeps, MAX_ADULTS);
     return { line: row.line, from, to, rate, granted, maxAdults, freeCancelDays };
   };
@@ -97,17 +103,18 @@ export async function readRateSheet(
   header: Header<Column>,
   catalogue: Catalogue,
   today: number,
-  { dateOrder, decimal, onProgress }: RateOptions
+  options: RateOptions
 ) {
-  const [dates, numbers] = [dateNotation(dateOrder), numberNotation(decimal)];
-  const readSpan = spanReader(dates, numbers, today);
-  const mustStartAgain = () => dates.needsSecondReading || numbers.needsSecondReading;
+  const byKind = notationsOf(options);
+  const readSpan = spanReader(byKind, today);
+  const notations = Object.values(byKind);
+  const mustStartAgain = () => notations.some((notation) => notation.needsSecondReading);
 
   for (;;) {
     const [faults, offers, spans] = [new Faults(), new SheetOffers(catalogue), new Spans()];
     let nights = 0;
     await forEachRow(header, { faults, maxRows: MAX_RATE_ROWS }, (row) => {
-      if (row.line % 10_000 === 0) onProgress?.("Checking lines", row.line);
+      if (row.line % 10_000 === 0) options.onProgress?.("Checking lines", row.line);
       const offer = offers.of(row);
       const span = readSpan(row, offer?.facts.currency);
       if (mustStartAgain()) return "stop";
@@ -119,13 +126,11 @@ export async function readRateSheet(
       }
     });
     if (mustStartAgain()) {
-      dates.startAgain();
-      numbers.startAgain();
+      for (const notation of notations) notation.startAgain();
       continue;
     }
 
-    dates.reportDoubt(faults);
-    numbers.reportDoubt(faults);
+    for (const notation of notations) notation.reportDoubt(faults);
     const hotels = [...offers.hotels.values()];
     for (const offer of hotels.flatMap((hotel) => [...hotel.offers.values()])) {
       checkOverlaps(offer, spans.read(offer.spans), faults);
