@@ -28,7 +28,9 @@ describe("rebooking", () => {
     expect(next).toMatchObject({
       ...DAY_LATER,
       status: "confirmed",
+      createdBy: agent.id,
       ownerId: agent.id,
+      history: [{ byUser: colleague.id }],
       guests: old.guests,
       clientReference: "PO-7",
       notes: "Cot",

@@ -34,7 +34,8 @@ export async function book(context: Context, booking: NewReservation, replaces?:
   await takeRooms(db, booking);
   await insertReservation(scope, booking.guests, {
     id,
-    createdBy: user.id,
+    // Statements credit the sale, which a colleague does not take over by rebooking it.
+    createdBy: replaces?.createdBy ?? user.id,
     ownerId: replaces?.ownerId ?? user.id,
     visibility: booking.visibility,
     status,
