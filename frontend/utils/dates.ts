@@ -1,11 +1,4 @@
-import {
-  DAY,
-  dayIn,
-  HOUR,
-  MINUTE,
-  type CalendarDate,
-  type Instant,
-} from "@staydesk/domain/common/dates";
+import { DAY, HOUR, MINUTE, type CalendarDate, type Instant } from "@staydesk/domain/common/dates";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { i18n } from "@/i18n/i18n";
@@ -14,10 +7,6 @@ import { i18n } from "@/i18n/i18n";
 export const toCalendarDate = (date: Date): CalendarDate => format(date, "yyyy-MM-dd");
 
 export const deviceToday = (): CalendarDate => toCalendarDate(new Date());
-
-/** The day at a hotel, which is the one that its deadlines go by. */
-export const todayIn = (timezone: string): CalendarDate =>
-  dayIn(timezone, new Date().toISOString());
 
 // `parseISO` reads a bare date as local midnight, where `new Date` would read it as UTC.
 const formatted = (pattern: string) => (date: CalendarDate | Instant) =>

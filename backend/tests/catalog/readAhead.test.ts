@@ -20,7 +20,7 @@ test("after one search of a large city, the rest of its year needs no reading", 
   const db = server.db.withPlugin({
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
-      nightsRead += result.rows[0]?.rates?.split(",").length ?? 0;
+      nightsRead += result.rows[0]?.places?.split(",").length ?? 0;
       return result;
     },
   });

@@ -93,6 +93,16 @@ test("stars are a minimum, and the other filters narrow the offers behind a row"
   }
 });
 
+test("the refundable filter leaves out an offer whose free cancellation has ended", async () => {
+  const { agent, sell } = await startCatalog();
+  for (const freeCancelDays of [9, 10, 256]) {
+    await sell({ name: `${freeCancelDays} days` }, nightly("10", { freeCancelDays }));
+  }
+
+  expect(await namesOf(agent, {})).toHaveLength(3);
+  expect(await namesOf(agent, { refundable: true })).toEqual(["9 days"]);
+});
+
 describe("order", () => {
   const orders = {
     price: ["delta", "Bravo", "Écho", "Alpha", "Foxtrot", "Charlie"],

@@ -40,7 +40,7 @@ export const searchHotels = endpoint({
     .extend({
       ...searchFields,
       sort: z.enum(resultSorts).default("price"),
-      refundable: queryFlag.optional(),
+      refundable: queryFlag.optional().describe("Only offers that can still be cancelled free"),
       board: board.optional(),
     })
     .superRefine(checkStayLength),

@@ -1,13 +1,14 @@
 import { compareOffers } from "@staydesk/domain/catalog/comparison";
+import { cancelsFree } from "@staydesk/domain/catalog/pricing";
 import type { Hotel, Offer } from "@staydesk/domain/catalog/schemas";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/common/Button";
 import { Column, Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
+import { useHotelToday } from "@/hooks/useHotelToday";
 import { useIsWide } from "@/hooks/useIsWide";
 import { width } from "@/theme/tokens";
-import { todayIn } from "@/utils/dates";
 import { BestOffers } from "./BestOffers";
 import { HotelFacts, HotelLine } from "./HotelFacts";
 import { NoAvailability } from "./NoAvailability";
@@ -32,10 +33,11 @@ export function OfferComparison(props: OfferComparisonProps) {
   const { hotel, rooms, filter, onFilter, onPick, edit, extra } = props;
   const { t } = useTranslation();
   const desk = useIsWide(width.desk);
-  const today = todayIn(hotel.timezone);
+  const today = useHotelToday(hotel);
   const offers = props.offers.filter(
-    ({ refundable, board }) =>
-      (refundable || !filter.refundable) && board === (filter.board ?? board)
+    (offer) =>
+      (!filter.refundable || cancelsFree(offer, today)) &&
+      (!filter.board || offer.board === filter.board)
   );
   const groups = compareOffers(offers, today);
   const [leading] = groups;

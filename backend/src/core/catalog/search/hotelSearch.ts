@@ -1,6 +1,13 @@
 import type { ResultsQuery } from "@staydesk/domain/catalog/endpoints";
 import { CHECK_IN_PASSED } from "@staydesk/domain/catalog/stay";
-import { dayIn, earliestToday, plusDays, type Instant } from "@staydesk/domain/common/dates";
+import {
+  dayIn,
+  daysBetween,
+  earliestToday,
+  plusDays,
+  type CalendarDate,
+  type Instant,
+} from "@staydesk/domain/common/dates";
 import { invalidField } from "@staydesk/domain/refusal";
 import type { Context } from "../../context";
 import type { Platform } from "../../platform";
@@ -10,13 +17,11 @@ import { Matcher } from "./matcher";
 import { RateIndex } from "./rateIndex";
 import { pageInOrder, resultOrder } from "./resultOrder";
 
-/** The hotels where check-in is today or later, by their own calendars. */
-function stillAhead(hotels: ListedHotel[], { checkIn }: ResultsQuery, now: Instant) {
-  const isAheadEverywhere = checkIn >= plusDays(earliestToday(now), 2);
-  if (isAheadEverywhere) return hotels;
-  const zones = [...new Set(hotels.map((hotel) => hotel.timezone))];
-  const open = new Set(zones.filter((zone) => checkIn >= dayIn(zone, now)));
-  return hotels.filter((hotel) => open.has(hotel.timezone));
+/** How far off check-in is by a hotel's own calendar, worked out once for each time zone. */
+function daysUntil(checkIn: CalendarDate, now: Instant) {
+  const byZone: Record<string, number> = {};
+  return ({ timezone }: ListedHotel) =>
+    (byZone[timezone] ??= daysBetween(dayIn(timezone, now), checkIn));
 }
 
 /** One for each server. It answers from memory, after one small query that keeps it exact. */
@@ -36,13 +41,17 @@ export class HotelSearch {
   }
 
   async results({ company, now }: Context, query: ResultsQuery) {
-    if (query.checkIn < earliestToday(now)) throw invalidField("checkIn", CHECK_IN_PASSED);
-    const { stars = 1, sort } = query;
+    const { checkIn, stars = 1, sort } = query;
+    if (checkIn < earliestToday(now)) throw invalidField("checkIn", CHECK_IN_PASSED);
+    const isAheadEverywhere = checkIn >= plusDays(earliestToday(now), 2);
+    const daysAhead = daysUntil(checkIn, now);
     const found = (await this.directory.current()).hotelsAt(query);
-    const hotels = stillAhead(found, query, now).filter((hotel) => hotel.stars >= stars);
+    const hotels = found.filter(
+      (hotel) => hotel.stars >= stars && (isAheadEverywhere || daysAhead(hotel) >= 0)
+    );
 
     return this.index.read(hotels, query, (rates) => {
-      const matcher = new Matcher(rates, query, company.defaultCurrency);
+      const matcher = new Matcher(rates, query, daysAhead, company.defaultCurrency);
       const matches = hotels
         .map((hotel) => matcher.matchOf(hotel))
         .filter((it) => it !== undefined);

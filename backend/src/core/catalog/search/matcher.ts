@@ -2,7 +2,7 @@ import type { ResultsQuery } from "@staydesk/domain/catalog/endpoints";
 import { byCurrency, type Price } from "@staydesk/domain/catalog/ordering";
 import type { HotelResult } from "@staydesk/domain/catalog/schemas";
 import { toAmount, type MinorUnits } from "@staydesk/domain/common/money";
-import type { ListedHotel, OfferKind } from "./listedHotel";
+import type { ListedHotel } from "./listedHotel";
 import type { StayRates } from "./stayRates";
 
 /** A hotel that can sell the stay, with the price that its row leads with. */
@@ -17,6 +17,7 @@ export class Matcher {
   constructor(
     private readonly rates: StayRates,
     private readonly filters: Pick<ResultsQuery, "refundable" | "board">,
+    private readonly daysAhead: (hotel: ListedHotel) => number,
     preferredCurrency: string
   ) {
     this.compareCurrencies = byCurrency(preferredCurrency);
@@ -30,7 +31,7 @@ export class Matcher {
     let total = Infinity;
     for (let offer = 0; offer < kinds.length; offer++) {
       const kind = kinds[offer]!;
-      if (!this.qualifies(kind, totals[offer]!)) continue;
+      if (!this.qualifies(hotel, offer, totals[offer]!)) continue;
       if (kind.currency === currency) {
         total = Math.min(total, totals[offer]!);
       } else if (!currency || this.compareCurrencies(kind.currency, currency) < 0) {
@@ -41,13 +42,14 @@ export class Matcher {
     return currency ? { hotel, currency, total } : undefined;
   }
 
-  resultOf({ id, name, city, countryCode, stars, offers }: ListedHotel): HotelResult {
+  resultOf(hotel: ListedHotel): HotelResult {
+    const { id, name, city, countryCode, stars, offers } = hotel;
     const totals = this.rates.totals(offers);
     const suppliers = new Set<string>();
     const cheapest = new Map<string, MinorUnits>();
     offers.kinds.forEach((kind, offer) => {
       const total = totals[offer]!;
-      if (!this.qualifies(kind, total)) return;
+      if (!this.qualifies(hotel, offer, total)) return;
       suppliers.add(kind.supplier);
       cheapest.set(kind.currency, Math.min(total, cheapest.get(kind.currency) ?? total));
     });
@@ -57,10 +59,16 @@ export class Matcher {
     return { id, name, city, countryCode, stars, lowest, supplierCount: suppliers.size };
   }
 
-  private qualifies(kind: OfferKind, total: MinorUnits) {
+  private qualifies(hotel: ListedHotel, offer: number, total: MinorUnits) {
     const { refundable, board } = this.filters;
+    if (Number.isNaN(total) || (board && board !== hotel.offers.kinds[offer]!.board)) return false;
+    return !refundable || this.cancelsFree(hotel, offer);
+  }
+
+  private cancelsFree(hotel: ListedHotel, offer: number) {
     return (
-      !Number.isNaN(total) && (!refundable || kind.refundable) && (!board || board === kind.board)
+      hotel.offers.kinds[offer]!.refundable &&
+      this.rates.freeCancelDays(hotel.offers, offer) <= this.daysAhead(hotel)
     );
   }
 }

@@ -10,7 +10,7 @@ import { fillWeeks, readOffers } from "./readRates";
 import { StayRates } from "./stayRates";
 import { WEEK, Week } from "./week";
 
-/** Holds a year of some 8,000 hotels with eight offers each. */
+/** Holds a year of some 7,000 hotels with eight offers each. */
 const MAX_BYTES = 150 * 2 ** 20;
 
 /** SQLite holds up the whole process while it reads, so other calls get a turn between steps. */

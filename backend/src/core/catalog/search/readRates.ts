@@ -10,6 +10,7 @@ const OFFERS_PER_QUERY = 400;
 
 // Writing and parsing a night's numbers costs more than finding them, so they travel in pairs.
 const NIGHT_RADIX = 512;
+const DAYS_RADIX = 512;
 const ADULTS_RADIX = 32;
 
 const knownKinds = new Map<string, OfferKind>();
@@ -45,18 +46,19 @@ const parsed = (list: string | null): number[] => JSON.parse(`[${list ?? ""}]`);
 async function readNights(db: Database, offerKeys: number[], from: number, until: number) {
   const offer = sql`cast(offer_key as bigint) * ${sql.lit(NIGHT_RADIX)}`;
   const offerAndNight = sql`${offer} + night - cast(${from} as integer)`;
+  const rateAndDays = sql`rate * ${sql.lit(DAYS_RADIX)} + free_cancel_days`;
   const roomsAndAdults = sql`(granted - sold) * ${sql.lit(ADULTS_RADIX)} + max_adults`;
-  const { places, rates, room } = await db
+  const { places, terms, room } = await db
     .selectFrom("nightlyRates")
     .select(commaList(db, offerAndNight).as("places"))
-    .select(commaList(db, sql`rate`).as("rates"))
+    .select(commaList(db, rateAndDays).as("terms"))
     .select(commaList(db, roomsAndAdults).as("room"))
     .where(isAnyOf(db, "offerKey", offerKeys))
     .where("night", ">=", from)
     .where("night", "<", until)
     .whereRef("granted", ">", "sold")
     .executeTakeFirstOrThrow();
-  return { places: parsed(places), rates: parsed(rates), room: parsed(room) };
+  return { places: parsed(places), terms: parsed(terms), room: parsed(room) };
 }
 
 /** Reads these hotels' nights into at most 73 consecutive weeks. No search can see a block half written. */
@@ -72,14 +74,15 @@ export async function fillWeeks(db: Database, hotels: HotelOffers[], weeks: Week
   );
 
   for (const week of weeks) for (const hotel of hotels) week.clearBlock(hotel);
-  for (const { places, rates, room } of lists) {
+  for (const { places, terms, room } of lists) {
     for (let at = 0; at < places.length; at++) {
       const { hotel, index } = owners.get(Math.floor(places[at]! / NIGHT_RADIX))!;
       const night = places[at]! % NIGHT_RADIX;
       const week = weeks[Math.floor(night / WEEK)]!;
       const cell = week.startOf(hotel) + index * WEEK + (night % WEEK);
-      const roomsLeft = Math.floor(room[at]! / ADULTS_RADIX);
-      week.pageOf(hotel).setNight(cell, rates[at]!, roomsLeft, room[at]! % ADULTS_RADIX);
+      const page = week.pageOf(hotel);
+      page.setTerms(cell, Math.floor(terms[at]! / DAYS_RADIX), terms[at]! % DAYS_RADIX);
+      page.setStock(cell, Math.floor(room[at]! / ADULTS_RADIX), room[at]! % ADULTS_RADIX);
     }
   }
 }

@@ -37,4 +37,17 @@ export class StayRates {
     }
     return sums;
   }
+
+  /** How many days before check-in an offer's free cancellation ends, by its strictest night. */
+  freeCancelDays(hotel: HotelOffers, offer: number): number {
+    let strictest = 0;
+    for (const { week, skipped, nights } of this.legs) {
+      const { freeCancelDays } = week.pageOf(hotel);
+      const first = week.startOf(hotel) + offer * WEEK + skipped;
+      for (let cell = first; cell < first + nights; cell++) {
+        strictest = Math.max(strictest, freeCancelDays[cell]!);
+      }
+    }
+    return strictest;
+  }
 }

@@ -6,6 +6,7 @@ import type { HotelOffers } from "./listedHotel";
 export const WEEK = 7;
 
 const CELLS_PER_PAGE = 8192;
+const MAX_UINT8 = 2 ** 8 - 1;
 const MAX_UINT32 = 2 ** 32 - 1;
 
 /** Cells, each one night of one offer. Pages let a week grow without being copied. */
@@ -13,24 +14,34 @@ class Page implements NightColumns {
   rate: Uint32Array | Float64Array;
   readonly roomsLeft: Uint8Array;
   readonly maxAdults: Uint8Array;
+  freeCancelDays: Uint8Array | Uint16Array;
   usedCells = 0;
 
   constructor(readonly cells: number) {
     this.rate = new Uint32Array(cells);
     this.roomsLeft = new Uint8Array(cells);
     this.maxAdults = new Uint8Array(cells);
+    this.freeCancelDays = new Uint8Array(cells);
   }
 
   get bytes() {
-    return this.rate.byteLength + this.roomsLeft.byteLength + this.maxAdults.byteLength;
+    const columns = [this.rate, this.roomsLeft, this.maxAdults, this.freeCancelDays];
+    return columns.reduce((bytes, column) => bytes + column.byteLength, 0);
   }
 
-  setNight(cell: number, rate: MinorUnits, roomsLeft: number, maxAdults: number) {
+  setTerms(cell: number, rate: MinorUnits, freeCancelDays: number) {
     // Four bytes hold nearly every rate. A suite priced in rupiah can need eight.
     if (rate > MAX_UINT32 && this.rate instanceof Uint32Array) {
       this.rate = Float64Array.from(this.rate);
     }
+    if (freeCancelDays > MAX_UINT8 && this.freeCancelDays instanceof Uint8Array) {
+      this.freeCancelDays = Uint16Array.from(this.freeCancelDays);
+    }
     this.rate[cell] = rate;
+    this.freeCancelDays[cell] = freeCancelDays;
+  }
+
+  setStock(cell: number, roomsLeft: number, maxAdults: number) {
     this.roomsLeft[cell] = Math.min(roomsLeft, MAX_ROOMS);
     this.maxAdults[cell] = maxAdults;
   }
