@@ -9,6 +9,12 @@ import { addProviderCommands } from "./providerCommands";
 import { print, printTable, withPlatform, type Shell } from "./shell";
 import { mailIfPossible } from "./shownLinks";
 
+const EXAMPLES = `
+Examples:
+  staydesk company create --name "Acme Travel" --country FR --currency EUR --admin-email admin@acme.example
+  staydesk company list
+  staydesk company suspend <id from the list>`;
+
 const capitals = z.string().trim().toUpperCase();
 
 const createOptions = z.object({
@@ -52,7 +58,10 @@ async function list(shell: Shell, { json }: { json?: boolean }) {
 }
 
 export function addCompanyCommands(program: Command, shell: Shell) {
-  const company = program.command("company").description("register and manage companies");
+  const company = program
+    .command("company")
+    .description("register and manage companies")
+    .addHelpText("afterAll", EXAMPLES);
 
   company
     .command("create")

@@ -12,6 +12,11 @@ import type { Platform } from "#core/platform";
 import { print, withPlatform, type Shell } from "./shell";
 import { mailIfPossible } from "./shownLinks";
 
+const EXAMPLES = `
+Examples:
+  staydesk user invite admin@acme.example --company <id from staydesk company list>
+  staydesk user reset-password admin@acme.example`;
+
 const showLink = (shell: Shell, make: (platform: Platform) => Promise<ShownLink>) =>
   withPlatform(shell, async (platform) => {
     const link = await make(platform);
@@ -20,7 +25,10 @@ const showLink = (shell: Shell, make: (platform: Platform) => Promise<ShownLink>
   });
 
 export function addUserCommands(program: Command, shell: Shell) {
-  const user = program.command("user").description("help users whom no admin can help");
+  const user = program
+    .command("user")
+    .description("help users whom no admin can help")
+    .addHelpText("afterAll", EXAMPLES);
 
   user
     .command("invite <email>")
