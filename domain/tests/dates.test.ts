@@ -37,3 +37,7 @@ test.each([
   expect(calendarDate.safeParse(accepted).success).toBe(true);
   expect(calendarDate.safeParse(refused).success).toBe(false);
 });
+
+test("a zone that the device does not know goes by UTC", () => {
+  expect(dayIn("Europe/Atlantis", "2027-03-10T23:30:00.000Z")).toBe("2027-03-10");
+});

@@ -26,8 +26,9 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
 export const plusTime = (instant: Instant, milliseconds: number): Instant =>
   new Date(Date.parse(instant) + milliseconds).toISOString();
 
+/** An older phone may not know a zone, and then goes by UTC. The server knows all that it stores. */
 const offsetAt = (timezone: string, instant: Instant) =>
-  tzOffset(timezone, new Date(instant)) * MINUTE;
+  (tzOffset(timezone, new Date(instant)) || 0) * MINUTE;
 
 /** The date that a wall calendar in `timezone` shows at `instant`. */
 export const dayIn = (timezone: string, instant: Instant): CalendarDate =>
