@@ -11,10 +11,11 @@ export const toBasisPoints = (percent: string): BasisPoints => parseDecimal(perc
 export const toPercent = (markup: BasisPoints): string =>
   formatDecimal(markup, 2).replace(/\.?0+$/, "");
 
-/** A percentage as a decimal string, such as `"12.5"`. */
+/** A percentage as a decimal string, such as `"12.5"`. Many phones' keypads offer only a comma. */
 export const markupPercent = z
   .string()
   .trim()
+  .overwrite((percent) => percent.replace(",", "."))
   .refine((percent) => {
     const markup = toBasisPoints(percent);
     return markup >= 0 && markup <= WHOLE;

@@ -36,7 +36,7 @@ export const ACTIVE_URGENCY_LIMIT = TIERS.resolved * TIER;
 
 /**
  * A request's place in the queue, lowest first: overdue, then ours to act on, then waiting on the
- * client, each by priority and then by who has waited longest. Finished ones follow, latest first.
+ * client, each by priority and then by follow-up or age. Finished ones follow, latest first.
  */
 export function urgencyOf(request: Queued): number {
   const { status, priority, overdue, followUpAt, resolvedAt, createdAt } = request;

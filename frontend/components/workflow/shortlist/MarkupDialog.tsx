@@ -18,8 +18,7 @@ export function MarkupDialog({ shortlist, onClose }: MarkupDialogProps) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(shortlist.markup);
   const editing = useMutation(editShortlist);
-  // Many phones' decimal keypads have only a comma.
-  const { data: markup, error } = markupPercent.safeParse(typed.replace(",", "."));
+  const { data: markup, error } = markupPercent.safeParse(typed);
 
   async function save() {
     if (error) return;
