@@ -29,10 +29,12 @@ export interface Query<Data> {
   refreshing: boolean;
 }
 
-function useLastDefined<Value>(value: Value | undefined) {
+/** While `bridge` holds, the last value stands in for a missing one. Otherwise it is forgotten. */
+function useLastDefined<Value>(value: Value | undefined, bridge: boolean) {
   const [last, setLast] = useState(value);
-  if (value !== undefined && value !== last) setLast(value);
-  return value ?? last;
+  const latest = value ?? (bridge ? last : undefined);
+  if (latest !== last) setLast(latest);
+  return latest;
 }
 
 /** The cached reply for a URL, loaded again on focus, on reconnect and after any save. */
@@ -52,7 +54,7 @@ export function useCached<E extends Endpoint>(
     () => replyIn(endpoint, { data: stored, unchecked }),
     [endpoint, stored, unchecked]
   );
-  const previous = useLastDefined(keepPrevious ? current : undefined);
+  const previous = useLastDefined(current, keepPrevious);
   const data = current ?? (enabled && online && !error ? previous : undefined);
 
   // Not `useEffectEvent`, which React 19.2 never updates inside a memoised component.

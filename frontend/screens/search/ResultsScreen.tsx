@@ -28,12 +28,14 @@ export function ResultsScreen() {
   const [editing, setEditing] = useState(false);
 
   // Rows may stay while a filter or the order changes, but never under another search's heading.
-  const [sameSearch, setSameSearch] = useState(false);
-  const results = usePagedQuery(searchHotels, { query }, { keepPrevious: sameSearch });
+  const heading = JSON.stringify([destination, query.hotelId, stay]);
+  const [refinedUnder, setRefinedUnder] = useState<string>();
+  const keepPrevious = refinedUnder === heading;
+  const results = usePagedQuery(searchHotels, { query }, { keepPrevious });
 
   function refine(changes: Partial<Params<"Results">>) {
     setEditing(false);
-    setSameSearch(!("destination" in changes));
+    setRefinedUnder(heading);
     setParams(changes);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }

@@ -78,6 +78,19 @@ describe("Results", () => {
     await expectText("1 offer");
   });
 
+  test("rows stay while a filter loads, and never while another search does", async () => {
+    const { server } = await renderApp({ url: resultsUrl("Paris") });
+    await expectText("Petit Jardin");
+    server.force("late", { on: searchHotels });
+    await press("Refundable", "checkbox");
+    expect(screen.getByText("Petit Jardin")).toBeOnTheScreen();
+
+    await press("Edit search");
+    await type("Destination", "Atlantis");
+    await press("Search");
+    expect(screen.queryByText("Petit Jardin")).toBeNull();
+  });
+
   test("a search that finds nothing is edited in place", async () => {
     await renderApp({ url: resultsUrl("Atlantis") });
     await expectText("No availability for these dates");

@@ -15,6 +15,7 @@ const fail = (error) => () => Promise.reject(error);
 const FORCED_REPLIES = {
   slow: () =>
     new Promise((_, reject) => setTimeout(reject, CALL_LIMIT, new CallFailure("timeout"))),
+  late: (answer) => new Promise((resolve) => setTimeout(resolve, CALL_LIMIT / 2)).then(answer),
   unreachable: fail(new CallFailure("unreachable")),
   /** The server does the work, and its reply never arrives. */
   lost: (answer) => answer().finally(fail(new CallFailure("unreachable"))),
