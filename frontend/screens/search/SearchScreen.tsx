@@ -8,13 +8,18 @@ import { SearchButton } from "@/components/search/SearchForm";
 import { blankSearch, useSearchForm } from "@/components/search/useSearchForm";
 import { useIsWide } from "@/hooks/useIsWide";
 import { openScreen, useParams } from "@/navigation/navigate";
+import { dropDraft } from "@/stores/bookingDraft";
 
 export function SearchScreen() {
   const { t } = useTranslation();
   const wide = useIsWide();
   const { requestId } = useParams("Search");
-  const showResults = (search: Search) => openScreen("Results", { ...search, requestId });
   const form = useSearchForm(blankSearch(), showResults);
+
+  function showResults(search: Search) {
+    dropDraft();
+    openScreen("Results", { ...search, requestId });
+  }
 
   return (
     <Screen
