@@ -1,6 +1,6 @@
 import { SECOND } from "@staydesk/domain/common/dates";
 import type { ApiClient } from "@/api/apiClient";
-import { watchResume } from "@/services/foreground";
+import { isInForeground, watchResume } from "@/services/foreground";
 import { watchOtherTabs } from "@/services/otherTabs";
 import { watchPageInput } from "@/services/pageInput";
 import { checkIdleTime, noteActivity } from "./activity";
@@ -14,7 +14,7 @@ import { refreshMe } from "./server";
 import { signedInUserId, useSessionStore } from "./session";
 
 /** Longer than a call may take, so that tries do not pile up behind a slow server. */
-const RESEND_INTERVAL = 20 * SECOND;
+const CATCH_UP_INTERVAL = 20 * SECOND;
 
 function finishUnansweredWork() {
   if (!signedInUserId()) return;
@@ -22,7 +22,7 @@ function finishUnansweredWork() {
 }
 
 function onUserChange() {
-  useBookingAttemptStore.setState({ recovered: undefined, lastInput: undefined });
+  useBookingAttemptStore.setState({ recovered: undefined });
   useCommentQueueStore.setState(useCommentQueueStore.getInitialState());
   void loadDrafts();
   finishUnansweredWork();
@@ -43,7 +43,8 @@ async function onResume() {
 export function startApp(client: ApiClient) {
   const timers = [
     setInterval(checkIdleTime, SECOND),
-    setInterval(sendWaitingComments, RESEND_INTERVAL),
+    setInterval(sendWaitingComments, CATCH_UP_INTERVAL),
+    setInterval(() => isInForeground() && isOnline() && refreshMe(), CATCH_UP_INTERVAL),
   ];
   const watchers = [
     watchReconnect(onReconnect),

@@ -86,7 +86,7 @@ export const callServer = <E extends Endpoint>(
 export const downloadFromServer = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
   authorized((client, options) => client.download(endpoint, input, options));
 
-/** Learns of a changed role or company name. If it fails, the last known ones stay. */
+/** Learns of a changed role, markup or company name. If it fails, the last known ones stay. */
 export async function refreshMe() {
   if (!signedInUserId()) return;
   await callServer(getMe, {}, { background: true }).then(setMe, () => {});

@@ -38,6 +38,7 @@ export const signedInUserId = ({ status, me } = useSessionStore.getState()) =>
   status === "signedIn" ? me?.user.id : undefined;
 
 export function setMe(me: Me) {
+  if (JSON.stringify(me) === JSON.stringify(useSessionStore.getState().me)) return;
   useSessionStore.setState({ me });
   if (!isBrowser) void Promise.allSettled([storedMe.write(me)]);
 }

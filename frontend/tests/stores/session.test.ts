@@ -71,6 +71,13 @@ describe("a 401", () => {
   });
 });
 
+test("a promotion reaches an app that stays open", async () => {
+  const server = await startStores();
+  server.world.users.find(({ id }) => id === people.agent.id).role = "admin";
+  await advance(20 * SECOND);
+  expect(session().me.user.role).toBe("admin");
+});
+
 test("an admin's action that is refused brings the user's role up to date", async () => {
   await signInAs(server, people.admin);
   server.world.users.find(({ id }) => id === people.admin.id).role = "agent";
