@@ -73,7 +73,7 @@ test("a company is onboarded, invites a colleague, promotes and deactivates them
   await expect(otherPage.getByText(RESTRICTED)).toBeVisible();
 });
 
-test("an account with no company is told that access is restricted, and sees nothing @once", async ({
+test("an account with no company is told that access is restricted, and sees nothing", async ({
   server,
   page,
 }) => {

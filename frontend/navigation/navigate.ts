@@ -1,10 +1,8 @@
 import {
   CommonActions,
   createNavigationContainerRef,
-  StackActions,
   useNavigation,
   useRoute,
-  type NavigationAction,
   type NavigationProp,
   type ParamListBase,
 } from "@react-navigation/native";
@@ -13,7 +11,7 @@ import { tabs, type Params, type ScreenName, type StackName } from "./routes";
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
-type Target<Name extends ScreenName> =
+export type Target<Name extends ScreenName> =
   Record<never, never> extends Params<Name>
     ? [name: Name, params?: Params<Name>]
     : [name: Name, params: Params<Name>];
@@ -27,29 +25,23 @@ function stackInFront(): StackName {
 /** Opens any screen from anywhere. If it is already open further down its stack, it goes back to it. */
 export function openScreen<Name extends ScreenName>(...target: Target<Name>) {
   const [name, params] = target;
-  const stack = stackOf(name);
+  const open = CommonActions.navigate(name, params, { pop: true });
+  if (screensOf(stackInFront()).includes(name)) return navigationRef.dispatch(open);
+
+  const stack = stackOf(name) ?? "Auth";
+  const home = navigationRef.getRootState()?.routes.find((route) => route.name === "Home")?.state;
+  const started = home?.routes.find((route) => route.name === stack)?.state;
   const screen = { screen: name, params, pop: true, initial: false };
-  if (screensOf(stackInFront()).includes(name)) {
-    navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
+  if (home?.key && started?.key) {
+    // Nested params would close that tab's screens without asking their `LeaveGuard`.
+    navigationRef.dispatch({ ...CommonActions.navigate(stack), target: home.key });
+    navigationRef.dispatch({ ...open, target: started.key });
   } else if (stack === "Auth") {
     navigationRef.dispatch(CommonActions.navigate(stack, screen));
   } else {
     const tab = { screen: stack, params: screen };
     navigationRef.dispatch(CommonActions.navigate("Home", tab, { pop: true }));
   }
-}
-
-/** Closes the screen in front because its work is done, so that a `LeaveGuard` does not ask. */
-export function finishScreen() {
-  navigationRef.dispatch({ ...StackActions.pop(), payload: { count: 1, finished: true } });
-}
-
-export const isFinish = ({ payload = {} }: NavigationAction) => "finished" in payload;
-
-/** Finishes the screen in front and opens another, as a form does with the record that it made. */
-export function replaceScreen<Name extends ScreenName>(...target: Target<Name>) {
-  finishScreen();
-  openScreen<Name>(...target);
 }
 
 /** The params of the surrounding screen, which must be `_name`. */

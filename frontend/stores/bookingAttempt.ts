@@ -7,10 +7,11 @@ import { CallFailure, hasCode, isDefinite } from "@/api/errors";
 import { newId } from "@/services/ids";
 import { plainStorage } from "@/services/plainStorage";
 import { storedValue } from "@/services/storedValue";
-import { markCacheStale } from "./cache";
 import { save } from "./saving";
 import { callServer } from "./server";
 import { signedInUserId } from "./session";
+
+type Booking = InputOf<typeof createReservation>;
 
 export interface Booked {
   reservation: Reservation;
@@ -21,8 +22,6 @@ export interface Booked {
 interface BookingAttempt {
   /** Booked by a Confirm whose reply never came, and not yet seen by the user. */
   recovered?: Reservation;
-  /** What the unanswered Confirm asked for. It holds names, so it stays in memory. */
-  lastInput?: string;
   confirming: boolean;
 }
 
@@ -42,48 +41,53 @@ const lookUp = (key: string) =>
   });
 
 export async function forgetAttempt() {
-  useBookingAttemptStore.setState({ recovered: undefined, lastInput: undefined });
+  useBookingAttemptStore.setState({ recovered: undefined });
   await unansweredKey().remove();
 }
 
-async function bookOnce(input: InputOf<typeof createReservation>): Promise<Booked> {
-  const asked = JSON.stringify(input);
-  const earlier = useBookingAttemptStore.getState().lastInput !== asked;
-  const stored = unansweredKey();
-  const unanswered = await stored.read();
-  const found = unanswered && (await lookUp(unanswered));
-  if (found) {
-    markCacheStale();
-    return { reservation: found, earlier };
-  }
-
-  // The lost Confirm may still be on its way. Under one key, only one of the two can book.
-  const idempotencyKey = unanswered ?? newId();
-  await stored.write(idempotencyKey);
-  useBookingAttemptStore.setState({ lastInput: asked });
+/** A key books only once: the server repeats its answer to the same input, and refuses any other. */
+async function bookUnder(key: string, input: Booking, found?: Reservation): Promise<Booked> {
   try {
-    return {
-      reservation: await save(createReservation, input, { idempotencyKey }),
-      earlier: false,
-    };
+    const reservation = await save(createReservation, input, { idempotencyKey: key });
+    return { reservation, earlier: false };
   } catch (error) {
-    const winner = hasCode(error, "idempotency_mismatch") && (await lookUp(idempotencyKey));
+    // The lost Confirm may have arrived since it was looked up.
+    const winner = found ?? (hasCode(error, "idempotency_mismatch") && (await lookUp(key)));
     if (winner) return { reservation: winner, earlier: true };
-    if (isDefinite(error)) await forgetAttempt();
     throw error;
   }
 }
 
-/** Confirms or holds an offer, after making sure that an unanswered Confirm did not already book. */
-export async function book(input: InputOf<typeof createReservation>): Promise<Booked> {
-  useBookingAttemptStore.setState({ confirming: true });
-  try {
-    const booked = await bookOnce(input);
-    await forgetAttempt();
-    return booked;
-  } finally {
-    useBookingAttemptStore.setState({ confirming: false });
+/** One form's function to confirm or hold, which never books again what an unanswered call did. */
+export function createBooker() {
+  // The stored key is forgotten once the user has seen its booking, and the form may outlast that.
+  let ownKey: string | undefined;
+
+  function noteAnswer() {
+    ownKey = undefined;
+    return forgetAttempt();
   }
+
+  async function book(input: Booking) {
+    const stored = unansweredKey();
+    const unanswered = ownKey ?? (await stored.read());
+    const found = unanswered ? await lookUp(unanswered) : undefined;
+    const key = (ownKey = unanswered ?? newId());
+    await stored.write(key);
+    try {
+      const booked = await bookUnder(key, input, found);
+      await noteAnswer();
+      return booked;
+    } catch (error) {
+      if (isDefinite(error)) await noteAnswer();
+      throw error;
+    }
+  }
+
+  return (input: Booking): Promise<Booked> => {
+    useBookingAttemptStore.setState({ confirming: true });
+    return book(input).finally(() => useBookingAttemptStore.setState({ confirming: false }));
+  };
 }
 
 /** Finds out whether an unanswered Confirm booked. It never books. */

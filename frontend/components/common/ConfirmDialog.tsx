@@ -17,9 +17,11 @@ interface ConfirmDialogProps extends Omit<DialogProps, "actions" | "flush"> {
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { message, confirmLabel, cancelLabel, onConfirm, danger, busy, disabled, ...rest } = props;
   const { t } = useTranslation();
+  // Closing would not call back what has been sent, though it would look so.
+  const close = () => void (busy || props.onClose());
   const actions = (
     <>
-      <Button label={cancelLabel ?? t("common.cancel")} onPress={props.onClose} />
+      <Button label={cancelLabel ?? t("common.cancel")} disabled={busy} onPress={close} />
       <Button
         weight="filled"
         tone={danger ? "danger" : "accent"}
@@ -31,7 +33,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     </>
   );
   return (
-    <Dialog {...rest} actions={actions}>
+    <Dialog {...rest} onClose={close} actions={actions}>
       {!!message && <Text tone="muted">{message}</Text>}
       {props.children}
     </Dialog>

@@ -2,12 +2,12 @@ import { useNavigation, usePreventRemove, type NavigationAction } from "@react-n
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { isFinish } from "@/navigation/navigate";
+import { isFinish } from "@/navigation/useFinish";
 import { isBrowser } from "@/services/platform";
 
 const askBeforeUnload = (event: BeforeUnloadEvent) => event.preventDefault();
 
-/** Asks before a half-filled form is left. `finishScreen` and `replaceScreen` pass unasked. */
+/** Asks before a half-filled form is left. `useFinish` passes unasked. */
 export function LeaveGuard({ when }: { when: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

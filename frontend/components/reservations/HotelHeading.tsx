@@ -24,7 +24,7 @@ export function HotelHeading({ hotel, action }: HotelHeadingProps) {
         <Text variant="small" tone="muted">
           {placeText(hotel)}
         </Text>
-        {action && <View style={styles.action}>{action}</View>}{" "}
+        {action && <View style={styles.action}>{action}</View>}
       </Row>
     </Column>
   );

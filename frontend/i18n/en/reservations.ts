@@ -67,7 +67,7 @@ export const reservations = {
     earlier: {
       title: "An earlier attempt went through",
       message:
-        "It booked {{hotel}} for {{guest}}, booking number {{number}}. What is on this form has not been booked.",
+        "It booked {{hotel}} for {{guest}}, booking number {{number}}. Nothing more has been booked. Check it before you confirm again.",
       stay: "Stay here",
     },
   },
@@ -202,8 +202,11 @@ export const reservations = {
   amend: {
     title: "Amend reservation",
     saved: "Changes saved",
+    saveAndRebook: "Save and rebook",
     rebookInstead: "Other dates or another room need a rebooking.",
     conflict: "{{name}} saved first, and that version is shown now. Yours was not saved:",
+    conflict_own: "That version is shown now. These changes were not saved:",
+    savedEarlier: "An earlier save of yours went through",
     restore: "Use my changes",
   },
   priceDrop: {

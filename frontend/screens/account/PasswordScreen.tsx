@@ -9,11 +9,12 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { showToast } from "@/components/common/Toast";
 import { Screen } from "@/components/layout/Screen";
 import { useServerForm } from "@/hooks/useServerForm";
-import { finishScreen } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { save } from "@/stores/saving";
 
 export function PasswordScreen() {
   const { t } = useTranslation();
+  const { finishScreen } = useFinish();
   const { form, control, submit, busy, error } = useServerForm(
     changePassword.body,
     { currentPassword: "", newPassword: "" },

@@ -18,12 +18,13 @@ import { useMe } from "@/hooks/useMe";
 import { useQuery } from "@/hooks/useQuery";
 import { useServerForm } from "@/hooks/useServerForm";
 import { refusalText } from "@/i18n/i18n";
-import { finishScreen } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { save } from "@/stores/saving";
 import { refreshMe } from "@/stores/server";
 
 export function CompanyProfileScreen() {
   const { t } = useTranslation();
+  const { finishScreen } = useFinish();
   const me = useMe();
   const company = useQuery(getCompany, {}).data ?? me.company;
   const { form, control, submit, busy, error } = useServerForm(

@@ -11,10 +11,12 @@ import { RequestForm } from "@/components/requests/RequestForm";
 import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
 import { useQuery } from "@/hooks/useQuery";
-import { finishScreen, replaceScreen, useParams } from "@/navigation/navigate";
+import { useParams } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 
 function LoadedForm({ request }: { request: CrmRequest }) {
   const { t } = useTranslation();
+  const { finishScreen, replaceScreen } = useFinish();
   const { user } = useMe();
   const saving = useMutation(editRequest);
   // A quiet reload must not let this save pass over a colleague's change before the user is told.

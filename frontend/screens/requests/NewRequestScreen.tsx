@@ -6,11 +6,13 @@ import { showToast } from "@/components/common/Toast";
 import { RequestForm } from "@/components/requests/RequestForm";
 import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
-import { replaceScreen, useParams } from "@/navigation/navigate";
+import { useParams } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { haptics } from "@/services/haptics";
 
 export function NewRequestScreen() {
   const { t } = useTranslation();
+  const { replaceScreen } = useFinish();
   const { user } = useMe();
   const { reservationId = null } = useParams("NewRequest");
   const creating = useMutation(createRequest);

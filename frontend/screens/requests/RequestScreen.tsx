@@ -7,10 +7,12 @@ import { RequestDetail } from "@/components/requests/RequestDetail";
 import { useRequest } from "@/components/requests/useRequest";
 import { useTimelineScroller } from "@/components/requests/useTimelineScroller";
 import { requestByline } from "@/components/requests/wording";
-import { finishScreen, useParams } from "@/navigation/navigate";
+import { useParams } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 
 export function RequestScreen() {
   const { t } = useTranslation();
+  const { finishScreen } = useFinish();
   const request = useRequest(useParams("Request").id);
   const { id, query, summary } = request;
   const scroller = useTimelineScroller(query.data);

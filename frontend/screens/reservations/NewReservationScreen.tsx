@@ -10,13 +10,15 @@ import { Screen } from "@/components/layout/Screen";
 import { NewReservationForm } from "@/components/reservations/form/NewReservationForm";
 import { useQuery } from "@/hooks/useQuery";
 import { refusalText } from "@/i18n/i18n";
-import { replaceScreen, useParams } from "@/navigation/navigate";
+import { useParams } from "@/navigation/navigate";
 import type { Params } from "@/navigation/routes";
+import { useFinish } from "@/navigation/useFinish";
 
 function BookOffer({ params }: { params: Params<"NewReservation"> }) {
   const { hotelId, offerId, requestId, checkIn, checkOut, rooms, adults } = params;
   const stay = { checkIn, checkOut, rooms, adults };
   const { t } = useTranslation();
+  const { replaceScreen } = useFinish();
   const offers = useQuery(getOffers, { params: { id: hotelId }, query: stay });
   const shortlist = useQuery(
     getShortlist,

@@ -8,12 +8,14 @@ import { RebookView } from "@/components/reservations/rebook/RebookView";
 import { useCancellationTerms } from "@/hooks/useCancellationTerms";
 import { useQuery } from "@/hooks/useQuery";
 import { refusalText } from "@/i18n/i18n";
-import { replaceScreen, useParams } from "@/navigation/navigate";
+import { useParams } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { joined } from "@/utils/stayText";
 
 /** Rebooking works only where Cancel would. */
 function RebookIfPossible({ reservation }: { reservation: Reservation }) {
   const { t } = useTranslation();
+  const { replaceScreen } = useFinish();
   const { outcome, possible } = useCancellationTerms(reservation);
   if (possible) return <RebookView reservation={reservation} />;
 

@@ -4,12 +4,13 @@ import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { ReservationView } from "@/components/reservations/detail/ReservationView";
 import { useQuery } from "@/hooks/useQuery";
+import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
 import { useParams } from "@/navigation/navigate";
 
 export function ReservationScreen() {
   const { t } = useTranslation();
   const { id } = useParams("Reservation");
-  const query = useQuery(getReservation, { params: { id } });
+  const query = useQuery(getReservation, { params: { id } }, LIGHT_POLLING);
   if (query.data) return <ReservationView reservation={query.data} query={query} />;
   return (
     <Screen title={t("reservations.reservation")}>

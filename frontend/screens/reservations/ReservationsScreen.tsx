@@ -18,6 +18,7 @@ import { useDownload } from "@/hooks/useDownload";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
+import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
 import { width } from "@/theme/tokens";
 
@@ -27,7 +28,11 @@ export function ReservationsScreen() {
   const online = useOnline();
   const filters = useParams("Reservations");
   const setFilters = useSetParams("Reservations");
-  const list = usePagedQuery(listReservations, { query: filters }, { keepPrevious: true });
+  const list = usePagedQuery(
+    listReservations,
+    { query: filters },
+    { ...LIGHT_POLLING, keepPrevious: true }
+  );
   const spreadsheet = useDownload(exportReservations);
   const exportList = () => spreadsheet.run({ query: filters });
   const { sort = "newest", attention } = filters;

@@ -2,7 +2,7 @@ import { notFound } from "@staydesk/domain/refusal";
 import { createReservation, findAttempt } from "@staydesk/domain/reservations/endpoints";
 import { act, renderHook } from "@testing-library/react-native";
 import { useAction } from "@/hooks/useAction";
-import { book, useBookingAttemptStore } from "@/stores/bookingAttempt";
+import { createBooker, useBookingAttemptStore } from "@/stores/bookingAttempt";
 import { signOutByHand } from "@/stores/signIn";
 import { sampleBooking } from "../support/standIn/reservations";
 import { people } from "../support/standIn/world";
@@ -11,9 +11,10 @@ import { restartStores, signInAs, startStores } from "../support/startStores";
 const recovered = () => useBookingAttemptStore.getState().recovered;
 const confirm = (changes) => book({ body: sampleBooking(changes) }).catch((error) => error);
 
-let server;
+let server, book;
 beforeEach(async () => {
   server = await startStores();
+  book = createBooker();
 });
 
 async function confirmAnd(forcedReply) {
@@ -64,6 +65,23 @@ test("a restart looks up a lost reply", async () => {
   await confirmAnd("lost");
   await restartStores(server);
   expect(recovered().id).toBe(server.world.reservations[0].id);
+});
+
+test("the same booking, typed again after a restart, is the one that was made", async () => {
+  await confirmAnd("lost");
+  await restartStores(server);
+  book = createBooker();
+
+  expect((await confirm()).earlier).toBe(false);
+  expect(server.world.reservations).toHaveLength(1);
+});
+
+test("a Confirm that never arrived is not taken for another form's booking", async () => {
+  await confirmAnd("unreachable");
+  await createBooker()({ body: sampleBooking({ notes: "Another trip" }) });
+
+  expect((await confirm()).earlier).toBe(true);
+  expect((await confirm()).reservation.notes).toBe("");
 });
 
 test("a restart never replays a Confirm that did not arrive", async () => {

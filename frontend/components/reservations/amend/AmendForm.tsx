@@ -14,7 +14,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useMe } from "@/hooks/useMe";
 import { useOnline } from "@/hooks/useOnline";
 import { refusalText } from "@/i18n/i18n";
-import { openScreen, replaceScreen } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { isBrowser } from "@/services/platform";
 import { width } from "@/theme/tokens";
 import { formatDateRange } from "@/utils/dates";
@@ -27,11 +27,12 @@ import { useAmendment } from "./useAmendment";
 export function AmendForm({ reservation }: { reservation: Reservation }) {
   const { id, number, hotel, checkIn, checkOut, status, totalPrice, currency } = reservation;
   const { t } = useTranslation();
+  const { replaceScreen } = useFinish();
   const { user } = useMe();
   const online = useOnline();
   const desk = useIsWide(width.desk);
   const scroller = useRef<ScrollView>(null);
-  const { form, save, busy, error, unsaved, restore } = useAmendment(reservation, () =>
+  const { form, save, saveThen, busy, error, unsaved, restore } = useAmendment(reservation, () =>
     scroller.current?.scrollTo({ y: 0 })
   );
   const amendable = canBecome(status, "amended");
@@ -67,7 +68,7 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
       {unsaved && (
         <UnsavedChanges
           changes={unsaved}
-          changedBy={reservation.history.at(-1)?.byName}
+          lastChange={reservation.history.at(-1)}
           onRestore={editable ? restore : undefined}
         />
       )}
@@ -77,8 +78,9 @@ export function AmendForm({ reservation }: { reservation: Reservation }) {
           icon="swap-horizontal"
           message={t("reservations.amend.rebookInstead")}
           action={{
-            label: t("reservations.detail.rebook"),
-            onPress: () => (hasTyping ? openScreen : replaceScreen)("Rebook", { id }),
+            label: t(hasTyping ? "reservations.amend.saveAndRebook" : "reservations.detail.rebook"),
+            disabled: !online || busy,
+            onPress: () => saveThen(() => replaceScreen("Rebook", { id })),
           }}
         />
       )}

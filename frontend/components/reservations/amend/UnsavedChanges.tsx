@@ -1,20 +1,24 @@
+import type { StatusEvent } from "@staydesk/domain/common/history";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { Text } from "@/components/common/Text";
+import { useMe } from "@/hooks/useMe";
 import { refusalText } from "@/i18n/i18n";
 import type { ReservationForm } from "../form/reservationForm";
 
 interface UnsavedChangesProps {
   changes: Partial<ReservationForm>;
-  /** Whoever saved last. Null is the system. */
-  changedBy?: string | null;
+  lastChange: StatusEvent | undefined;
   /** Left out once the reservation can no longer be changed. */
   onRestore?: () => void;
 }
 
 /** "Changed by a colleague", with what the user had typed, to read, copy or put back. */
-export function UnsavedChanges({ changes, changedBy, onRestore }: UnsavedChangesProps) {
+export function UnsavedChanges({ changes, lastChange, onRestore }: UnsavedChangesProps) {
   const { t } = useTranslation();
+  // A save of their own whose reply was lost, or one from their other device.
+  const isOwn = lastChange?.byUser === useMe().user.id;
+  const name = lastChange?.byName ?? t("common.system");
   const { guests, clientReference, notes, sellingPrice, visibility } = changes;
   const typed = [
     ["guests", guests?.map(({ fullName }) => fullName).join(", ")],
@@ -27,8 +31,8 @@ export function UnsavedChanges({ changes, changedBy, onRestore }: UnsavedChanges
   return (
     <Notice
       tone="warning"
-      title={refusalText("version_conflict")}
-      message={t("reservations.amend.conflict", { name: changedBy ?? t("common.system") })}
+      title={isOwn ? t("reservations.amend.savedEarlier") : refusalText("version_conflict")}
+      message={t("reservations.amend.conflict", { name, context: isOwn ? "own" : undefined })}
       action={onRestore && { label: t("reservations.amend.restore"), onPress: onRestore }}
     >
       {typed.map(

@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/common/Toast";
 import { useMutation } from "@/hooks/useMutation";
-import { finishScreen } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { showFieldErrors } from "@/utils/showFieldErrors";
 import { formOptions, type ReservationForm } from "../form/reservationForm";
 
@@ -41,6 +41,7 @@ function differences(
  */
 export function useAmendment(latest: Reservation, onConflict: () => void) {
   const { t } = useTranslation();
+  const { finishScreen } = useFinish();
   const edit = useMutation(editReservation);
   const [base, setBase] = useState(latest);
   const [refused, setRefused] = useState<{ version: number; changes: Partial<ReservationForm> }>();
@@ -48,22 +49,24 @@ export function useAmendment(latest: Reservation, onConflict: () => void) {
 
   const form = useForm<ReservationForm>({ ...formOptions, values: formOf(base) });
 
-  const save = form.handleSubmit(async (typed) => {
+  async function send(typed: ReservationForm, onSaved: () => void) {
     const { id, version } = base;
     const changes = differences(typed, formOf(base));
-    if (Object.keys(changes).length === 0) return finishScreen();
+    if (Object.keys(changes).length === 0) return onSaved();
 
     const outcome = await edit.run({ params: { id }, body: { version, ...changes } });
     if (outcome.ok) {
       showToast(t("reservations.amend.saved"));
-      finishScreen();
+      onSaved();
     } else if (outcome.error.code === "version_conflict") {
       setRefused({ version, changes });
       onConflict();
     } else if (showFieldErrors(form, outcome.error)) {
       edit.reset();
     }
-  });
+  }
+
+  const saveThen = (next: () => void) => void form.handleSubmit((typed) => send(typed, next))();
 
   function restore() {
     form.reset({ ...form.getValues(), ...refused?.changes }, { keepDefaultValues: true });
@@ -72,7 +75,8 @@ export function useAmendment(latest: Reservation, onConflict: () => void) {
 
   return {
     form,
-    save: () => void save(),
+    save: () => saveThen(finishScreen),
+    saveThen,
     busy: edit.busy,
     error: edit.error?.code === "version_conflict" ? undefined : edit.error,
     unsaved: refused?.changes,

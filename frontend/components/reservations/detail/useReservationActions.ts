@@ -52,6 +52,7 @@ export function useReservationActions(
   } as const;
   const rebook = {
     label: t("reservations.detail.rebook"),
+    ...(!desk && { detail: t("reservations.detail.rebookHint") }),
     icon: "swap-horizontal",
     disabled: disabled || lapsed,
     onPress: () => openScreen("Rebook", { id }),
@@ -92,7 +93,7 @@ export function useReservationActions(
       },
   ];
   const menu: (MenuItem | false)[] = [
-    cancellation.possible && !desk && { ...rebook, detail: t("reservations.detail.rebookHint") },
+    cancellation.possible && !desk && rebook,
     isHold && canManage(user, reservation) && amend,
     isBooked(status) && {
       label: t("reservations.detail.calendar"),
@@ -110,7 +111,7 @@ export function useReservationActions(
 
   useShortcuts(
     Object.entries({ a: amend, b: rebook, v: voucher })
-      .filter(([, action]) => buttons.includes(action) && !action.disabled)
+      .filter(([, action]) => [...buttons, ...menu].includes(action) && !action.disabled)
       .map(([key, { label, onPress }]) => ({ keys: [key], label, run: onPress }))
   );
 

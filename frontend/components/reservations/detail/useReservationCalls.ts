@@ -3,6 +3,7 @@ import type { Reservation } from "@staydesk/domain/reservations/schemas";
 import { getCalendarFile, getVoucher } from "@staydesk/domain/workflow/endpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { isDefinite } from "@/api/errors";
 import { showToast } from "@/components/common/Toast";
 import { useDownload } from "@/hooks/useDownload";
 import { useMutation } from "@/hooks/useMutation";
@@ -40,16 +41,19 @@ export function useReservationCalls(reservation: Reservation) {
     confirm: { ...confirmation, run: () => price.submit() },
   };
   type Call = keyof typeof calls;
-  const [lastTried, setLastTried] = useState<Call>("voucher");
-  const { error, run } = calls[lastTried];
+  const [lastTried, setLastTried] = useState({ call: "voucher" as Call, version });
+  const { error, run } = calls[lastTried.call];
+  // Once a newer version has loaded, it shows what became of a call that had no answer.
+  const isOvertaken = !isDefinite(error) && version !== lastTried.version;
+  const isExplained = isOvertaken || error?.code === "price_changed";
 
   return {
     start(call: Call) {
-      setLastTried(call);
+      setLastTried({ call, version });
       void calls[call].run();
     },
     isBusy: (call: Call) => calls[call].busy,
-    failure: { error: error?.code === "price_changed" ? undefined : error, onRetry: run },
+    failure: { error: isExplained ? undefined : error, onRetry: run },
     priceChange: price.change,
   };
 }

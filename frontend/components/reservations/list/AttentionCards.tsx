@@ -5,6 +5,7 @@ import { Row } from "@/components/common/Flex";
 import type { IconName } from "@/components/common/Icon";
 import { SummaryCard } from "@/components/common/SummaryCard";
 import { useQuery } from "@/hooks/useQuery";
+import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
 import type { Tone } from "@/theme/palettes";
 import { styles } from "./AttentionCards.styles";
 import { NO_FILTERS, type FilterProps } from "./filters";
@@ -25,7 +26,7 @@ export function AttentionCards({ filters: { scope, attention }, onChange }: Filt
   const { data: counts } = useQuery(
     getAttentionCounts,
     { query: { scope } },
-    { keepPrevious: true }
+    { ...LIGHT_POLLING, keepPrevious: true }
   );
   if (!counts || (!attention && attentionKinds.every((kind) => counts[kind] === 0))) return null;
 

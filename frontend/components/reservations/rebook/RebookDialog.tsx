@@ -17,7 +17,7 @@ import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { usePriceCheck } from "@/hooks/usePriceCheck";
-import { replaceScreen } from "@/navigation/navigate";
+import { useFinish } from "@/navigation/useFinish";
 import { haptics } from "@/services/haptics";
 import { ChargeConsent } from "../ChargeConsent";
 import { PriceChangedDialog } from "../PriceChangedDialog";
@@ -34,6 +34,7 @@ interface RebookDialogProps {
 export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialogProps) {
   const { id, version, status, hotelId, sellingPrice, currency } = reservation;
   const { t } = useTranslation();
+  const { replaceScreen } = useFinish();
   const { user, company } = useMe();
   const online = useOnline();
   const rebook = useMutation(rebookReservation);

@@ -1,9 +1,11 @@
 import { createRequest } from "@staydesk/domain/requests/endpoints";
 import { createReservation } from "@staydesk/domain/reservations/endpoints";
 import { addOption, editShortlist } from "@staydesk/domain/workflow/endpoints";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { CallFailure } from "@/api/errors";
-import { renderApp, setOnline } from "../../support/renderApp";
+import { navigationRef, openScreen } from "@/navigation/navigate";
+import { renderApp } from "../../support/renderApp";
+import { advance, setOnline } from "../../support/settle";
 import { sampleRequest } from "../../support/standIn/requests";
 import { createStandIn } from "../../support/standIn/standIn";
 import { hotels, inDays, offers, people } from "../../support/standIn/world";
@@ -124,6 +126,56 @@ test("a different Confirm after a lost reply tells of the first, and books nothi
   await press(`Open ${world.reservations[0].number}`);
   await expectText("Booking number");
   expect(world.reservations).toMatchObject([{ leadGuest: "Greta Guest" }]);
+});
+
+test("Retry books nothing more once the banner has told of the booking", async () => {
+  const { server, world } = await openForm();
+  await type("Lead guest", "Greta Guest");
+  server.force("lost", { on: createReservation, times: 1 });
+  await press("Confirm");
+  await advance(10_000);
+  await expectText("Your reservation went through");
+  await press("Dismiss");
+  await press("Retry");
+
+  await expectText("Booking number");
+  expect(world.reservations).toHaveLength(1);
+});
+
+test("a slow Confirm closes its own form, and not the one that the agent has moved on to", async () => {
+  const { server, world } = await openForm();
+  await type("Lead guest", "Greta Guest");
+  server.force("late", { on: createReservation });
+  await press("Confirm");
+  await act(async () => openScreen("NewRequest"));
+  await type("Subject", "Spring fair");
+  await advance(10_000);
+
+  expect(world.reservations).toHaveLength(1);
+  expect(screen.getByLabelText("Subject")).toHaveDisplayValue("Spring fair");
+  await press("Search", "tab");
+  expect(navigationRef.getCurrentRoute().name).toBe("Compare");
+});
+
+test("a search begun from another tab asks before it drops typed names", async () => {
+  await openForm();
+  await type("Lead guest", "Greta Guest");
+  await press("Requests", "tab");
+  await act(async () => openScreen("Search"));
+  await press("Keep editing");
+  expect(screen.getByLabelText("Lead guest")).toHaveDisplayValue("Greta Guest");
+});
+
+test("a fresh search does not inherit the guests of an abandoned one", async () => {
+  await openForm();
+  await type("Lead guest", "Greta Guest");
+  await press("Change offer");
+  await press("Back");
+  await type("Destination", "Paris");
+  await press("Search");
+  await press(/Grand Cœur/);
+  await press(/^Select Beta Rooms/);
+  expect(screen.getByLabelText("Lead guest")).toHaveDisplayValue("");
 });
 
 test("Confirm is disabled offline, with the reason", async () => {

@@ -1,4 +1,9 @@
-import { editReservation, noteNoShow } from "@staydesk/domain/reservations/endpoints";
+import {
+  cancelReservation,
+  confirmHold,
+  editReservation,
+  noteNoShow,
+} from "@staydesk/domain/reservations/endpoints";
 import { screen } from "@testing-library/react-native";
 import { device } from "../../support/device";
 import { advance, setOnline } from "../../support/settle";
@@ -110,4 +115,48 @@ test("an amended selling price shows its margin as it is typed, and takes a deci
   await expectText("What the client pays, for a margin of EUR 39.50");
   await press("Save");
   expect(record).toMatchObject({ sellingPrice: "399.5", status: "confirmed" });
+});
+
+test("a cancellation that is on its way cannot be called back", async () => {
+  const { server } = await openReservation();
+  server.force("late", { on: cancelReservation });
+  await press("Cancel");
+  await press("Cancel reservation");
+  await press("Close");
+  expect(button("Keep reservation")).toBeDisabled();
+});
+
+test("a colleague's cancellation reaches the open screen", async () => {
+  const { server, record } = await openReservation();
+  await server.as(people.admin)(cancelReservation, { params: record, body: { version: 1 } });
+  await advance(20_000);
+  await expectText("Cancelled free of charge");
+});
+
+test("a hold that was confirmed without a reply shows no failure once it has reloaded", async () => {
+  const { server } = await openReservation({ booking: { hold: true } });
+  server.force("lost", { on: confirmHold, times: 1 });
+  await press("Confirm");
+  await advance(10_000);
+  expect(button("Voucher")).toBeEnabled();
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
+test("an own save that had no reply is not put down to a colleague", async () => {
+  const { server } = await openReservation({ path: "/amend" });
+  server.force("lost", { on: editReservation, times: 1 });
+  await type("Notes", "Late");
+  await press("Save");
+  await advance(10_000);
+  await type("Notes", "Late arrival");
+  await press("Save");
+  await expectText("An earlier save of yours went through");
+});
+
+test("Rebook from Amend first saves what was typed", async () => {
+  const { record } = await openReservation({ path: "/amend" });
+  await type("Lead guest", "Right Name");
+  await press("Save and rebook");
+  await expectText("New dates");
+  expect(record.guests).toMatchObject([{ fullName: "Right Name" }]);
 });
