@@ -19,6 +19,8 @@ export interface DialogProps {
   roomy?: boolean;
   /** Content reaches the edges. */
   flush?: boolean;
+  /** For what cannot be shown again. */
+  ignoresTapOutside?: boolean;
   children?: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function Dialog(props: DialogProps) {
     <Overlay
       label={title}
       onClose={onClose}
+      ignoresTapOutside={props.ignoresTapOutside}
       style={wide ? styles.centred : [styles.atBottom, { marginTop: insets.top }]}
     >
       <View

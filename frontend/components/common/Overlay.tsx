@@ -1,20 +1,20 @@
 import { useEffect, useState, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  Modal,
   StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { isBrowser } from "@/services/platform";
 import { useStyles } from "./Overlay.styles";
+import { TopLayer } from "./TopLayer";
 
 interface OverlayProps {
   label: string;
   onClose: () => void;
   dimmed?: boolean;
+  ignoresTapOutside?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -32,31 +32,22 @@ function useFocusReturn() {
 }
 
 /** The layer under dialogs and popovers. It keeps the focus, and closes on Esc, Back or a tap outside. */
-export function Overlay({ label, onClose, dimmed = true, style, children }: OverlayProps) {
+export function Overlay(props: OverlayProps) {
+  const { label, onClose, dimmed = true, ignoresTapOutside, style, children } = props;
   const styles = useStyles();
   useFocusReturn();
-  // Browsers fade it in from public/index.html: the Modal's own fade delays its focus trap.
-  const still = useReducedMotion() || isBrowser;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={label}
-      animationType={still ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
+    <TopLayer label={label} onClose={onClose}>
       <View
         style={[StyleSheet.absoluteFill, dimmed && styles.dimmed]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={ignoresTapOutside ? undefined : onClose}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.layer, style]} onAccessibilityEscape={onClose}>
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </TopLayer>
   );
 }

@@ -30,7 +30,12 @@ export function LinkDialog({ kind, url, email, onInviteAnother, onClose }: LinkD
     </>
   );
   return (
-    <Dialog title={t(`accounts.users.link.${kind}.title`)} actions={actions} onClose={onClose}>
+    <Dialog
+      ignoresTapOutside
+      title={t(`accounts.users.link.${kind}.title`)}
+      actions={actions}
+      onClose={onClose}
+    >
       <Text tone="muted">{t(`accounts.users.link.${kind}.help`, { email })}</Text>
       <Secret text={url} />
       <Row wrap>
