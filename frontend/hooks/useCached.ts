@@ -41,7 +41,7 @@ function useLastDefined<Value>(value: Value | undefined, bridge: boolean) {
 export function useCached<E extends Endpoint>(
   endpoint: E,
   url: string,
-  fetch: (cached: ReplyOf<E> | undefined) => Promise<unknown>,
+  fetch: (background: boolean) => Promise<unknown>,
   { enabled = true, keepPrevious = false, pollEvery }: QueryOptions
 ): Query<ReplyOf<E>> {
   const stored = useCacheStore((cache) => (enabled ? cache.entries[url]?.data : undefined));
@@ -57,10 +57,11 @@ export function useCached<E extends Endpoint>(
   const previous = useLastDefined(current, keepPrevious);
   const data = current ?? (enabled && online && !error ? previous : undefined);
 
+  const isReload = current !== undefined || error !== undefined;
   // Not `useEffectEvent`, which React 19.2 never updates inside a memoised component.
-  const latestFetch = useRef(() => fetch(current));
+  const latestFetch = useRef(() => fetch(isReload));
   useEffect(() => {
-    latestFetch.current = () => fetch(current);
+    latestFetch.current = () => fetch(isReload);
   });
   const load = useCallback(() => loadIntoCache(url, latestFetch.current), [url]);
   const wanted = enabled && online;

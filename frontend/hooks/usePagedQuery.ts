@@ -45,11 +45,10 @@ export function usePagedQuery<E extends PagedEndpoint>(
 
   const cachedList = () => cachedReply<PagedEndpoint>(endpoint, url);
 
-  async function reload() {
-    const cached = cachedList();
-    const wanted = cached?.items.length ?? 0;
+  async function reload(background: boolean) {
+    const wanted = cachedList()?.items.length ?? 0;
     const limit = Math.min(wanted, MAX_PAGE_SIZE);
-    let list = await fetchPage(wanted > PAGE_SIZE ? { limit } : {}, cached !== undefined);
+    let list = await fetchPage(wanted > PAGE_SIZE ? { limit } : {}, background);
     while (list.nextCursor && list.items.length < wanted) {
       const rest = Math.min(wanted - list.items.length, MAX_PAGE_SIZE);
       list = append(list, await fetchPage({ cursor: list.nextCursor, limit: rest }, true));

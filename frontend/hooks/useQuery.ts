@@ -13,7 +13,7 @@ export function useQuery<E extends Endpoint>(
   return useCached(
     endpoint,
     urlOf(endpoint, input),
-    (cached) => callServer(endpoint, input, { background: cached !== undefined }),
+    (background) => callServer(endpoint, input, { background }),
     options
   );
 }
