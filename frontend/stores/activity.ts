@@ -9,6 +9,7 @@ import { endSession, leaveSession, signedInUserId, storedPresence } from "./sess
 
 const WARNING_LENGTH = MINUTE;
 const HEARTBEAT_INTERVAL = MINUTE;
+const RESEND_DELAY = 3 * SECOND;
 const STAMP_INTERVAL = SECOND;
 
 interface Activity {
@@ -32,7 +33,9 @@ function reportActivity() {
   const now = Date.now();
   if (activeAt <= reportedAt || now - reportedAt < HEARTBEAT_INTERVAL || !isOnline()) return;
   useActivityStore.setState({ reportedAt: now });
-  callServer(sendHeartbeat, {}).catch(() => {});
+  callServer(sendHeartbeat, {}).catch(() => {
+    setTimeout(() => useActivityStore.setState({ reportedAt }), RESEND_DELAY);
+  });
 }
 
 /** Real input: a touch, a key or a scroll. It cannot revive a sign-in that has already run out. */

@@ -34,9 +34,14 @@ export interface Credentials {
   code?: string;
 }
 
+/** Its reply clears a browser's cookie, so it has to come before the next sign-in's. */
+let signingOut: Promise<unknown> | undefined;
+
 /** For the ways in. A refusal is about the link or password, so whoever is signed in stays so. */
-export const callAsNobody = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
-  reach((client) => client.call(endpoint, input, {}));
+export async function callAsNobody<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
+  if (isBrowser) await signingOut;
+  return reach((client) => client.call(endpoint, input, {}));
+}
 
 async function enter(me: Me, activeAt: number) {
   await openOfflineCopy(me.user.id);
@@ -74,6 +79,12 @@ export async function signInWith(credentials: Credentials) {
   }
 }
 
+/** A link is also spent by a try whose reply was lost. The password that it set then works. */
+export function signInDespite(error: unknown, credentials: Credentials) {
+  if (!hasCode(error, "link_expired")) throw error;
+  return signInWith(credentials).catch(() => Promise.reject(error));
+}
+
 /** Picks up the last sign-in at launch. It rejects only in a browser that cannot reach the server. */
 export async function resumeSession() {
   const presence = await storedPresence.read();
@@ -104,13 +115,16 @@ async function resumeFromCookie(activeAt: number) {
 
 function endOnServer({ accessToken, refreshToken }: Tokens) {
   const body = { refreshToken, client: clientKind } as const;
-  const renewToken = async () => (await callAsNobody(refreshTokens, { body })).accessToken;
-  return reach((client) => client.call(signOut, {}, { accessToken, renewToken }));
+  return reach((client) => {
+    const renewToken = async () => (await client.call(refreshTokens, { body }, {})).accessToken;
+    return client.call(signOut, {}, { accessToken, renewToken });
+  });
 }
 
 /** Signs out at once, even offline: the server then ends the sign-in when it goes idle. */
 export async function signOutByHand() {
   const { me, tokens } = useSessionStore.getState();
   if (!me || !tokens) return;
-  await Promise.allSettled([endSession("by_hand"), dropQueue(me.user.id), endOnServer(tokens)]);
+  const steps = [endSession("by_hand"), dropQueue(me.user.id), endOnServer(tokens)];
+  await (signingOut = Promise.allSettled(steps));
 }

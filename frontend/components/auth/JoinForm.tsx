@@ -6,7 +6,7 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { TextField } from "@/components/common/TextField";
 import { useServerForm } from "@/hooks/useServerForm";
 import { clientKind } from "@/services/platform";
-import { beginSession, callAsNobody } from "@/stores/signIn";
+import { beginSession, callAsNobody, signInDespite } from "@/stores/signIn";
 import { fieldKinds } from "./fieldKinds";
 import { FormError } from "./FormError";
 import { NewPasswordField } from "./NewPasswordField";
@@ -21,7 +21,9 @@ export function JoinForm({ token, email }: { token: string; email: string }) {
     { fullName: "", password: "" },
     async (values) => {
       const body = { ...values, token, client: clientKind } as const;
-      await beginSession(await callAsNobody(acceptInvite, { body }));
+      await callAsNobody(acceptInvite, { body }).then(beginSession, (refusal) =>
+        signInDespite(refusal, { email, password: values.password })
+      );
     }
   );
 

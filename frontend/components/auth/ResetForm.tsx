@@ -6,7 +6,7 @@ import { Column } from "@/components/common/Flex";
 import { TextField } from "@/components/common/TextField";
 import { showToast } from "@/components/common/Toast";
 import { useServerForm } from "@/hooks/useServerForm";
-import { callAsNobody, signInWith, type Credentials } from "@/stores/signIn";
+import { callAsNobody, signInDespite, signInWith, type Credentials } from "@/stores/signIn";
 import { fieldKinds } from "./fieldKinds";
 import { FormError } from "./FormError";
 import { NewPasswordField } from "./NewPasswordField";
@@ -29,13 +29,16 @@ export function ResetForm({ token, email, onLeave }: ResetFormProps) {
     schema,
     { password: "" },
     async ({ password }) => {
-      await callAsNobody(resetPassword, { body: { password, token } });
+      const credentials = { email, password };
+      const goOn = (isIn: boolean) => isIn || setProven(credentials);
+      try {
+        await callAsNobody(resetPassword, { body: { password, token } });
+      } catch (refusal) {
+        return goOn(await signInDespite(refusal, credentials));
+      }
       showToast(t("accounts.password.done"));
       // The link is spent, so this form is of no use after a sign-in that fails.
-      await signInWith({ email, password }).then(
-        (isIn) => isIn || setProven({ email, password }),
-        onLeave
-      );
+      await signInWith(credentials).then(goOn, onLeave);
     }
   );
   if (proven) return <SecondStep credentials={proven} onBack={onLeave} />;

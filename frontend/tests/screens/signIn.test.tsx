@@ -103,6 +103,20 @@ describe("a reset link", () => {
     expect(signedInUserId()).toBe(people.agent.id);
   });
 
+  test.each([
+    ["signs in if an unanswered try set this password", PASSWORD, people.agent.id],
+    ["stays refused otherwise", "another long password", undefined],
+  ])("that turns out to be spent %s", async (_, password, userId) => {
+    const server = createStandIn();
+    server.on(previewReset, () => ({ email: people.agent.email }));
+    server.on(resetPassword, refusing("link_expired"));
+    await renderApp({ server, user: null, url });
+    await type("New password", password);
+    await press("Set password and sign in");
+    expect(signedInUserId()).toBe(userId);
+    expect(screen.queryAllByText(/^This link has expired/)).toHaveLength(userId ? 0 : 1);
+  });
+
   test("says that it is dead before a password is typed", async () => {
     const server = createStandIn();
     server.on(previewReset, refusing("link_expired"));

@@ -197,4 +197,12 @@ describe("idleness", () => {
     await advance(5 * MINUTE);
     expect(server.callsTo(sendHeartbeat)).toHaveLength(2);
   });
+
+  test("sends a lost heartbeat again", async () => {
+    sleepThrough(IDLE_LIMIT - MINUTE);
+    server.force("unreachable", { on: sendHeartbeat, times: 1 });
+    noteActivity();
+    await advance(15 * SECOND);
+    expect(server.callsTo(sendHeartbeat)).toHaveLength(2);
+  });
 });
