@@ -1,5 +1,6 @@
 import { fullName, phone } from "@staydesk/domain/accounts/fields";
 import { changeMyDetails } from "@staydesk/domain/accounts/myAccountEndpoints";
+import { useEffect, useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -21,11 +22,13 @@ const schema = z.object({ fullName, phone });
 export function DetailsForm() {
   const { t } = useTranslation();
   const { user } = useMe();
-  const saved = { fullName: user.fullName, phone: user.phone ?? "" };
-  const { control, submit, busy, error } = useServerForm(schema, saved, async (body) => {
+  const saved = useMemo(() => ({ fullName: user.fullName, phone: user.phone ?? "" }), [user]);
+  const { form, control, submit, busy, error } = useServerForm(schema, saved, async (body) => {
     setMe(await save(changeMyDetails, { body }));
     showToast(t("accounts.me.saved"));
   });
+  // A change made on another device fills the field that this one has left alone.
+  useEffect(() => form.reset(saved, { keepDirtyValues: true }), [form, saved]);
   const typed = useWatch({ control });
   const isDirty = typed.fullName?.trim() !== saved.fullName || typed.phone?.trim() !== saved.phone;
 

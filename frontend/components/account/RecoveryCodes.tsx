@@ -3,6 +3,7 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Flex";
 import { Text } from "@/components/common/Text";
+import { LeaveGuard } from "@/components/layout/LeaveGuard";
 import { CopyButton, Secret } from "./Secret";
 
 export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: () => void }) {
@@ -16,6 +17,7 @@ export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: ()
         <CopyButton text={text} label={t("accounts.twoStep.codes.copy")} />
         <Button weight="filled" label={t("accounts.twoStep.codes.saved")} onPress={onSaved} />
       </Row>
+      <LeaveGuard when wording="accounts.twoStep.codes.leave" />
     </Card>
   );
 }

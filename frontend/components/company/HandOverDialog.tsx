@@ -56,7 +56,7 @@ export function HandOverDialog({ occasion, colleague, onClose }: HandOverDialogP
       title={t(`accounts.work.${occasion}.title`)}
       message={t(`accounts.work.${occasion}.message`, { name })}
       confirmLabel={t(`accounts.work.${occasion}.confirm`)}
-      disabled={isLeaving ? work.status === "loading" : !handOverTo}
+      disabled={isLeaving ? !work.data : !handOverTo}
       busy={busy}
       onConfirm={confirm}
       onClose={onClose}

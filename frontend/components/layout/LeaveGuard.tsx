@@ -7,8 +7,13 @@ import { isBrowser } from "@/services/platform";
 
 const askBeforeUnload = (event: BeforeUnloadEvent) => event.preventDefault();
 
+interface LeaveGuardProps {
+  when: boolean;
+  wording?: "common.leave" | "accounts.twoStep.codes.leave";
+}
+
 /** Asks before a half-filled form is left. `useFinish` passes unasked. */
-export function LeaveGuard({ when }: { when: boolean }) {
+export function LeaveGuard({ when, wording = "common.leave" }: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -27,10 +32,10 @@ export function LeaveGuard({ when }: { when: boolean }) {
   return (
     <ConfirmDialog
       danger
-      title={t("common.leave.title")}
-      message={t("common.leave.message")}
-      cancelLabel={t("common.leave.stay")}
-      confirmLabel={t("common.leave.discard")}
+      title={t(`${wording}.title`)}
+      message={t(`${wording}.message`)}
+      cancelLabel={t(`${wording}.stay`)}
+      confirmLabel={t(`${wording}.discard`)}
       onClose={() => setLeaving(undefined)}
       onConfirm={() => {
         setLeaving(undefined);

@@ -7,17 +7,19 @@ import { SignOutButton } from "@/components/connection/SignOutButton";
 import { useMe } from "@/hooks/useMe";
 import { styles } from "./TwoStepDueScreen.styles";
 
-export function TwoStepDueScreen({ onShowCodes }: { onShowCodes: (showing: boolean) => void }) {
+export function TwoStepDueScreen({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
-  const { company } = useMe();
+  const { company, twoStepDue } = useMe();
   return (
     <SafeAreaView style={styles.page}>
       <ConnectionBanner />
       <AuthScreen
         title={t("accounts.twoStep.title")}
-        subtitle={t("accounts.twoStep.due", { company: company.legalName })}
+        subtitle={
+          twoStepDue ? t("accounts.twoStep.due", { company: company.legalName }) : undefined
+        }
       >
-        <TwoStepPanel onShowCodes={onShowCodes} />
+        <TwoStepPanel onDone={onDone} />
         <SignOutButton weight="bare" />
       </AuthScreen>
     </SafeAreaView>

@@ -3,7 +3,7 @@ import {
   getCompany,
   profileSchema,
 } from "@staydesk/domain/accounts/companyEndpoints";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { SubmitButton } from "@/components/auth/SubmitButton";
@@ -27,11 +27,13 @@ export function CompanyProfileScreen() {
   const { finishScreen } = useFinish();
   const me = useMe();
   const company = useQuery(getCompany, {}).data ?? me.company;
+  // A quiet reload must not let a save pass over a colleague's change before the user is told.
+  const [seenVersion, setSeenVersion] = useState(company.version);
   const { form, control, submit, busy, error } = useServerForm(
     profileSchema,
     profileSchema.parse(company),
     async (profile) => {
-      await save(changeCompany, { body: { ...profile, version: company.version } });
+      await save(changeCompany, { body: { ...profile, version: seenVersion } });
       await refreshMe();
       showToast(t("accounts.company.saved"));
       finishScreen();
@@ -39,6 +41,8 @@ export function CompanyProfileScreen() {
   );
   const { reset, formState } = form;
   const isEdited = Object.keys(formState.dirtyFields).length > 0;
+  const isConflict = error?.code === "version_conflict";
+  if (seenVersion !== company.version && (isConflict || !isEdited)) setSeenVersion(company.version);
 
   // A colleague's changes fill the fields that this user has left alone.
   useEffect(() => reset(profileSchema.parse(company), { keepDirtyValues: true }), [reset, company]);
@@ -64,7 +68,8 @@ export function CompanyProfileScreen() {
       footer={<SubmitButton label={t("common.save")} busy={busy} onPress={submit} />}
     >
       <ProfileFields control={control} onSubmit={submit} />
-      {error?.code === "version_conflict" ? (
+      {isConflict && <ProfileCard company={company} editable={false} />}
+      {isConflict ? (
         <Notice
           tone="warning"
           title={refusalText("version_conflict")}

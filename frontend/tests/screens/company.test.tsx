@@ -5,14 +5,17 @@ import {
   getSecurity,
 } from "@staydesk/domain/accounts/companyEndpoints";
 import * as account from "@staydesk/domain/accounts/myAccountEndpoints";
+import { getMe } from "@staydesk/domain/accounts/signInEndpoints";
 import * as users from "@staydesk/domain/accounts/userEndpoints";
 import { Refusal } from "@staydesk/domain/refusal";
 import { screen } from "@testing-library/react-native";
+import { CallFailure } from "@/api/errors";
 import { device } from "../support/device";
 import { renderApp, setOnline } from "../support/renderApp";
+import { advance } from "../support/settle";
 import { createStandIn } from "../support/standIn/standIn";
 import { byId, companies, people } from "../support/standIn/world";
-import { press, type } from "../support/steps";
+import { button, press, type } from "../support/steps";
 
 const asColleague = (user) => ({
   inviteExpiresAt: null,
@@ -52,12 +55,24 @@ test("a profile that a colleague has changed keeps both their edit and this one"
     if (body.version !== company.version) throw new Refusal("version_conflict");
     return Object.assign(company, body);
   });
-  Object.assign(company, { taxId: "FR99", version: 2 });
-  await type("Default markup", "12.5");
+  await type("Default markup", "12,5");
+  Object.assign(company, { taxId: "FR99", defaultMarkup: "22", version: 2 });
+  await setOnline(false);
+  await setOnline(true);
   await press("Save");
   expect(screen.getByText("Changed by a colleague")).toBeOnTheScreen();
+  expect(screen.getByText("22%")).toBeOnTheScreen();
   await press("Save");
   expect(company).toMatchObject({ taxId: "FR99", defaultMarkup: "12.5" });
+});
+
+test("My Account follows a name that was changed on another device", async () => {
+  const { server } = await open("/company/account");
+  await type("Phone", "+33 1 00 00 00 00");
+  byId(server.world.users, people.admin.id).fullName = "Ada Renamed";
+  await advance(20_000);
+  expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Ada Renamed");
+  expect(screen.getByLabelText("Phone")).toHaveDisplayValue("+33 1 00 00 00 00");
 });
 
 test("an invite that cannot be mailed is shown to be copied, and none is made offline", async () => {
@@ -86,6 +101,13 @@ test("deactivating counts the work, and hands it to the admin unless told otherw
   expect(server.callsTo(users.changeUser)).toMatchObject([
     { body: { version: 1, status: "deactivated", handOverTo: people.admin.id } },
   ]);
+});
+
+test("nobody is deactivated while their work is unknown", async () => {
+  const { server } = await open(`/company/users/${people.agent.id}`);
+  server.force(() => Promise.reject(new CallFailure("bad_reply")), { on: users.getOpenWork });
+  await press(/Deactivate/);
+  expect(button("Deactivate")).toBeDisabled();
 });
 
 test("work is handed over without deactivating anybody", async () => {
@@ -132,4 +154,28 @@ test("two-step sign-in is set up from a key, and ends with the recovery codes", 
   await press("Turn on");
   await press("Copy codes");
   expect(device.clipboard).toBe("abcd-efgh\nijkm-npqr");
+  await press("Back");
+  expect(screen.getByText("Leave without your recovery codes?")).toBeOnTheScreen();
+});
+
+test("a newly required set-up shows its codes however late, and returns to what was typed", async () => {
+  const { server } = await open("/requests/new");
+  await type("Subject", "Spring fair");
+  let twoStepDue = true;
+  server.force(async (answer) => ({ ...(await answer()), twoStepDue }), { on: getMe });
+  server.on(account.startTwoStep, () => ({ secret: "JBSWY3DP", uri: "otpauth://totp/Staydesk" }));
+  server.on(account.confirmTwoStep, () => {
+    twoStepDue = false;
+    return new Promise((resolve) => setTimeout(resolve, 10_000, { recoveryCodes: ["abcd-efgh"] }));
+  });
+  await advance(35_000);
+  await type("Current password", "the password");
+  await press("Set up");
+  await type("Code", "123456");
+  await press("Turn on");
+  await advance(6000);
+  await advance(4000);
+
+  await press("I have saved them");
+  expect(screen.getByLabelText("Subject")).toHaveDisplayValue("Spring fair");
 });

@@ -4,7 +4,8 @@ export const company = {
     profile: "Profile",
     editProfile: "Company profile",
     saved: "Profile saved",
-    conflict: "Their changes are loaded, and yours are kept. Check them and save again.",
+    conflict:
+      "The profile as they saved it is above. Your changes are still in the form, to save again.",
     notSet: "Not set",
     percent: "{{value}}%",
     subtitle: "Your profile, your team and your own account.",

@@ -56,11 +56,20 @@ export const myAccount = {
       message: "Your password alone will sign you in.",
       confirm: "Turn off",
     },
+    codesUnseen: "If you have not saved any recovery codes, make new ones first.",
+    notDue: "Nothing more is required of you.",
+    carryOn: "Continue",
     codes: {
       title: "Save your recovery codes",
       help: "If you lose your phone, each signs you in once. They are not shown again.",
       copy: "Copy codes",
       saved: "I have saved them",
+      leave: {
+        title: "Leave without your recovery codes?",
+        message: "They are not shown again.",
+        stay: "Stay here",
+        discard: "Leave",
+      },
     },
   },
 } as const;
