@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { AppShell } from "@/components/layout/AppShell";
 import { TwoStepGate } from "@/screens/account/TwoStepGate";
+import { isBrowser } from "@/services/platform";
 import { screensOf } from "./links";
 import { tabs, type Tab } from "./routes";
 import { ScreenStack } from "./ScreenStack";
@@ -17,7 +18,7 @@ export function Home() {
   return (
     <TwoStepGate>
       <Tabs.Navigator
-        backBehavior="history"
+        backBehavior={isBrowser ? "fullHistory" : "history"}
         layout={(props) => <AppShell {...props} />}
         tabBar={() => null}
         screenOptions={{ headerShown: false }}

@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
@@ -16,11 +22,19 @@ interface LeaveGuardProps {
 export function LeaveGuard({ when, wording = "common.leave" }: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { name, params } = useRoute();
   const [leaving, setLeaving] = useState<NavigationAction>();
 
   usePreventRemove(when, ({ data: { action } }) =>
     isFinish(action) ? navigation.dispatch(action) : setLeaving(action)
   );
+
+  // A browser's Back can close a form in another tab, and the question must show which is meant.
+  useEffect(() => {
+    if (leaving && !navigation.isFocused()) {
+      navigation.dispatch(CommonActions.navigate(name, params, { pop: true }));
+    }
+  }, [leaving, navigation, name, params]);
 
   useEffect(() => {
     if (!isBrowser || !when) return;
