@@ -8,16 +8,15 @@ import type { ScrollView } from "react-native";
 import type { ApiError } from "@/api/errors";
 import { Button } from "@/components/common/Button";
 import { Column, Row } from "@/components/common/Flex";
-import { Notice } from "@/components/common/Notice";
 import { ActionError } from "@/components/connection/ActionError";
 import { OfflineHint } from "@/components/connection/OfflineHint";
 import { LeaveGuard } from "@/components/layout/LeaveGuard";
 import { Screen } from "@/components/layout/Screen";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
-import { refusalText } from "@/i18n/i18n";
 import { width } from "@/theme/tokens";
 import { showFieldErrors } from "@/utils/showFieldErrors";
+import { RequestConflict } from "./RequestConflict";
 import { RequestHandlingCard } from "./RequestHandlingCard";
 import { RequestWordingCard } from "./RequestWordingCard";
 import { requestByline } from "./wording";
@@ -74,12 +73,8 @@ export function RequestForm({ values, existing, onSave }: RequestFormProps) {
       }
     >
       <LeaveGuard when={Object.keys(dirtyFields).length > 0} />
-      {failure?.code === "version_conflict" ? (
-        <Notice
-          tone="warning"
-          title={refusalText("version_conflict")}
-          message={t("requests.form.conflict")}
-        />
+      {existing && failure?.code === "version_conflict" ? (
+        <RequestConflict saved={existing} control={form.control} />
       ) : (
         <ActionError error={failure} onRetry={submit} />
       )}

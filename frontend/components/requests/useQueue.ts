@@ -2,8 +2,7 @@ import { getQueueCounts, listRequests } from "@staydesk/domain/requests/endpoint
 import type { QueueView } from "@staydesk/domain/requests/queue";
 import { useState } from "react";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
-import { useQuery } from "@/hooks/useQuery";
-import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
+import { LIGHT_POLLING, useQuery } from "@/hooks/useQuery";
 import type { Params } from "@/navigation/routes";
 
 export type QueueChoices = Omit<Params<"Requests">, "selected">;

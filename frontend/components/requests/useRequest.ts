@@ -1,8 +1,7 @@
 import { getRequest, listRequests } from "@staydesk/domain/requests/endpoints";
 import { useMemo } from "react";
 import { isDefinite } from "@/api/errors";
-import { useQuery } from "@/hooks/useQuery";
-import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
+import { LIGHT_POLLING, useQuery } from "@/hooks/useQuery";
 import { replyIn, useCacheStore } from "@/stores/cache";
 
 const listedRequest = (id: string) =>

@@ -1,13 +1,15 @@
 import { editRequest } from "@staydesk/domain/requests/endpoints";
 import type { RequestEdit } from "@staydesk/domain/requests/inputs";
-import { canSeeRequest } from "@staydesk/domain/requests/rules";
+import { canSeeRequest, requestLabel } from "@staydesk/domain/requests/rules";
 import type { CrmRequest, RequestSummary } from "@staydesk/domain/requests/schemas";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/common/Toast";
 import type { Outcome } from "@/hooks/useAction";
+import { useIsInView } from "@/hooks/useIsInView";
 import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
+import { translateMessage } from "@/i18n/i18n";
 
 type RequestChanges = Pick<RequestEdit, "status" | "priority" | "assigneeId" | "followUpAt">;
 
@@ -18,6 +20,7 @@ type RequestChanges = Pick<RequestEdit, "status" | "priority" | "assigneeId" | "
 export function useRequestChanges(request: RequestSummary, onGone: () => void) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const isInView = useIsInView();
   const { run, error, retry } = useMutation(editRequest);
   const [unsaved, setUnsaved] = useState<RequestChanges>({});
   const lastSave = useRef<Promise<Outcome<CrmRequest>>>(undefined);
@@ -35,6 +38,13 @@ export function useRequestChanges(request: RequestSummary, onGone: () => void) {
     if (lastSave.current === save) {
       lastSave.current = undefined;
       setUnsaved({});
+    }
+    if (!outcome.ok && !isInView()) {
+      const [label, reason] = [
+        requestLabel(request.number),
+        translateMessage(outcome.error.message),
+      ];
+      showToast(t("requests.form.notSaved", { label, reason }), "danger");
     }
     if (outcome.ok && !canSeeRequest(user, outcome.reply)) {
       showToast(t("requests.detail.handedOn"));

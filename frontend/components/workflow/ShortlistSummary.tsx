@@ -6,7 +6,7 @@ import { Card } from "@/components/common/Card";
 import { Column } from "@/components/common/Flex";
 import { ListRow } from "@/components/common/ListRow";
 import { Text } from "@/components/common/Text";
-import { useQuery } from "@/hooks/useQuery";
+import { LIGHT_POLLING, useQuery } from "@/hooks/useQuery";
 import { openScreen } from "@/navigation/navigate";
 import { formatDateRange } from "@/utils/dates";
 import { joined } from "@/utils/stayText";
@@ -22,7 +22,7 @@ interface ShortlistSummaryProps {
 export function ShortlistSummary({ requestId, closed }: ShortlistSummaryProps) {
   const { t } = useTranslation();
   const params = { id: requestId };
-  const options = useQuery(getShortlist, { params }).data?.options ?? [];
+  const options = useQuery(getShortlist, { params }, LIGHT_POLLING).data?.options ?? [];
   if (closed && options.length === 0) return null;
 
   const findHotels = !closed && (

@@ -66,7 +66,8 @@ export const requests = {
     created: "Request {{label}} created",
     edit: "Edit request",
     saved: "Request saved",
-    conflict: "Their changes are loaded and yours are kept. Check them, then save again.",
+    conflict: "Their changes are loaded and yours are kept. Saving again replaces:",
+    notSaved: "Check request {{label}}. {{reason}}",
   },
   followUp: {
     tomorrow: "Tomorrow",

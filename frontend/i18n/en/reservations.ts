@@ -63,6 +63,8 @@ export const reservations = {
     changeOffer: "Change offer",
     pickedAt: "Was {{price}}",
     done: { confirm: "Reservation confirmed", hold: "Rooms held" },
+    unfinished: "The booking for {{guest}} did not finish",
+    alreadyBooked: "This request already has this offer, as {{number}}.",
     guestsKept: "The guests and details are carried over. Check them before you confirm.",
     earlier: {
       title: "An earlier attempt went through",

@@ -3,9 +3,11 @@ import {
   getCompany,
   profileSchema,
 } from "@staydesk/domain/accounts/companyEndpoints";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
+import type { z } from "zod";
+import { hasCode } from "@/api/errors";
 import { SubmitButton } from "@/components/auth/SubmitButton";
 import { Notice } from "@/components/common/Notice";
 import { showToast } from "@/components/common/Toast";
@@ -16,6 +18,7 @@ import { LeaveGuard } from "@/components/layout/LeaveGuard";
 import { Screen } from "@/components/layout/Screen";
 import { useMe } from "@/hooks/useMe";
 import { useQuery } from "@/hooks/useQuery";
+import { useSeen } from "@/hooks/useSeen";
 import { useServerForm } from "@/hooks/useServerForm";
 import { refusalText } from "@/i18n/i18n";
 import { useFinish } from "@/navigation/useFinish";
@@ -27,22 +30,25 @@ export function CompanyProfileScreen() {
   const { finishScreen } = useFinish();
   const me = useMe();
   const company = useQuery(getCompany, {}).data ?? me.company;
-  // A quiet reload must not let a save pass over a colleague's change before the user is told.
-  const [seenVersion, setSeenVersion] = useState(company.version);
   const { form, control, submit, busy, error } = useServerForm(
     profileSchema,
     profileSchema.parse(company),
-    async (profile) => {
-      await save(changeCompany, { body: { ...profile, version: seenVersion } });
-      await refreshMe();
-      showToast(t("accounts.company.saved"));
-      finishScreen();
-    }
+    send
   );
   const { reset, formState } = form;
   const isEdited = Object.keys(formState.dirtyFields).length > 0;
   const isConflict = error?.code === "version_conflict";
-  if (seenVersion !== company.version && (isConflict || !isEdited)) setSeenVersion(company.version);
+  const { seen, catchUp } = useSeen(company, isEdited);
+
+  async function send(profile: z.output<typeof profileSchema>) {
+    await save(changeCompany, { body: { ...profile, version: seen.version } }).catch((refusal) => {
+      if (hasCode(refusal, "version_conflict")) catchUp();
+      throw refusal;
+    });
+    await refreshMe();
+    showToast(t("accounts.company.saved"));
+    finishScreen();
+  }
 
   // A colleague's changes fill the fields that this user has left alone.
   useEffect(() => reset(profileSchema.parse(company), { keepDirtyValues: true }), [reset, company]);

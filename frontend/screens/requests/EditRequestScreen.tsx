@@ -2,7 +2,6 @@ import { editRequest, getRequest } from "@staydesk/domain/requests/endpoints";
 import { requestFieldsSchema, type RequestFields } from "@staydesk/domain/requests/inputs";
 import { canSeeRequest } from "@staydesk/domain/requests/rules";
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/common/Toast";
 import { QueryView } from "@/components/connection/QueryView";
@@ -11,6 +10,7 @@ import { RequestForm } from "@/components/requests/RequestForm";
 import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
 import { useQuery } from "@/hooks/useQuery";
+import { useSeen } from "@/hooks/useSeen";
 import { useParams } from "@/navigation/navigate";
 import { useFinish } from "@/navigation/useFinish";
 
@@ -19,15 +19,13 @@ function LoadedForm({ request }: { request: CrmRequest }) {
   const { finishScreen, replaceScreen } = useFinish();
   const { user } = useMe();
   const saving = useMutation(editRequest);
-  // A quiet reload must not let this save pass over a colleague's change before the user is told.
-  const [openedVersion] = useState(request.version);
-  const [told, setTold] = useState(false);
+  const { seen, catchUp } = useSeen(request);
 
   async function save({ reservationId, ...fields }: RequestFields) {
-    const version = told ? request.version : openedVersion;
-    const outcome = await saving.run({ params: { id: request.id }, body: { version, ...fields } });
+    const { id, version } = seen;
+    const outcome = await saving.run({ params: { id }, body: { version, ...fields } });
     if (!outcome.ok) {
-      if (outcome.error.code === "version_conflict") setTold(true);
+      if (outcome.error.code === "version_conflict") catchUp();
       return outcome.error;
     }
     if (canSeeRequest(user, outcome.reply)) {

@@ -11,7 +11,8 @@ import { NoticeRow } from "@/components/requests/NoticeRow";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
-import { LIGHT_POLLING, useUnreadCount } from "@/hooks/useUnreadCount";
+import { LIGHT_POLLING } from "@/hooks/useQuery";
+import { useUnreadCount } from "@/hooks/useUnreadCount";
 import { openScreen } from "@/navigation/navigate";
 
 export function NoticesScreen() {

@@ -32,13 +32,15 @@ function BookOffer({ params }: { params: Params<"NewReservation"> }) {
   if (onSale && onSale !== offer) setOffer(onSale);
 
   if (offers.data && offer && (shortlist.data || !requestId)) {
+    const option = shortlist.data?.options.find((listed) => isSameOption(listed, params));
     return (
       <NewReservationForm
         params={params}
         hotel={offers.data.hotel}
         offer={offer}
         client={shortlist.data?.request.clientName}
-        quote={shortlist.data?.options.find((option) => isSameOption(option, params))?.sellingPrice}
+        quote={option?.sellingPrice}
+        bookedAs={option?.reservation?.number}
       />
     );
   }

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { QueryView } from "@/components/connection/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { ReservationView } from "@/components/reservations/detail/ReservationView";
-import { useQuery } from "@/hooks/useQuery";
-import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
+import { LIGHT_POLLING, useQuery } from "@/hooks/useQuery";
 import { useParams } from "@/navigation/navigate";
 
 export function ReservationScreen() {

@@ -18,7 +18,7 @@ import { useDownload } from "@/hooks/useDownload";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
-import { LIGHT_POLLING } from "@/hooks/useUnreadCount";
+import { LIGHT_POLLING } from "@/hooks/useQuery";
 import { openScreen, useParams, useSetParams } from "@/navigation/navigate";
 import { width } from "@/theme/tokens";
 

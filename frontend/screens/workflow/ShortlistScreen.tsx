@@ -12,7 +12,7 @@ import { SideBySide } from "@/components/workflow/shortlist/SideBySide";
 import { useDownload } from "@/hooks/useDownload";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useOnline } from "@/hooks/useOnline";
-import { useQuery } from "@/hooks/useQuery";
+import { LIGHT_POLLING, useQuery } from "@/hooks/useQuery";
 import { openScreen, useParams } from "@/navigation/navigate";
 import { isBrowser } from "@/services/platform";
 import { formatTime } from "@/utils/dates";
@@ -22,11 +22,12 @@ export function ShortlistScreen() {
   const online = useOnline();
   const wide = useIsWide();
   const params = { id: useParams("Shortlist").id };
-  const query = useQuery(getShortlist, { params });
+  const query = useQuery(getShortlist, { params }, LIGHT_POLLING);
   const quoting = useDownload(getQuote);
   const { data } = query;
 
-  const share = () => quoting.run({ params });
+  // The screen must show the prices that the quote carries.
+  const share = () => Promise.all([quoting.run({ params }), query.refresh()]);
   const shareButton = data?.options.some((option) => option.current) && (
     <Button
       weight="filled"

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/common/Toast";
 import { useMutation } from "@/hooks/useMutation";
+import { useSeen } from "@/hooks/useSeen";
 import { useFinish } from "@/navigation/useFinish";
 import { showFieldErrors } from "@/utils/showFieldErrors";
 import { formOptions, type ReservationForm } from "../form/reservationForm";
@@ -35,17 +36,13 @@ function differences(
   );
 }
 
-/**
- * Edits the version that the user opened, even if `latest` reloads meanwhile, so that a colleague's
- * change is never overwritten unseen. Only a refused save moves the form on to theirs.
- */
+/** Edits the version that the user opened. Only a refused save moves the form on to a newer one. */
 export function useAmendment(latest: Reservation, onConflict: () => void) {
   const { t } = useTranslation();
   const { finishScreen } = useFinish();
   const edit = useMutation(editReservation);
-  const [base, setBase] = useState(latest);
-  const [refused, setRefused] = useState<{ version: number; changes: Partial<ReservationForm> }>();
-  if (refused?.version === base.version && latest.version !== base.version) setBase(latest);
+  const { seen: base, catchUp } = useSeen(latest);
+  const [unsaved, setUnsaved] = useState<Partial<ReservationForm>>();
 
   const form = useForm<ReservationForm>({ ...formOptions, values: formOf(base) });
 
@@ -59,7 +56,8 @@ export function useAmendment(latest: Reservation, onConflict: () => void) {
       showToast(t("reservations.amend.saved"));
       onSaved();
     } else if (outcome.error.code === "version_conflict") {
-      setRefused({ version, changes });
+      setUnsaved(changes);
+      catchUp();
       onConflict();
     } else if (showFieldErrors(form, outcome.error)) {
       edit.reset();
@@ -69,8 +67,8 @@ export function useAmendment(latest: Reservation, onConflict: () => void) {
   const saveThen = (next: () => void) => void form.handleSubmit((typed) => send(typed, next))();
 
   function restore() {
-    form.reset({ ...form.getValues(), ...refused?.changes }, { keepDefaultValues: true });
-    setRefused(undefined);
+    form.reset({ ...form.getValues(), ...unsaved }, { keepDefaultValues: true });
+    setUnsaved(undefined);
   }
 
   return {
@@ -79,7 +77,7 @@ export function useAmendment(latest: Reservation, onConflict: () => void) {
     saveThen,
     busy: edit.busy,
     error: edit.error?.code === "version_conflict" ? undefined : edit.error,
-    unsaved: refused?.changes,
+    unsaved,
     restore,
   };
 }

@@ -10,6 +10,7 @@ import { OfflineHint } from "@/components/connection/OfflineHint";
 import { useCancellationTerms } from "@/hooks/useCancellationTerms";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
+import { useSeen } from "@/hooks/useSeen";
 import { formatDateRange } from "@/utils/dates";
 import { joined } from "@/utils/stayText";
 import { ChargeConsent } from "../ChargeConsent";
@@ -21,19 +22,26 @@ interface CancelDialogProps {
 
 /** Cancels a reservation, or releases a hold, after naming what that costs. */
 export function CancelDialog({ reservation, onClose }: CancelDialogProps) {
-  const { id, version, status, leadGuest, hotel, checkIn, checkOut } = reservation;
+  const { id, status, leadGuest, hotel, checkIn, checkOut } = reservation;
   const { t } = useTranslation();
   const online = useOnline();
   const cancel = useMutation(cancelReservation);
   const { outcome, possible, charged } = useCancellationTerms(reservation, cancel.error);
   const [acceptCharge, setAcceptCharge] = useState(false);
-  const [context] = useState(status === "pending" ? ("hold" as const) : undefined);
+  const { seen, catchUp } = useSeen(reservation);
+  const context = seen.status === "pending" ? "hold" : undefined;
 
   async function submit() {
-    const { ok } = await cancel.run({ params: { id }, body: { version, acceptCharge } });
-    if (!ok) return;
-    showToast(t("reservations.cancel.done", { context }));
-    onClose();
+    const sent = await cancel.run({
+      params: { id },
+      body: { version: seen.version, acceptCharge },
+    });
+    if (sent.ok) {
+      showToast(t("reservations.cancel.done", { context }));
+      onClose();
+    } else if (sent.error.code === "version_conflict") {
+      catchUp();
+    }
   }
 
   return (

@@ -24,7 +24,13 @@ import { RecordFields } from "./RecordFields";
 import { SellingPriceFact } from "./SellingPriceFact";
 import { useNewReservation, type PickedOffer } from "./useNewReservation";
 
-export function NewReservationForm({ hotel, ...picked }: PickedOffer & { hotel: Hotel }) {
+interface NewReservationFormProps extends PickedOffer {
+  hotel: Hotel;
+  /** The booking number under which the request already has this offer. */
+  bookedAs?: string;
+}
+
+export function NewReservationForm({ hotel, bookedAs, ...picked }: NewReservationFormProps) {
   const { params, offer, client, quote } = picked;
   const { t } = useTranslation();
   const desk = useIsWide(width.desk);
@@ -77,6 +83,12 @@ export function NewReservationForm({ hotel, ...picked }: PickedOffer & { hotel: 
       footer={!desk && confirmBar}
     >
       <Panes asideFirst aside={summary}>
+        {!!bookedAs && (
+          <Notice
+            tone="warning"
+            message={t("reservations.create.alreadyBooked", { number: bookedAs })}
+          />
+        )}
         {flow.hasDraft && <Notice message={t("reservations.create.guestsKept")} />}
         <GuestFields
           control={flow.form.control}
@@ -94,7 +106,7 @@ export function NewReservationForm({ hotel, ...picked }: PickedOffer & { hotel: 
         {!desk && holdHint}
       </Panes>
       <BookingDialogs flow={flow} currency={offer.currency} />
-      <LeaveGuard when={flow.hasTyping} />
+      <LeaveGuard when={flow.hasTyping || flow.booking.busy} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/common/Toast";
 import { useAction } from "@/hooks/useAction";
+import { useIsInView } from "@/hooks/useIsInView";
 import { usePriceCheck } from "@/hooks/usePriceCheck";
 import type { Params } from "@/navigation/routes";
 import { useFinish } from "@/navigation/useFinish";
@@ -32,6 +33,7 @@ export function useNewReservation({ params, offer, client, quote }: PickedOffer)
   const stay = { checkIn, checkOut, rooms, adults };
   const { t } = useTranslation();
   const { replaceScreen } = useFinish();
+  const isInView = useIsInView();
   const [book] = useState(createBooker);
   const booking = useAction(book);
   const [commitment, setCommitment] = useState<Commitment>("confirm");
@@ -65,6 +67,12 @@ export function useNewReservation({ params, offer, client, quote }: PickedOffer)
       });
       if (outcome.ok) (outcome.reply.earlier ? setEarlier : finish)(outcome.reply.reservation);
       else if (showFieldErrors(form, outcome.error)) booking.reset();
+      if (!isInView() && (!outcome.ok || outcome.reply.earlier)) {
+        showToast(
+          t("reservations.create.unfinished", { guest: asked.guests[0]!.fullName }),
+          "danger"
+        );
+      }
       return outcome;
     }
   );

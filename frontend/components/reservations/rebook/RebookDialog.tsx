@@ -17,6 +17,7 @@ import { useMe } from "@/hooks/useMe";
 import { useMutation } from "@/hooks/useMutation";
 import { useOnline } from "@/hooks/useOnline";
 import { usePriceCheck } from "@/hooks/usePriceCheck";
+import { useSeen } from "@/hooks/useSeen";
 import { useFinish } from "@/navigation/useFinish";
 import { haptics } from "@/services/haptics";
 import { ChargeConsent } from "../ChargeConsent";
@@ -32,7 +33,7 @@ interface RebookDialogProps {
 }
 
 export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialogProps) {
-  const { id, version, status, hotelId, sellingPrice, currency } = reservation;
+  const { id, hotelId, sellingPrice, currency } = reservation;
   const { t } = useTranslation();
   const { replaceScreen } = useFinish();
   const { user, company } = useMe();
@@ -41,16 +42,19 @@ export function RebookDialog({ reservation, offer, dates, onClose }: RebookDialo
   const { charged } = useCancellationTerms(reservation, rebook.error);
   const [acceptCharge, setAcceptCharge] = useState(false);
   const [keepPrice, setKeepPrice] = useState(false);
-  const [context] = useState(status === "pending" ? ("hold" as const) : undefined);
+  const { seen, catchUp } = useSeen(reservation);
+  const context = seen.status === "pending" ? "hold" : undefined;
 
   const price = usePriceCheck(offer, async (expected) => {
     const choices = { acceptCharge, sellingPrice: keepPrice ? sellingPrice : undefined };
-    const body = { version, offerId: offer.id, ...dates, ...expected, ...choices };
+    const body = { version: seen.version, offerId: offer.id, ...dates, ...expected, ...choices };
     const outcome = await rebook.run({ params: { id }, body });
     if (outcome.ok) {
       haptics.success();
       showToast(t("reservations.detail.rebookedTo", { number: outcome.reply.number }));
       replaceScreen("Reservation", { id: outcome.reply.id });
+    } else if (outcome.error.code === "version_conflict") {
+      catchUp();
     }
     return outcome;
   });

@@ -140,9 +140,44 @@ describe("the form", () => {
     await press("Save");
     expect(request).toMatchObject({ subject: "Three rooms", description: "Near the fair" });
   });
+
+  test("shows a colleague's text before replacing it, each time that they save", async () => {
+    const { server, request } = await openRequest({}, { path: "/edit" });
+    await type("Description", "Near the fair");
+    for (const description of ["Step-free", "Step-free, with a cot"]) {
+      await colleagueSaves(server, request, { description });
+      await setOnline(false);
+      await setOnline(true);
+      await press("Save");
+      expect(screen.getByText(`Description: ${description}`)).toBeOnTheScreen();
+      expect(request.description).toBe(description);
+    }
+  });
+
+  test("edited after a lost reply, logs one request with the edits", async () => {
+    const { server } = await renderApp({ url: "/requests/new" });
+    await type("Client name", "Acme Tools");
+    await type("Subject", "Rome");
+    server.force("lost", { on: createRequest, times: 1 });
+    await press("Create request");
+    await advance(10 * SECOND);
+    await type("Subject", "Rome in May");
+    await press("Create request");
+    expect(server.world.requests).toMatchObject([{ subject: "Rome in May" }]);
+  });
 });
 
 describe("the detail", () => {
+  test("tells of a change that is refused after the agent has left", async () => {
+    const { server, request } = await openRequest({});
+    server.force("late", { on: editRequest });
+    await press("Take this request");
+    await colleagueSaves(server, request, { priority: "high" });
+    await press("Back");
+    await advance(CALL_LIMIT / 2);
+    expect(screen.getByText(/^Check request #\d+. Changed by a colleague/)).toBeOnTheScreen();
+  });
+
   test("takes a request in one tap, but not over a colleague's change", async () => {
     const { server, request } = await openRequest({});
     await screen.findByText("Request logged");

@@ -157,6 +157,17 @@ test("a slow Confirm closes its own form, and not the one that the agent has mov
   expect(navigationRef.getCurrentRoute().name).toBe("Compare");
 });
 
+test("a Confirm that is refused after the agent has moved on says so", async () => {
+  const { server, world } = await openForm();
+  await type("Lead guest", "Greta Guest");
+  server.force("late", { on: createReservation });
+  await press("Confirm");
+  world.offers[0].allotment = 0;
+  await press("Requests", "tab");
+  await advance(8000);
+  await expectText("The booking for Greta Guest did not finish");
+});
+
 test("a search begun from another tab asks before it drops typed names", async () => {
   await openForm();
   await type("Lead guest", "Greta Guest");

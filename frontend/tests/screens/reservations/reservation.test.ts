@@ -160,3 +160,16 @@ test("Rebook from Amend first saves what was typed", async () => {
   await expectText("New dates");
   expect(record.guests).toMatchObject([{ fullName: "Right Name" }]);
 });
+
+test("Release does not cancel a hold that a colleague has confirmed meanwhile", async () => {
+  const { server, record } = await openReservation({ booking: { hold: true } });
+  await press("Release");
+  const body = { version: 1, expectedTotal: record.totalPrice };
+  await server.as(people.admin)(confirmHold, { params: record, body });
+  await advance(20_000);
+  await press("Release hold");
+
+  await expectText("Changed by a colleague");
+  expect(button("Cancel reservation")).toBeEnabled();
+  expect(record.status).toBe("confirmed");
+});
