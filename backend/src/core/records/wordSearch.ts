@@ -9,6 +9,8 @@ const INDEXED_LENGTH = 24;
 /** Past this many matches, walking the list in order fills a page sooner than fetching them all. */
 const FEW_MATCHES = 2000;
 
+const SAMPLE = { size: 500, hits: 5 };
+
 const LAST_CHARACTER = "\u{10ffff}";
 
 const indexed = (word: string) => [...word].slice(0, INDEXED_LENGTH).join("");
@@ -55,21 +57,40 @@ const recordsWithPrefix = (scope: CompanyScope, kind: string, word: string) =>
 export const hasWordBeginning = (column: string, word: string) =>
   sql<SqlBool>`coalesce((' ' || ${sql.ref(column)}) like ${`% ${word}%`}, false)`;
 
-/** A condition on `table`, which has `id` and `searchText`: each typed word begins a word of it. */
+type SearchedTable = "reservations" | "requests";
+
+/** Whether the newest records match so often that walking the list would soon fill a page. */
+async function isFrequent(
+  { db, scope }: CompanyContext,
+  table: SearchedTable,
+  match: Expression<SqlBool>
+) {
+  const newest = scope.select(table).select("searchText").orderBy("id", "desc").limit(SAMPLE.size);
+  const { rows } = await sql`select 1 from ${newest} as ${sql.table(table)}
+    where ${match} limit ${SAMPLE.hits}`.execute(db);
+  return rows.length === SAMPLE.hits;
+}
+
+/** A condition on `table`: each typed word begins a word of its `searchText`. */
 export async function matchingWords(
-  { scope }: CompanyContext,
-  { kind, table }: { kind: string; table: string },
+  context: CompanyContext,
+  { kind, table }: { kind: string; table: SearchedTable },
   typed: string
 ): Promise<Expression<SqlBool>> {
   const words = [...new Set(foldedWords(typed))].sort((a, b) => b.length - a.length);
+  if (words.length === 0) return sql`true`;
   const conditions = words.map((word) => hasWordBeginning(`${table}.searchText`, word));
+  const match = sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
+  const among = (ids: Expression<unknown>) =>
+    sql<SqlBool>`(${sql.ref(`${table}.id`)} in ${ids} and ${match})`;
 
-  for (const word of words) {
-    const matches = recordsWithPrefix(scope, kind, word);
-    const isCommon = await matches.limit(1).offset(FEW_MATCHES).executeTakeFirst();
-    if (isCommon) continue;
-    conditions.unshift(sql`${sql.ref(`${table}.id`)} in ${matches}`);
-    break;
+  const lists = words.map((word) => recordsWithPrefix(context.scope, kind, word));
+  for (const list of lists) {
+    const isCommon = await list.limit(1).offset(FEW_MATCHES).executeTakeFirst();
+    if (!isCommon) return among(list);
   }
-  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;
+  if (words.length === 1 || (await isFrequent(context, table, match))) return match;
+
+  // Common words can seldom meet, as a common first name and a common surname do.
+  return among(lists[0]!.intersect(lists[1]!));
 }

@@ -55,7 +55,7 @@ export async function requestPage(
   if (assigneeId) query = query.where("assigneeId", "=", assigneeId);
   if (client) query = query.where("clientKey", "=", clientKeyOf(client));
   if (q) {
-    const source = { kind: "request", table: "requests" };
+    const source = { kind: "request", table: "requests" } as const;
     query = query.where(await matchingWords(context, source, q));
   }
   const { items, nextCursor } = await fetchPage(withSummary(context, query), orders[sort], page);

@@ -32,7 +32,7 @@ async function matching(context: Context, { status, from, to, q, attention }: Re
   if (to) conditions.push(row("checkIn", "<=", to));
   if (attention) conditions.push(await needingAttention(context, attention));
   if (q) {
-    const source = { kind: "reservation", table: "reservations" };
+    const source = { kind: "reservation", table: "reservations" } as const;
     conditions.push(await matchingWords(context, source, q));
   }
   return row.and(conditions);
