@@ -1,5 +1,6 @@
 import { foldedWords } from "@staydesk/domain/common/text";
 import { sql, type Expression, type SqlBool } from "kysely";
+import { isAnyOf } from "#infrastructure/database/dialects";
 import type { CompanyScope } from "#infrastructure/database/scope";
 import type { CompanyContext } from "../context";
 
@@ -81,16 +82,16 @@ export async function matchingWords(
   if (words.length === 0) return sql`true`;
   const conditions = words.map((word) => hasWordBeginning(`${table}.searchText`, word));
   const match = sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;
-  const among = (ids: Expression<unknown>) =>
-    sql<SqlBool>`(${sql.ref(`${table}.id`)} in ${ids} and ${match})`;
 
   const lists = words.map((word) => recordsWithPrefix(context.scope, kind, word));
   for (const list of lists) {
     const isCommon = await list.limit(1).offset(FEW_MATCHES).executeTakeFirst();
-    if (!isCommon) return among(list);
+    if (!isCommon) return sql`(${sql.ref(`${table}.id`)} in ${list} and ${match})`;
   }
   if (words.length === 1 || (await isFrequent(context, table, match))) return match;
 
   // Common words can seldom meet, as a common first name and a common surname do.
-  return among(lists[0]!.intersect(lists[1]!));
+  const inAll = await lists.reduce((both, list) => both.intersect(list)).execute();
+  const ids = inAll.map(({ recordId }) => recordId);
+  return sql`(${isAnyOf(context.db, `${table}.id`, ids)} and ${match})`;
 }
