@@ -2,8 +2,8 @@ import type { RequestFields } from "@staydesk/domain/requests/inputs";
 import type { CrmRequest } from "@staydesk/domain/requests/schemas";
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { NamedValue } from "@/components/common/NamedValue";
 import { Notice } from "@/components/common/Notice";
-import { Text } from "@/components/common/Text";
 import { refusalText } from "@/i18n/i18n";
 import { formatDay } from "@/utils/dates";
 
@@ -36,12 +36,11 @@ export function RequestConflict({ saved, control }: RequestConflictProps) {
       {values
         .filter(([field]) => typed[field] !== saved[field])
         .map(([field, label, text]) => (
-          <Text key={field} selectable variant="label">
-            {t("common.field.named", {
-              label: t(`requests.fields.${label}`),
-              value: text || t("requests.fields.none"),
-            })}
-          </Text>
+          <NamedValue
+            key={field}
+            label={t(`requests.fields.${label}`)}
+            value={text || t("requests.fields.none")}
+          />
         ))}
     </Notice>
   );

@@ -1,7 +1,7 @@
 import type { StatusEvent } from "@staydesk/domain/common/history";
 import { useTranslation } from "react-i18next";
+import { NamedValue } from "@/components/common/NamedValue";
 import { Notice } from "@/components/common/Notice";
-import { Text } from "@/components/common/Text";
 import { useMe } from "@/hooks/useMe";
 import { refusalText } from "@/i18n/i18n";
 import type { ReservationForm } from "../form/reservationForm";
@@ -38,12 +38,11 @@ export function UnsavedChanges({ changes, lastChange, onRestore }: UnsavedChange
       {typed.map(
         ([field, text]) =>
           text !== undefined && (
-            <Text key={field} selectable variant="label">
-              {t("common.field.named", {
-                label: t(`reservations.field.${field}`),
-                value: text || t("reservations.none"),
-              })}
-            </Text>
+            <NamedValue
+              key={field}
+              label={t(`reservations.field.${field}`)}
+              value={text || t("reservations.none")}
+            />
           )
       )}
     </Notice>
