@@ -2,6 +2,7 @@ import { foldedWords } from "@staydesk/domain/common/text";
 import { sql, type Expression, type SqlBool } from "kysely";
 import { isAnyOf } from "#infrastructure/database/dialects";
 import type { CompanyScope } from "#infrastructure/database/scope";
+import type { RecordKind } from "#infrastructure/database/tables/records";
 import type { CompanyContext } from "../context";
 
 /** Longer words are indexed by their start, and told apart by the record's own text. */
@@ -58,7 +59,7 @@ const recordsWithPrefix = (scope: CompanyScope, kind: string, word: string) =>
 export const hasWordBeginning = (column: string, word: string) =>
   sql<SqlBool>`coalesce((' ' || ${sql.ref(column)}) like ${`% ${word}%`}, false)`;
 
-type SearchedTable = "reservations" | "requests";
+type SearchedTable = `${RecordKind}s`;
 
 /** Whether the newest records match so often that walking the list would soon fill a page. */
 async function isFrequent(
@@ -72,12 +73,13 @@ async function isFrequent(
   return rows.length === SAMPLE.hits;
 }
 
-/** A condition on `table`: each typed word begins a word of its `searchText`. */
+/** A condition on records of a kind: each typed word begins a word of their `searchText`. */
 export async function matchingWords(
   context: CompanyContext,
-  { kind, table }: { kind: string; table: SearchedTable },
+  kind: RecordKind,
   typed: string
 ): Promise<Expression<SqlBool>> {
+  const table: SearchedTable = `${kind}s`;
   const words = [...new Set(foldedWords(typed))].sort((a, b) => b.length - a.length);
   if (words.length === 0) return sql`true`;
   const conditions = words.map((word) => hasWordBeginning(`${table}.searchText`, word));

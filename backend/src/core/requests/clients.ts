@@ -9,8 +9,7 @@ const REQUESTS_CONSULTED = 200;
 
 /** Clients of the latest requests that the user may see, whose names `typed` matches. */
 export async function earlierClients(context: Context, typed: string): Promise<Client[]> {
-  const source = { kind: "request", table: "requests" } as const;
-  let query = visibleRequests(context).where(await matchingWords(context, source, typed));
+  let query = visibleRequests(context).where(await matchingWords(context, "request", typed));
   for (const word of foldedWords(typed)) {
     query = query.where(hasWordBeginning("clientKey", word));
   }

@@ -54,10 +54,7 @@ export async function requestPage(
   if (priority) query = query.where("priority", "=", priority);
   if (assigneeId) query = query.where("assigneeId", "=", assigneeId);
   if (client) query = query.where("clientKey", "=", clientKeyOf(client));
-  if (q) {
-    const source = { kind: "request", table: "requests" } as const;
-    query = query.where(await matchingWords(context, source, q));
-  }
+  if (q) query = query.where(await matchingWords(context, "request", q));
   const { items, nextCursor } = await fetchPage(withSummary(context, query), orders[sort], page);
   return { items: items.map(summaryView), nextCursor };
 }

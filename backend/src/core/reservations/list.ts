@@ -31,10 +31,7 @@ async function matching(context: Context, { status, from, to, q, attention }: Re
   if (from) conditions.push(row("checkIn", ">=", from));
   if (to) conditions.push(row("checkIn", "<=", to));
   if (attention) conditions.push(await needingAttention(context, attention));
-  if (q) {
-    const source = { kind: "reservation", table: "reservations" } as const;
-    conditions.push(await matchingWords(context, source, q));
-  }
+  if (q) conditions.push(await matchingWords(context, "reservation", q));
   return row.and(conditions);
 }
 
